@@ -1,0 +1,10 @@
+// Babel configuration for Metro and Jest.
+
+module.exports = function createBabelConfig(api) {
+  api.cache(true);
+  return {
+    presets: ['babel-preset-expo'],
+    // Bundles only the Paper components that are imported.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};

@@ -1,0 +1,46 @@
+// Jest projects: unit tests on Node, and whole-app flows under the iOS and Android presets.
+
+process.env.TZ = 'Asia/Kolkata';
+
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'standard-navigation',
+  'uuid',
+];
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/e2e/phone/**/*.test.js',
+      '<rootDir>/src/{platform,components}/**/*.test.js',
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [
+      '<rootDir>/e2e/support/nativeMocks.js',
+      '<rootDir>/e2e/support/failOnConsole.js',
+    ],
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,dev,functions/src,web}/**/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/src/(platform|components)/'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
