@@ -1,0 +1,58 @@
+// An immutable snapshot of a wedding's records. Unchanged tables keep their identity.
+
+import groupBy from 'lodash/groupBy';
+import { accumulateRecord, copySums } from './ledgerSums';
+import RecordTable from './RecordTable';
+
+const EMPTY_TABLE = new RecordTable();
+
+export default class RecordSet {
+  constructor(tablesByEntity = {}, sums = copySums()) {
+    this.tablesByEntity = tablesByEntity;
+    this.sums = sums;
+  }
+
+  /** Returns the table of `entity`; use it as the input of a memoised selector. */
+  getTable(entity) {
+    return this.tablesByEntity[entity] ?? EMPTY_TABLE;
+  }
+
+  /** Returns the record that holds the wedding's name, date and budget, or null. */
+  getWorkspace() {
+    return this.listAll('workspace')[0] ?? null;
+  }
+
+  getRecord(entity, id) {
+    return this.getTable(entity).getRecord(id);
+  }
+
+  listAll(entity) {
+    return this.getTable(entity).listAll();
+  }
+
+  listActive(entity) {
+    return this.getTable(entity).listActive();
+  }
+
+  findRecords(entity, field, value) {
+    return this.getTable(entity).findRecords(field, value);
+  }
+
+  /** Returns a new snapshot in which `changedRecords` are added or replaced by id. */
+  mergeRecords(changedRecords) {
+    if (changedRecords.length === 0) return this;
+    const tablesByEntity = { ...this.tablesByEntity };
+    const sums = copySums(this.sums);
+    for (const [entity, entityRecords] of Object.entries(groupBy(changedRecords, 'entity'))) {
+      const previousTable = this.getTable(entity);
+      const table = previousTable.mergeRecords(entityRecords);
+      for (const id of new Set(entityRecords.map((record) => record.id))) {
+        const previous = previousTable.getRecord(id);
+        if (previous) accumulateRecord(sums, previous, -1);
+        accumulateRecord(sums, table.getRecord(id), 1);
+      }
+      tablesByEntity[entity] = table;
+    }
+    return new RecordSet(tablesByEntity, sums);
+  }
+}

@@ -1,0 +1,40 @@
+// Attachment: a photo or PDF on a record. The file's path and upload state stay on each device.
+
+import { z } from 'zod';
+import { allowNull, idSchema, nameSchema } from '../fieldSchemas';
+import { MAX_ATTACHMENT_BYTES } from '../limits';
+
+export const ATTACHMENT_MIME_TYPES = ['image/jpeg', 'application/pdf'];
+
+const OWNER_ENTITIES = [
+  'person',
+  'category',
+  'event',
+  'vendor',
+  'due',
+  'payment',
+  'expense',
+  'cash_entry',
+  'reimbursement',
+  'gold_purchase',
+  'shopping_list',
+  'shopping_item',
+  'gift',
+  'task',
+];
+
+export const attachmentSchema = z.object({
+  owner_type: z.enum(OWNER_ENTITIES),
+  owner_id: idSchema,
+  name: nameSchema,
+  mime: z.enum(ATTACHMENT_MIME_TYPES),
+  size_bytes: z.int().positive().max(MAX_ATTACHMENT_BYTES),
+  // The MediaStore key, set once the upload has finished.
+  remote_key: allowNull(nameSchema),
+});
+
+export const attachmentRules = {
+  schema: attachmentSchema,
+  immutableFields: ['owner_type', 'owner_id', 'mime', 'size_bytes'],
+  afterSave: (draft, attachment) => draft.requireRecord(attachment.owner_type, attachment.owner_id),
+};

@@ -1,0 +1,13 @@
+// Event: one function of the wedding, such as the Haldi. Its date may be undecided.
+
+import { z } from 'zod';
+import { allowNull, dateSchema, nameSchema, nonNegativePaiseSchema } from '../fieldSchemas';
+
+export const eventSchema = z.object({
+  name: nameSchema,
+  date: allowNull(dateSchema),
+  venue: allowNull(nameSchema),
+  budget_paise: nonNegativePaiseSchema,
+});
+
+export const eventRules = { schema: eventSchema, dateFields: ['date'] };

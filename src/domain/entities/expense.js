@@ -1,0 +1,54 @@
+// Expense: money spent in a category, or a bill whose money is in a vendor's payment ledger.
+
+import { z } from 'zod';
+import {
+  allowNull,
+  flagSchema,
+  idSchema,
+  noteSchema,
+  positivePaiseSchema,
+  spendingFields,
+} from '../fieldSchemas';
+import { isCountedExpense } from '../ledgerSums';
+import { resolvePaymentId } from './expenseLink';
+import { buildSpendFields, reconcileLinkedCashEntry } from './linkedCash';
+import { reconcileShoppingItem } from './shoppingItem';
+
+export const expenseSchema = z.object({
+  amount_paise: positivePaiseSchema,
+  description: noteSchema,
+  category_id: idSchema,
+  vendor_id: allowNull(idSchema),
+  ...spendingFields,
+  // True when the expense is part of the vendor's account. `payment_id` is derived from it.
+  is_on_account: flagSchema,
+});
+
+function reconcileExpense(draft, savedExpense, previous, options) {
+  const paymentId = resolvePaymentId(draft, savedExpense, previous, options.payment_id);
+  const expense = draft.setDerivedFields(savedExpense, { payment_id: paymentId });
+
+  if (expense.mode === 'cash' || previous?.mode === 'cash') {
+    const spendsCash = expense.mode === 'cash' && isCountedExpense(expense);
+    reconcileLinkedCashEntry(
+      draft,
+      'expense_id',
+      expense.id,
+      spendsCash ? buildSpendFields(expense) : null,
+    );
+  }
+  if (expense.shopping_item_id) reconcileShoppingItem(draft, expense);
+}
+
+export const expenseRules = {
+  schema: expenseSchema,
+  references: {
+    category_id: 'category',
+    vendor_id: 'vendor',
+    event_id: 'event',
+    payer_id: 'person',
+  },
+  dateFields: ['date'],
+  derivedDefaults: { payment_id: null, gold_purchase_id: null, shopping_item_id: null },
+  afterSave: reconcileExpense,
+};

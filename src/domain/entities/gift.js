@@ -1,0 +1,52 @@
+// Gift: something a guest gave. It never changes spend.
+
+import { z } from 'zod';
+import {
+  allowNull,
+  dateSchema,
+  flagSchema,
+  idSchema,
+  nameSchema,
+  noteSchema,
+  positivePaiseSchema,
+} from '../fieldSchemas';
+import { reconcileLinkedCashEntry } from './linkedCash';
+
+export const GIFT_TYPES = ['cash', 'gold', 'item'];
+
+export const giftSchema = z
+  .object({
+    guest: nameSchema,
+    relation: allowNull(nameSchema),
+    event_id: allowNull(idSchema),
+    date: dateSchema,
+    type: z.enum(GIFT_TYPES),
+    amount_paise: allowNull(positivePaiseSchema),
+    description: allowNull(noteSchema),
+    is_added_to_cash: flagSchema,
+  })
+  .refine((gift) => gift.type !== 'cash' || gift.amount_paise !== null, {
+    error: 'amountRequired',
+    path: ['amount_paise'],
+  })
+  .refine((gift) => gift.type === 'cash' || gift.description !== null, {
+    error: 'required',
+    path: ['description'],
+  });
+
+function isInCashLedger(gift) {
+  return gift.type === 'cash' && gift.is_added_to_cash && !gift.deleted_at;
+}
+
+function reconcileGiftCash(draft, gift, previous) {
+  if (!gift.is_added_to_cash && !previous?.is_added_to_cash) return;
+  const withdrawal = { kind: 'withdrawal', amount_paise: gift.amount_paise, date: gift.date };
+  reconcileLinkedCashEntry(draft, 'gift_id', gift.id, isInCashLedger(gift) ? withdrawal : null);
+}
+
+export const giftRules = {
+  schema: giftSchema,
+  references: { event_id: 'event' },
+  dateFields: ['date'],
+  afterSave: reconcileGiftCash,
+};

@@ -1,0 +1,37 @@
+// Reimbursement: an append-only transfer between two relatives. It is not spend.
+
+import pick from 'lodash/pick';
+import { z } from 'zod';
+import { allowNull, dateSchema, idSchema, noteSchema, positivePaiseSchema } from '../fieldSchemas';
+
+export const reimbursementSchema = z
+  .object({
+    payer_id: idSchema,
+    recipient_id: idSchema,
+    amount_paise: positivePaiseSchema,
+    date: dateSchema,
+    note: allowNull(noteSchema),
+  })
+  .refine((transfer) => transfer.payer_id !== transfer.recipient_id, {
+    error: 'samePerson',
+    path: ['recipient_id'],
+  });
+
+function reverseReimbursement(draft, reimbursement, { reason }) {
+  draft.createRecord('reimbursement', {
+    ...pick(reimbursement, ['payer_id', 'recipient_id', 'note']),
+    amount_paise: -reimbursement.amount_paise,
+    date: draft.context.today,
+    reverses_id: reimbursement.id,
+    reason,
+  });
+}
+
+export const reimbursementRules = {
+  schema: reimbursementSchema,
+  actions: ['create', 'reverse'],
+  references: { payer_id: 'person', recipient_id: 'person' },
+  dateFields: ['date'],
+  derivedDefaults: { reverses_id: null, reason: null },
+  reverseEntry: reverseReimbursement,
+};

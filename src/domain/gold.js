@@ -1,0 +1,26 @@
+// The arithmetic of a jeweller's bill, in integer milligrams and paise.
+
+export const GOLD_PURITIES = ['24K', '22K', '18K'];
+export const GOLD_GST_PERCENT = 3;
+const MILLIGRAMS_PER_GRAM = 1000;
+
+/** Converts `grams`, a number with at most 3 decimals, to integer milligrams. */
+export function toMilligrams(grams) {
+  return Math.round(grams * MILLIGRAMS_PER_GRAM);
+}
+
+/** Returns round(grams × rate) + making in paise, rounding half up. */
+export function calculateGoldTotal({ grams, rate_paise_per_g, making_paise = 0 }) {
+  const milliPaise = toMilligrams(grams) * rate_paise_per_g;
+  return Math.floor((milliPaise + MILLIGRAMS_PER_GRAM / 2) / MILLIGRAMS_PER_GRAM) + making_paise;
+}
+
+/** Returns the total plus tax, less the value of old gold given in exchange. */
+export function calculateGoldPayable(purchase) {
+  return calculateGoldTotal(purchase) + purchase.tax_paise - purchase.exchange_paise;
+}
+
+/** Returns the GST on `totalPaise`, rounding half up. */
+export function calculateGoldGst(totalPaise) {
+  return Math.floor((totalPaise * GOLD_GST_PERCENT + 50) / 100);
+}

@@ -1,0 +1,52 @@
+// What each vendor has been paid and is still owed, and the status of each due.
+
+import sumBy from 'lodash/sumBy';
+import { weakMapMemoize } from 'reselect';
+import { listVendorDues } from './vendorCredit';
+
+function getDueStatus(paidPaise, amountPaise) {
+  if (paidPaise >= amountPaise) return 'paid';
+  return paidPaise > 0 ? 'partly_paid' : 'open';
+}
+
+/** Returns `{ due, paidPaise, openPaise, status }`; `status` is open, partly_paid or paid. */
+export function getDueBalance(records, due) {
+  const paidPaise = records.sums.paidPaiseByDue.get(due.id) ?? 0;
+  return {
+    due,
+    paidPaise,
+    openPaise: Math.max(0, due.amount_paise - paidPaise),
+    status: getDueStatus(paidPaise, due.amount_paise),
+  };
+}
+
+/** Returns `{ committedPaise, paidPaise, outstandingPaise }`; committed is the larger of contract and dues. */
+export function getVendorBalance(records, vendor) {
+  const dues = records.findRecords('due', 'vendor_id', vendor.id);
+  const scheduledPaise = sumBy(dues, (due) => (due.deleted_at ? 0 : due.amount_paise));
+  const committedPaise = Math.max(vendor.contract_amount_paise, scheduledPaise);
+  const paidPaise = records.sums.paidPaiseByVendor.get(vendor.id) ?? 0;
+  const outstandingPaise = vendor.deleted_at ? 0 : Math.max(0, committedPaise - paidPaise);
+  return { committedPaise, paidPaise, outstandingPaise };
+}
+
+/**
+ * Returns the vendor's balance with its `dueBalances` (oldest first), the first unpaid of them as
+ * `nextDueBalance`, and `unscheduledPaise`: payments that belong to no untrashed due.
+ */
+export function getVendorAccount(records, vendor) {
+  const balance = getVendorBalance(records, vendor);
+  const dueBalances = listVendorDues(records, vendor.id).map((due) => getDueBalance(records, due));
+  return {
+    vendor,
+    ...balance,
+    dueBalances,
+    nextDueBalance: dueBalances.find(({ status }) => status !== 'paid') ?? null,
+    unscheduledPaise: balance.paidPaise - sumBy(dueBalances, 'paidPaise'),
+  };
+}
+
+/** Returns the account of every untrashed vendor. */
+export const listVendorAccounts = weakMapMemoize((records) =>
+  records.listActive('vendor').map((vendor) => getVendorAccount(records, vendor)),
+);
