@@ -1,0 +1,122 @@
+// One wedding's append-only log in key-value storage. No key is ever overwritten.
+
+import { Mutex } from 'async-mutex';
+import uniqBy from 'lodash/uniqBy';
+import { listLogParts, replayParts } from './logReplay';
+import { formatLogKey, serializeLists } from './storageFormat';
+
+export const COMPACTION_THRESHOLD = 50;
+
+// The merged parts must include every record written after the oldest of them; otherwise a new
+// segment could place an old version of a record after a newer one.
+function selectPartsToMerge(parts) {
+  const firstCommitIndex = parts.findIndex(({ kind }) => kind === 'commit');
+  const segments = parts.slice(0, firstCommitIndex);
+  const lastSegments = ['records', 'audit'].map((kind) =>
+    segments.findLast((part) => part.kind === kind),
+  );
+  return parts.filter(
+    (part, index) =>
+      index >= firstCommitIndex || part.kind === 'state' || lastSegments.includes(part),
+  );
+}
+
+function serializeSegments({ records, auditEntries, state }) {
+  const latestRecords = new Map(records.map((record) => [`${record.entity}/${record.id}`, record]));
+  const listsByKind = {
+    records: { records: [...latestRecords.values()] },
+    audit: { audit_entries: uniqBy(auditEntries, 'id') },
+    state: { state: [...state] },
+  };
+  return Object.entries(listsByKind).flatMap(([kind, lists]) =>
+    serializeLists(lists).map((value) => ({ kind, value })),
+  );
+}
+
+/**
+ * Opens the log of `wedding` (`{ userId, workspaceId }`) in an AsyncStorage-compatible store.
+ * Only one log may be open for writing per wedding.
+ */
+export async function openCommitLog(keyValueStorage, wedding) {
+  const mutex = new Mutex();
+  let {
+    completeParts: parts,
+    incompleteParts: abandonedParts,
+    lastSequence,
+  } = await listLogParts(keyValueStorage, wedding);
+
+  // A write that reported failure may still have reached the disk, so it is removed before the next.
+  async function removeAbandonedParts() {
+    for (const { key } of abandonedParts) await keyValueStorage.removeItem(key);
+    abandonedParts = [];
+  }
+
+  async function writeEntry(kind, values) {
+    await removeAbandonedParts();
+    lastSequence += 1;
+    const newParts = values.map((value, partIndex) => {
+      const part = { sequence: lastSequence, kind, partIndex, partCount: values.length };
+      return { ...part, key: formatLogKey(wedding, part) };
+    });
+    abandonedParts = newParts;
+    for (const { key, partIndex } of newParts)
+      await keyValueStorage.setItem(key, values[partIndex]);
+    abandonedParts = [];
+    parts = parts.concat(newParts);
+  }
+
+  async function compactIfNeeded() {
+    if (parts.filter(({ kind }) => kind === 'commit').length < COMPACTION_THRESHOLD) return;
+    const mergedParts = selectPartsToMerge(parts);
+    for (const { kind, value } of serializeSegments(
+      await replayParts(keyValueStorage, mergedParts),
+    )) {
+      await writeEntry(kind, [value]);
+    }
+    for (const mergedPart of mergedParts) {
+      parts = parts.filter((part) => part !== mergedPart);
+      abandonedParts = [mergedPart];
+      await removeAbandonedParts();
+    }
+  }
+
+  function replayKinds(kinds) {
+    return mutex.runExclusive(() =>
+      replayParts(
+        keyValueStorage,
+        parts.filter(({ kind }) => kinds.includes(kind)),
+      ),
+    );
+  }
+
+  return {
+    /** Resolves to `{ records, state }`; in `records`, a later version supersedes an earlier one. */
+    async loadSnapshot() {
+      const { records, state } = await replayKinds(['commit', 'records', 'state']);
+      return { records, state };
+    },
+
+    /** Resolves to every stored audit entry. */
+    async loadAuditEntries() {
+      return uniqBy((await replayKinds(['commit', 'audit'])).auditEntries, 'id');
+    },
+
+    /**
+     * Stores a commit atomically and resolves once it is durable. `state` holds named device
+     * values, such as queued operations and cursors; a null value deletes its name.
+     */
+    async appendCommit({ records = [], auditEntries = [], state = {} }) {
+      const values = serializeLists({
+        records,
+        audit_entries: auditEntries,
+        state: Object.entries(state),
+      });
+      await mutex.runExclusive(() => writeEntry('commit', values));
+      // A failed compaction loses nothing and is retried after the next commit.
+      mutex.runExclusive(compactIfNeeded).catch(() => {});
+    },
+
+    /** Resolves when no commit or compaction is running. */
+    waitUntilIdle: () => mutex.runExclusive(() => {}),
+  };
+}

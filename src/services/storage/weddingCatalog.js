@@ -1,0 +1,35 @@
+// Finds and removes the weddings on this device. The keys are the catalogue; there is no index.
+
+import uniqBy from 'lodash/uniqBy';
+import { openCommitLog } from './commitLog';
+import { listLogParts } from './logReplay';
+import { getWeddingPrefix, parseLogKey } from './storageFormat';
+
+/** Returns whether two `{ userId, workspaceId }` descriptors name the same stored wedding. */
+export function isSameWedding(first, second) {
+  return first?.userId === second?.userId && first?.workspaceId === second?.workspaceId;
+}
+
+/** Resolves to `{ userId, workspaceId }` for every wedding that has a complete commit. */
+export async function listStoredWeddings(keyValueStorage) {
+  const parts = (await keyValueStorage.getAllKeys()).map(parseLogKey).filter(Boolean);
+  const weddings = uniqBy(
+    parts.map((part) => part.wedding),
+    getWeddingPrefix,
+  );
+  const logs = await Promise.all(weddings.map((wedding) => listLogParts(keyValueStorage, wedding)));
+  return weddings.filter((wedding, index) => logs[index].completeParts.length > 0);
+}
+
+/** Resolves to the workspace record of a stored wedding, or null before its first sync. */
+export async function readWorkspaceRecord(keyValueStorage, wedding) {
+  const { records } = await (await openCommitLog(keyValueStorage, wedding)).loadSnapshot();
+  return records.findLast((record) => record.entity === 'workspace') ?? null;
+}
+
+/** Deletes every key of `wedding`, newest first, so that an interruption leaves a valid prefix. */
+export async function removeStoredWedding(keyValueStorage, wedding) {
+  const prefix = getWeddingPrefix(wedding);
+  const keys = (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  for (const key of keys.sort().reverse()) await keyValueStorage.removeItem(key);
+}

@@ -1,0 +1,66 @@
+// The open wedding in free mode: operations apply on the device and commit before memory changes.
+
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { applyDeviceOperation } from '../domain/applyOperation';
+import { stampOperation } from '../domain/operations';
+import { LOCAL_ACCESS } from '../domain/permissions';
+import RecordSet from '../domain/RecordSet';
+import { OperationRejection } from '../domain/rejection';
+import { openCommitLog } from '../services/storage/commitLog';
+
+/** Loads `wedding` from storage. Rejects with a StoredDataError when it cannot be read. */
+export async function openLocalWorkspaceStore({ keyValueStorage, createId }, wedding) {
+  const commitLog = await openCommitLog(keyValueStorage, wedding);
+  const snapshot = await commitLog.loadSnapshot();
+  const mutex = new Mutex();
+
+  function buildCloudMoveState(cloudMove) {
+    return { cloudMove, access: { ...LOCAL_ACCESS, isMovingToCloud: cloudMove !== null } };
+  }
+
+  return createStore((set, get) => {
+    async function commitOperation(unstampedOperation) {
+      const { records, access } = get();
+      const stamp = { id: createId(), actorId: access.userId, nowMs: Date.now() };
+      const operation = stampOperation(unstampedOperation, records, stamp);
+      const result = applyDeviceOperation(records, operation, {
+        workspaceId: wedding.workspaceId,
+        access,
+      });
+      if (result.rejection)
+        throw new OperationRejection(result.rejection.code, result.rejection.details);
+
+      await commitLog.appendCommit({
+        records: result.changedRecords,
+        auditEntries: result.auditEntries,
+      });
+      set({ records: records.mergeRecords(result.changedRecords) });
+      return result.changedRecords;
+    }
+
+    return {
+      wedding,
+      records: new RecordSet().mergeRecords(snapshot.records),
+      // A local wedding has no sync state.
+      sync: null,
+      ...buildCloudMoveState(snapshot.state.get('cloud_move') ?? null),
+
+      /** Resolves to the changed records once durable; rejects with an OperationRejection or a storage error. */
+      submitOperation: (operation) => mutex.runExclusive(() => commitOperation(operation)),
+
+      /** Resolves to every audit entry, in no particular order. */
+      loadAuditEntries: () => commitLog.loadAuditEntries(),
+
+      /** Stores the progress of a move to the cloud. The wedding is read-only until it is null. */
+      saveCloudMove: (cloudMove) =>
+        mutex.runExclusive(async () => {
+          await commitLog.appendCommit({ state: { cloud_move: cloudMove } });
+          set(buildCloudMoveState(cloudMove));
+        }),
+
+      /** Resolves when every write has finished. */
+      closeWorkspace: () => mutex.runExclusive(commitLog.waitUntilIdle),
+    };
+  });
+}

@@ -1,0 +1,56 @@
+// Preferences of this device.
+
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { openSettingsStorage } from '../services/storage/settingsStorage';
+
+export const DEFAULT_SETTINGS = {
+  // `{ userId, workspaceId }` of the wedding to open at launch.
+  activeWedding: null,
+  // 'system', 'light' or 'dark'.
+  theme: 'system',
+  // 'en' or 'hi'; null follows the device.
+  language: null,
+  reminderLeadDays: 2,
+  isAppLockEnabled: false,
+  // Per workspace id: values such as the last used payment mode.
+  preferencesByWorkspace: {},
+};
+
+/** Creates the store of device settings. */
+export function createSettingsStore({ keyValueStorage }) {
+  const mutex = new Mutex();
+  let settingsStorage = null;
+
+  return createStore((set, get) => {
+    function saveChanges(getChanges) {
+      return mutex.runExclusive(async () => {
+        const settings = { ...get().settings, ...getChanges(get().settings) };
+        await settingsStorage.saveSettings(settings);
+        set({ settings });
+      });
+    }
+
+    return {
+      settings: DEFAULT_SETTINGS,
+      isLoaded: false,
+
+      async loadSettings() {
+        settingsStorage = await openSettingsStorage(keyValueStorage);
+        set({ settings: { ...DEFAULT_SETTINGS, ...settingsStorage.settings }, isLoaded: true });
+      },
+
+      /** Stores `changes`, then applies them. Rejects when storage fails. */
+      updateSettings: (changes) => saveChanges(() => changes),
+
+      /** Like `updateSettings`, for the preferences of one workspace. */
+      updateWorkspacePreferences: (workspaceId, changes) =>
+        saveChanges(({ preferencesByWorkspace }) => ({
+          preferencesByWorkspace: {
+            ...preferencesByWorkspace,
+            [workspaceId]: { ...preferencesByWorkspace[workspaceId], ...changes },
+          },
+        })),
+    };
+  });
+}
