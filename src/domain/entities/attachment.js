@@ -38,3 +38,8 @@ export const attachmentRules = {
   immutableFields: ['owner_type', 'owner_id', 'mime', 'size_bytes'],
   afterSave: (draft, attachment) => draft.requireRecord(attachment.owner_type, attachment.owner_id),
 };
+
+/** Returns the path of an attachment's file, relative to the documents directory. */
+export function getAttachmentPath({ id, mime }) {
+  return `attachments/${id}.${mime === 'application/pdf' ? 'pdf' : 'jpg'}`;
+}
