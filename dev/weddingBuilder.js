@@ -3,7 +3,6 @@
 import { NIL as NIL_UUID } from 'uuid';
 import { applyDeviceOperation } from '../src/domain/applyOperation';
 import { toCalendarDate } from '../src/domain/dates';
-import { ENTITY_NAMES } from '../src/domain/entities';
 import { deriveId, LOCAL_USER_ID } from '../src/domain/ids';
 import { findReversal } from '../src/domain/ledgerEntries';
 import {
@@ -179,7 +178,7 @@ export async function storeWedding(keyValueStorage, { workspaceId, records, audi
   const wedding = { userId: LOCAL_USER_ID, workspaceId };
   const commitLog = await openCommitLog(keyValueStorage, wedding);
   await commitLog.appendCommit({
-    records: ENTITY_NAMES.flatMap((entity) => records.listAll(entity)),
+    records: records.listEveryRecord(),
     auditEntries,
   });
   await commitLog.waitUntilIdle();

@@ -30,6 +30,11 @@ export default class RecordSet {
     return this.getTable(entity).listAll();
   }
 
+  /** Returns the records of all entities, trashed ones included. */
+  listEveryRecord() {
+    return Object.values(this.tablesByEntity).flatMap((table) => table.listAll());
+  }
+
   listActive(entity) {
     return this.getTable(entity).listActive();
   }
