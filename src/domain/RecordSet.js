@@ -60,4 +60,20 @@ export default class RecordSet {
     }
     return new RecordSet(tablesByEntity, sums);
   }
+
+  /** Returns a new snapshot without the records that `removedRecords` name by entity and id. */
+  removeRecords(removedRecords) {
+    if (removedRecords.length === 0) return this;
+    const tablesByEntity = { ...this.tablesByEntity };
+    const sums = copySums(this.sums);
+    for (const [entity, entityRecords] of Object.entries(groupBy(removedRecords, 'entity'))) {
+      const recordsById = new Map(this.getTable(entity).recordsById);
+      for (const { id } of entityRecords) {
+        if (recordsById.has(id)) accumulateRecord(sums, recordsById.get(id), -1);
+        recordsById.delete(id);
+      }
+      tablesByEntity[entity] = new RecordTable(recordsById);
+    }
+    return new RecordSet(tablesByEntity, sums);
+  }
 }

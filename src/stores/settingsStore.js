@@ -15,6 +15,12 @@ export const DEFAULT_SETTINGS = {
   isAppLockEnabled: false,
   // Per workspace id: values such as the last used payment mode.
   preferencesByWorkspace: {},
+  // `{ userId, email }` of the signed-in account.
+  account: null,
+  // Receipts of paid purchases that the server has not stored yet.
+  unrecordedPurchases: [],
+  // `{ userId, workspaceId }` of each wedding whose keys are still to be deleted.
+  discardedWeddings: [],
 };
 
 /** Creates the store of device settings. */
@@ -35,10 +41,11 @@ export function createSettingsStore({ keyValueStorage }) {
       settings: DEFAULT_SETTINGS,
       isLoaded: false,
 
-      async loadSettings() {
-        settingsStorage = await openSettingsStorage(keyValueStorage);
-        set({ settings: { ...DEFAULT_SETTINGS, ...settingsStorage.settings }, isLoaded: true });
-      },
+      loadSettings: () =>
+        mutex.runExclusive(async () => {
+          settingsStorage = await openSettingsStorage(keyValueStorage);
+          set({ settings: { ...DEFAULT_SETTINGS, ...settingsStorage.settings }, isLoaded: true });
+        }),
 
       /** Stores `changes`, then applies them. Rejects when storage fails. */
       updateSettings: (changes) => saveChanges(() => changes),
