@@ -1,84 +1,201 @@
-// Which wedding is open on this device.
+// Which wedding is open on this device, and for which account.
 
 import { Mutex } from 'async-mutex';
+import differenceWith from 'lodash/differenceWith';
+import sortBy from 'lodash/sortBy';
 import { createStore } from 'zustand/vanilla';
 import { LOCAL_USER_ID } from '../domain/ids';
 import { buildWeddingOperation } from '../domain/weddingSetup';
-import { isSameWedding, listStoredWeddings } from '../services/storage/weddingCatalog';
-import { openLocalWorkspaceStore } from './localWorkspaceStore';
+import {
+  isSameWedding,
+  listStoredWeddings,
+  readWorkspaceRecord,
+  removeStoredWedding,
+} from '../services/storage/weddingCatalog';
+import { createWorkspacePool } from './workspacePool';
 
-const NO_WEDDING = { workspaceStore: null, loadError: null };
+function isLocalWedding({ userId }) {
+  return userId === LOCAL_USER_ID;
+}
 
-/** Creates the root store. `status` is `loading`, `welcome`, `ready` or `unreadable`. */
+function getStatus(workspaceStore) {
+  if (!workspaceStore) return 'welcome';
+  return workspaceStore.getState().records.getWorkspace() ? 'ready' : 'downloading';
+}
+
+/**
+ * Creates the root store. `status` is `loading`, `welcome`, `ready`, `unreadable`, or `downloading`
+ * while the open family wedding has not finished its first sync.
+ */
 export function createAppStore(services, { settingsStore }) {
+  const { keyValueStorage } = services;
   const mutex = new Mutex();
+  const pool = createWorkspacePool(services);
+  const { loadSettings, updateSettings } = settingsStore.getState();
+  const getSettings = () => settingsStore.getState().settings;
+  let releaseOpenStore = null;
 
-  async function findLaunchWedding() {
-    const { activeWedding } = settingsStore.getState().settings;
-    if (activeWedding) return activeWedding;
-    const weddings = await listStoredWeddings(services.keyValueStorage);
-    return weddings.find(({ userId }) => userId === LOCAL_USER_ID) ?? null;
+  function canOpen(wedding) {
+    return isLocalWedding(wedding) || wedding.userId === getSettings().account?.userId;
   }
 
-  async function openWorkspaceStore(wedding) {
-    const workspaceStore = await openLocalWorkspaceStore(services, wedding);
-    if (!workspaceStore.getState().records.getWorkspace()) {
-      throw new Error(`Storage holds no workspace record for workspaceId ${wedding.workspaceId}`);
+  async function listOpenableWeddings() {
+    const weddings = (await listStoredWeddings(keyValueStorage)).filter(canOpen);
+    return differenceWith(weddings, getSettings().discardedWeddings, isSameWedding);
+  }
+
+  // Deleting takes many writes, so the settings name a discarded wedding until it is gone.
+  async function deleteDiscardedWeddings() {
+    const { discardedWeddings } = getSettings();
+    for (const wedding of discardedWeddings) {
+      await pool.closeStore(wedding);
+      await removeStoredWedding(keyValueStorage, wedding);
     }
-    return workspaceStore;
+    if (discardedWeddings.length > 0) await updateSettings({ discardedWeddings: [] });
+  }
+
+  async function runWithWorkspace(wedding, runTask) {
+    if (!canOpen(wedding)) throw new Error(`userId ${wedding.userId} is not signed in`);
+    const workspaceStore = await pool.acquireStore(wedding);
+    try {
+      return await runTask(workspaceStore);
+    } finally {
+      await pool.releaseStore(workspaceStore);
+    }
   }
 
   return createStore((set, get) => {
-    async function showWorkspace(workspaceStore) {
-      const { wedding } = workspaceStore.getState();
-      const { settings, updateSettings } = settingsStore.getState();
-      // A full disk must not stop a readable wedding from opening.
-      if (!isSameWedding(settings.activeWedding, wedding))
-        await updateSettings({ activeWedding: wedding }).catch(() => {});
-      await get().workspaceStore?.getState().closeWorkspace();
-      set({ status: 'ready', workspaceStore, loadError: null });
+    async function showWedding(wedding) {
+      const workspaceStore = wedding && (await pool.acquireStore(wedding));
+      await releaseOpenStore?.();
+      const unsubscribe = workspaceStore?.subscribe(() => {
+        if (get().status !== getStatus(workspaceStore)) set({ status: getStatus(workspaceStore) });
+      });
+      releaseOpenStore = async () => {
+        releaseOpenStore = null;
+        unsubscribe?.();
+        if (workspaceStore) await pool.releaseStore(workspaceStore);
+      };
+      set({ status: getStatus(workspaceStore), workspaceStore, loadError: null });
+    }
+
+    function activateWedding(wedding) {
+      return runWithWorkspace(wedding, async (workspaceStore) => {
+        if (isLocalWedding(wedding) && !workspaceStore.getState().records.getWorkspace()) {
+          throw new Error(
+            `Storage holds no workspace record for workspaceId ${wedding.workspaceId}`,
+          );
+        }
+        // A full disk must not stop a readable wedding from opening.
+        if (!isSameWedding(getSettings().activeWedding, wedding))
+          await updateSettings({ activeWedding: wedding }).catch(() => {});
+        await showWedding(wedding);
+      });
+    }
+
+    async function showActiveWedding() {
+      const { activeWedding } = getSettings();
+      const wedding =
+        activeWedding && canOpen(activeWedding)
+          ? activeWedding
+          : (await listOpenableWeddings()).find(isLocalWedding);
+      await (wedding ? activateWedding(wedding) : showWedding(null));
+    }
+
+    async function showLoadError(error) {
+      await releaseOpenStore?.();
+      set({ status: 'unreadable', workspaceStore: null, loadError: error });
+    }
+
+    // One settings write decides the outcome; if the rest is interrupted, the next launch does it.
+    async function applySettings(changes, weddingsToDiscard = []) {
+      const discardedWeddings = [...getSettings().discardedWeddings, ...weddingsToDiscard];
+      const { activeWedding } = { ...getSettings(), ...changes };
+      const isDiscarded = discardedWeddings.some((other) => isSameWedding(other, activeWedding));
+      await updateSettings({
+        ...changes,
+        discardedWeddings,
+        activeWedding: isDiscarded ? null : activeWedding,
+      });
+      await showActiveWedding().catch(showLoadError);
+      await deleteDiscardedWeddings();
+    }
+
+    async function describeWedding(wedding) {
+      const openState = get().workspaceStore?.getState();
+      const isOpen = isSameWedding(openState?.wedding, wedding);
+      // An unreadable wedding is listed without a name.
+      const workspace = isOpen
+        ? openState.records.getWorkspace()
+        : await readWorkspaceRecord(keyValueStorage, wedding).catch(() => null);
+      return { wedding, name: workspace?.name ?? null, isFamily: !isLocalWedding(wedding), isOpen };
     }
 
     return {
       status: 'loading',
-      ...NO_WEDDING,
+      workspaceStore: null,
+      loadError: null,
+      // True between `startApp` and `stopApp`.
+      isRunning: false,
 
       /** Loads the settings and the last open wedding. A failure sets the `unreadable` status. */
       startApp: () =>
         mutex.runExclusive(async () => {
-          try {
-            await settingsStore.getState().loadSettings();
-            const wedding = await findLaunchWedding();
-            if (wedding) await showWorkspace(await openWorkspaceStore(wedding));
-            else set({ status: 'welcome', ...NO_WEDDING });
-          } catch (error) {
-            set({ status: 'unreadable', workspaceStore: null, loadError: error });
-          }
+          await loadSettings().then(showActiveWedding).catch(showLoadError);
+          set({ isRunning: true });
+          await deleteDiscardedWeddings().catch(() => {});
         }),
 
       /** Switches to `wedding` (`{ userId, workspaceId }`). On failure, the open wedding stays open. */
       openWedding: (wedding) =>
         mutex.runExclusive(async () => {
-          if (isSameWedding(get().workspaceStore?.getState().wedding, wedding)) return;
-          await showWorkspace(await openWorkspaceStore(wedding));
+          await deleteDiscardedWeddings();
+          await activateWedding(wedding);
         }),
+
+      /** Leaves the open family wedding for a local one, or for the `welcome` status. */
+      closeWedding: () => mutex.runExclusive(() => applySettings({ activeWedding: null })),
 
       /** Creates the local wedding `workspaceId` from the setup form's `values` and opens it. */
       createWedding: (workspaceId, values) =>
-        mutex.runExclusive(async () => {
-          const workspaceStore = await openLocalWorkspaceStore(services, {
-            userId: LOCAL_USER_ID,
-            workspaceId,
-          });
-          const { records, submitOperation } = workspaceStore.getState();
-          // An earlier attempt may have reached the disk although it reported failure.
-          if (!records.getWorkspace())
-            await submitOperation(buildWeddingOperation(workspaceId, values));
-          await showWorkspace(workspaceStore);
-        }),
+        mutex.runExclusive(() =>
+          runWithWorkspace({ userId: LOCAL_USER_ID, workspaceId }, async (workspaceStore) => {
+            const { wedding, records, submitOperation } = workspaceStore.getState();
+            // An earlier attempt may have reached the disk although it reported failure.
+            if (!records.getWorkspace())
+              await submitOperation(buildWeddingOperation(workspaceId, values));
+            await activateWedding(wedding);
+          }),
+        ),
 
-      /** Finishes the open wedding's writes and stops its background work. */
-      stopApp: () => mutex.runExclusive(() => get().workspaceStore?.getState().closeWorkspace()),
+      /** Deletes `weddings` from this device, and opens `nextWedding` if it is given. */
+      discardWeddings: (weddings, nextWedding) =>
+        mutex.runExclusive(() =>
+          applySettings(nextWedding ? { activeWedding: nextWedding } : {}, weddings),
+        ),
+
+      /** Forgets the signed-in account and closes its wedding; the arguments are as above. */
+      clearAccount: (weddingsToDiscard, nextWedding) =>
+        mutex.runExclusive(() =>
+          applySettings(
+            { account: null, ...(nextWedding && { activeWedding: nextWedding }) },
+            weddingsToDiscard,
+          ),
+        ),
+
+      /** Resolves to `{ wedding, name, isFamily, isOpen }` for each stored wedding that can be opened. */
+      listWeddings: async () =>
+        sortBy(await Promise.all((await listOpenableWeddings()).map(describeWedding)), 'name'),
+
+      /** Resolves to `runTask(workspaceStore)` for `wedding`, which need not be the open one. */
+      runWithWorkspace,
+
+      /** Finishes the open wedding's writes and stops all background work. */
+      stopApp: () =>
+        mutex.runExclusive(async () => {
+          set({ isRunning: false });
+          await releaseOpenStore?.();
+        }),
     };
   });
 }

@@ -1,0 +1,25 @@
+// The one error type that the cloud gateway rejects with.
+
+const RETRYABLE_CODES = ['unreachable', 'unauthenticated'];
+
+/** A failed cloud call. `code` is a refusal code of the server, or `unreachable`. */
+export class CloudError extends Error {
+  constructor(code, details = {}, options) {
+    super(`Cloud call failed with code ${code}: ${JSON.stringify(details)}`, options);
+    this.name = 'CloudError';
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** Converts an error of the Firebase SDK to a CloudError. */
+export function toCloudError(error) {
+  const { code, ...details } = error.details ?? {};
+  const defaultCode = error.code === 'permission-denied' ? 'permission_denied' : 'unreachable';
+  return new CloudError(code ?? defaultCode, details, { cause: error });
+}
+
+/** Returns whether `error` is a final answer of the server, which a retry would not change. */
+export function isRefusal(error) {
+  return error instanceof CloudError && !RETRYABLE_CODES.includes(error.code);
+}

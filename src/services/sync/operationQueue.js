@@ -1,0 +1,87 @@
+// The commits that move an operation through a replica's queue.
+
+import { applyDeviceOperation } from '../../domain/applyOperation';
+import { MAX_BATCH_BYTES, MAX_BATCH_OPERATIONS } from '../../domain/familyLimits';
+import { stampOperation } from '../../domain/operations';
+import { OperationRejection } from '../../domain/rejection';
+import { extendView } from './optimisticView';
+import { getAccess } from './replica';
+import { splitByLimits } from './splitByLimits';
+import { buildSyncOpValues } from './syncOps';
+
+const BATCH_LIMITS = { maxCount: MAX_BATCH_OPERATIONS, maxBytes: MAX_BATCH_BYTES };
+
+/**
+ * Returns the commit that queues `unstampedOperation` as `id`, with its `changedRecords`.
+ * Throws an OperationRejection when it does not apply to what the device shows.
+ */
+export function buildEnqueueCommit(state, unstampedOperation, { id, isAutomatic = false }) {
+  const { wedding, records, syncOps } = state;
+  const stamp = { id, actorId: wedding.userId, nowMs: Date.now() };
+  const operation = stampOperation(unstampedOperation, records, stamp);
+  const { rejection, changedRecords } = applyDeviceOperation(records, operation, {
+    workspaceId: wedding.workspaceId,
+    access: getAccess(state),
+  });
+  if (rejection) throw new OperationRejection(rejection.code, rejection.details);
+
+  const syncOp = {
+    id,
+    operation,
+    queue_index: (syncOps.at(-1)?.queue_index ?? 0) + 1,
+    state: 'pending',
+    is_automatic: isAutomatic,
+  };
+  return {
+    changedRecords,
+    values: buildSyncOpValues([syncOp], () => syncOp),
+    view: extendView(state, changedRecords),
+  };
+}
+
+/** Returns the commit that deletes the rejected operation `id`, with its `operation`, or null. */
+export function buildDismissCommit({ syncOps }, id) {
+  const syncOp = syncOps.find((other) => other.id === id && other.state === 'rejected');
+  if (!syncOp) return null;
+  return { operation: syncOp.operation, values: buildSyncOpValues([syncOp], () => null), view: {} };
+}
+
+/** Returns the commit that queues the rejected operation `id` again as `newId`, or null. */
+export function buildResendCommit(state, id, newId) {
+  const dismissal = buildDismissCommit(state, id);
+  if (!dismissal) return null;
+  const commit = buildEnqueueCommit(state, dismissal.operation, { id: newId });
+  return { ...commit, values: { ...dismissal.values, ...commit.values } };
+}
+
+/** Returns the SyncOps of the batch in flight. */
+export function listSentSyncOps({ syncOps }) {
+  return syncOps.filter(({ state }) => state === 'sent');
+}
+
+/** Returns the commit that forms the next batch, or null when one is in flight or none is due. */
+export function buildBatchCommit(state, batchId) {
+  const pendingSyncOps = state.syncOps
+    .filter((syncOp) => syncOp.state === 'pending')
+    .slice(0, MAX_BATCH_OPERATIONS);
+  if (pendingSyncOps.length === 0 || listSentSyncOps(state).length > 0) return null;
+
+  const operations = pendingSyncOps.map(({ operation }) => operation);
+  const [batchOperations] = splitByLimits(operations, BATCH_LIMITS);
+  const values = buildSyncOpValues(pendingSyncOps.slice(0, batchOperations.length), (syncOp) => ({
+    ...syncOp,
+    state: 'sent',
+    batch_id: batchId,
+  }));
+  return { values, view: {} };
+}
+
+/** Returns the commit that stores the server's answer to the batch of `syncOps`. */
+export function buildResultCommit(syncOps, { results, last_server_seq }) {
+  const values = buildSyncOpValues(syncOps, (syncOp) => {
+    const { rejection } = results[syncOps.indexOf(syncOp)];
+    if (!rejection) return { ...syncOp, state: 'accepted', last_server_seq };
+    return syncOp.is_automatic ? null : { ...syncOp, state: 'rejected', rejection };
+  });
+  return { values };
+}

@@ -1,0 +1,53 @@
+// Derives the state that screens read from a replica and its connection.
+
+import { shallow } from 'zustand/vanilla/shallow';
+import { isLive, isOffline } from '../services/sync/connectionStore';
+import { getAccess } from '../services/sync/replica';
+import { isUnconfirmed } from '../services/sync/syncOps';
+
+function keepIfEqual(previous, next) {
+  return shallow(previous, next) ? previous : next;
+}
+
+function getSyncState(replicaState, connectionState, pendingCount) {
+  if (replicaState.values.is_removed) return 'removed';
+  if (isOffline(connectionState)) return 'offline';
+  if (!isLive(connectionState, replicaState)) return 'connecting';
+  return pendingCount > 0 ? 'syncing' : 'synced';
+}
+
+function buildSync(previousSync, replicaState, connectionState) {
+  const { values, syncOps, pendingRecords } = replicaState;
+  const pendingCount = syncOps.filter(isUnconfirmed).length;
+  const pendingRecordIds = new Set(pendingRecords.map(({ id }) => id));
+  return {
+    state: getSyncState(replicaState, connectionState, pendingCount),
+    pendingCount,
+    pendingRecordIds: keepIfEqual(previousSync?.pendingRecordIds, pendingRecordIds),
+    firstSyncProgress: values.is_complete ? null : connectionState.firstSyncProgress,
+  };
+}
+
+/** Returns the derived fields. A field that is unchanged from `previous` keeps its identity. */
+export function deriveWorkspaceState(previous, { replicaState, connectionState, uploadState }) {
+  const { records, values, syncOps } = replicaState;
+  const fields = {
+    access: getAccess(replicaState),
+    sync: buildSync(previous.sync, replicaState, connectionState),
+    members: values.members.filter(({ status }) => status !== 'invited'),
+    invitations: values.members.filter(({ status }) => status === 'invited'),
+    rejectedOperations: syncOps.filter(({ state }) => state === 'rejected'),
+    failedUploadIds: uploadState.failedUploadIds,
+  };
+  const entries = Object.entries(fields).map(([name, value]) => [
+    name,
+    keepIfEqual(previous[name], value),
+  ]);
+  return { records, ...Object.fromEntries(entries) };
+}
+
+/** Returns the `notice` that summarises a batch's `notices`; a rejection outranks a lost edit. */
+export function summarizeNotices(notices) {
+  const [firstNotice] = [...notices.filter(({ kind }) => kind === 'rejected'), ...notices];
+  return { ...firstNotice, count: notices.filter(({ kind }) => kind === firstNotice.kind).length };
+}

@@ -1,0 +1,47 @@
+// The open workspace stores. A wedding's log allows one writer, so its users share one store.
+
+import { Mutex } from 'async-mutex';
+import { LOCAL_USER_ID } from '../domain/ids';
+import { getWeddingPrefix } from '../services/storage/storageFormat';
+import { openFamilyWorkspaceStore } from './familyWorkspaceStore';
+import { openLocalWorkspaceStore } from './localWorkspaceStore';
+
+/** Creates a reference-counted pool. Pair every `acquireStore` with a `releaseStore`. */
+export function createWorkspacePool(services) {
+  const mutex = new Mutex();
+  const entriesByPrefix = new Map();
+
+  async function closeEntry(prefix) {
+    const entry = entriesByPrefix.get(prefix);
+    entriesByPrefix.delete(prefix);
+    await entry?.store.getState().closeWorkspace();
+  }
+
+  return {
+    acquireStore: (wedding) =>
+      mutex.runExclusive(async () => {
+        const prefix = getWeddingPrefix(wedding);
+        if (!entriesByPrefix.has(prefix)) {
+          const isLocal = wedding.userId === LOCAL_USER_ID;
+          const openStore = isLocal ? openLocalWorkspaceStore : openFamilyWorkspaceStore;
+          const store = await openStore(services, wedding);
+          entriesByPrefix.set(prefix, { store, referenceCount: 0 });
+        }
+        const entry = entriesByPrefix.get(prefix);
+        entry.referenceCount += 1;
+        return entry.store;
+      }),
+
+    releaseStore: (store) =>
+      mutex.runExclusive(async () => {
+        const prefix = getWeddingPrefix(store.getState().wedding);
+        const entry = entriesByPrefix.get(prefix);
+        if (entry?.store !== store) return;
+        entry.referenceCount -= 1;
+        if (entry.referenceCount === 0) await closeEntry(prefix);
+      }),
+
+    /** Closes the store of `wedding` whoever holds it, as before deleting its keys. */
+    closeStore: (wedding) => mutex.runExclusive(() => closeEntry(getWeddingPrefix(wedding))),
+  };
+}
