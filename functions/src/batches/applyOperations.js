@@ -1,0 +1,82 @@
+// Applies a batch's operations in order, for as long as their writes fit in one transaction.
+
+import { applyOperation } from '../../../src/domain/applyOperation';
+import { getJsonByteLength } from '../../../src/domain/byteLength';
+import Draft from '../../../src/domain/Draft';
+import { RULES_BY_ENTITY } from '../../../src/domain/entities';
+import { idSchema } from '../../../src/domain/fieldSchemas';
+import { deriveId } from '../../../src/domain/ids';
+import { repairStrings } from '../repairStrings';
+
+// Firestore allows 10 MiB a transaction, and counts document names and index entries.
+const MAX_WRITE_BYTES = 7 * 1024 * 1024;
+const OVERHEAD_BYTES_PER_DOCUMENT = 1200;
+
+function getOperationId(operation) {
+  return idSchema.safeParse(operation?.id).data ?? null;
+}
+
+/** Returns the id of the audit entry that exists once `operation` has applied; null for a bad id. */
+export function getFirstAuditId(operation) {
+  const operationId = getOperationId(operation);
+  return operationId && deriveId(operationId, 'audit/0');
+}
+
+function buildRejection(code, details = {}) {
+  return { rejection: { code, details }, changedRecords: [], auditEntries: [], writeBytes: 0 };
+}
+
+// Never throws: an error would block the author's queue for good.
+function applyUntrustedOperation(records, operation, context) {
+  try {
+    const outcome = applyOperation(records, repairStrings(operation), context);
+    const documents = [...outcome.changedRecords, ...outcome.auditEntries];
+    const writeBytes =
+      getJsonByteLength(documents) + documents.length * OVERHEAD_BYTES_PER_DOCUMENT;
+    return writeBytes > MAX_WRITE_BYTES
+      ? buildRejection('operation_too_large')
+      : { ...outcome, writeBytes };
+  } catch (error) {
+    return { ...buildRejection('invalid_input'), error };
+  }
+}
+
+/**
+ * Applies the longest prefix of `operations` that fits in a transaction. Pure.
+ *
+ * @param context The context of `applyOperation`, with `storedAuditIds`: the results of
+ *   `getFirstAuditId` that are already stored.
+ * @returns `{ results, changedRecords, auditEntries, lastCashSeq, errors }`, where `errors` are the
+ *   unexpected exceptions that became rejections.
+ */
+export function applyOperations(records, operations, { storedAuditIds, ...context }) {
+  const overlay = new Draft(records, RULES_BY_ENTITY, {});
+  const usedAuditIds = new Set(storedAuditIds);
+  const outcomes = [];
+  let { lastCashSeq } = context;
+  let totalBytes = 0;
+  for (const operation of operations) {
+    const operationId = getOperationId(operation);
+    const outcome = usedAuditIds.has(getFirstAuditId(operation))
+      ? buildRejection('already_exists', { entity: 'operation', id: operationId })
+      : applyUntrustedOperation(overlay, operation, { ...context, lastCashSeq });
+    totalBytes += outcome.writeBytes;
+    if (totalBytes > MAX_WRITE_BYTES) break;
+
+    for (const record of outcome.changedRecords) overlay.writeRecord(record);
+    for (const entry of outcome.auditEntries) usedAuditIds.add(entry.id);
+    if (!outcome.rejection) lastCashSeq = outcome.lastCashSeq;
+    outcomes.push({ ...outcome, operationId });
+  }
+  return {
+    results: outcomes.map(({ operationId, rejection, auditEntries }) => ({
+      operation_id: operationId,
+      rejection,
+      is_superseded: auditEntries.some((entry) => entry.is_superseded),
+    })),
+    changedRecords: overlay.listWrites().map(({ after }) => after),
+    auditEntries: outcomes.flatMap(({ auditEntries }) => auditEntries),
+    lastCashSeq,
+    errors: outcomes.flatMap(({ error }) => error ?? []),
+  };
+}

@@ -1,0 +1,96 @@
+// Creates a workspace, and lists the workspaces and invitations of an account.
+
+import sortBy from 'lodash/sortBy';
+import { getVerifiedEmail } from './accounts/users';
+import { consumeRateLimits } from './rateLimits';
+import { createRefusal } from './refusal';
+import { listData } from './transactions';
+import { buildMembership, getWorkspaceReference, runInWorkspace } from './WorkspaceTransaction';
+
+/** Returns the query for the member documents, in any workspace, whose `field` equals `value`. */
+export function queryMembers(firestore, field, value) {
+  return firestore.collectionGroup('members').where(field, '==', value);
+}
+
+/** Creates an empty, unpaid workspace whose Admin is the caller. */
+export async function createWorkspace(services, caller, { workspace_id, name, display_name }) {
+  const email = await getVerifiedEmail(services, caller);
+  return runInWorkspace(services, caller, workspace_id, async (scope) => {
+    if (scope.workspace) {
+      if (scope.access.role !== 'admin') throw createRefusal('already_exists');
+      return { membership: buildMembership(scope.workspace, scope.member) };
+    }
+    await consumeRateLimits(services, scope.transaction, { workspacesPerUser: caller.userId });
+    const workspace = {
+      name,
+      plan: 'family',
+      plan_expires_at: null,
+      is_ready: false,
+      upload_id: null,
+      next_chunk_index: 0,
+      last_server_seq: 0,
+      last_audit_seq: 0,
+      last_cash_seq: 0,
+      created_by: caller.userId,
+      created_at: scope.now,
+    };
+    const member = {
+      id: caller.userId,
+      workspace_id,
+      user_id: caller.userId,
+      person_id: null,
+      display_name,
+      email,
+      role: 'admin',
+      status: 'active',
+      invited_by_name: null,
+      created_at: scope.now,
+    };
+    scope.transaction.create(scope.reference, workspace);
+    scope.saveMember(member);
+    return { membership: buildMembership(workspace, member) };
+  });
+}
+
+async function readMembership(firestore, member) {
+  const workspace = await getWorkspaceReference(firestore, member.workspace_id).get();
+  return buildMembership(workspace.data(), member);
+}
+
+async function readMembershipWithCounts(firestore, member) {
+  const [membership, members] = await Promise.all([
+    readMembership(firestore, member),
+    getWorkspaceReference(firestore, member.workspace_id).collection('members').get(),
+  ]);
+  const activeMembers = listByStatus(members, 'active');
+  return {
+    ...membership,
+    member_count: activeMembers.length,
+    admin_count: activeMembers.filter(({ role }) => role === 'admin').length,
+  };
+}
+
+function listByStatus(querySnapshot, status) {
+  return sortBy(
+    listData(querySnapshot).filter((member) => member.status === status),
+    'created_at',
+  );
+}
+
+/** Returns the caller's active `memberships` and pending `invitations`, oldest first. */
+export async function listMemberships(services, caller) {
+  const { firestore } = services;
+  const email = await getVerifiedEmail(services, caller);
+  const [own, addressed] = await Promise.all([
+    queryMembers(firestore, 'user_id', caller.userId).get(),
+    queryMembers(firestore, 'email', email).get(),
+  ]);
+  return {
+    memberships: await Promise.all(
+      listByStatus(own, 'active').map((member) => readMembershipWithCounts(firestore, member)),
+    ),
+    invitations: await Promise.all(
+      listByStatus(addressed, 'invited').map((member) => readMembership(firestore, member)),
+    ),
+  };
+}
