@@ -1,0 +1,36 @@
+// Jest projects that need the Firebase emulators. `npm run test:family` starts and stops them.
+
+const { projects, ...baseConfig } = require('./jest.config');
+
+process.env.METADATA_SERVER_DETECTION = 'none';
+// Keeps Node's fetch under jest-expo, which would otherwise install one backed by a native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const FIREBASE_MODULES = ['app', 'auth', 'firestore', 'functions']
+  .flatMap((name) => [`firebase/${name}`, `@firebase/${name}`])
+  .concat('@firebase/util');
+
+const phoneProject = projects.find(({ displayName }) => displayName === 'ios');
+
+module.exports = {
+  ...baseConfig,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/e2e/family/{server,sync}/**/*.test.js'],
+      // Babel turns a read of an EXPO_PUBLIC_ variable into an import of this ES module.
+      transformIgnorePatterns: ['node_modules/(?!expo/virtual/)'],
+    },
+    {
+      ...phoneProject,
+      displayName: 'app',
+      testMatch: ['<rootDir>/e2e/family/*.test.js'],
+      moduleNameMapper: {
+        ...phoneProject.moduleNameMapper,
+        // The Node builds, since the React Native builds need a phone's network stack.
+        ...Object.fromEntries(FIREBASE_MODULES.map((name) => [`^${name}$`, require.resolve(name)])),
+      },
+    },
+  ],
+};
