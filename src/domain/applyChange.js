@@ -1,24 +1,32 @@
 // Checks one change of an operation and writes it to the draft.
 
 import { getLatestAllowedDate } from './dates';
+import { SPENDING_REFERENCES } from './fieldSchemas';
 import { assertReversible } from './ledgerEntries';
 import { getDenialCode } from './permissions';
 import { OperationRejection, parseOrReject } from './rejection';
 import { findParent, restoreRecord, trashRecord } from './trash';
 
 const DEFAULT_ACTIONS = ['create', 'update', 'delete', 'restore'];
+const SPENDING_OPTION_RULES = { references: SPENDING_REFERENCES, dateFields: ['date'] };
 
-function parseFields(draft, rules, change) {
-  const fields = parseOrReject(rules.schema, change.fields);
-  for (const [field, entity] of Object.entries(rules.references ?? {})) {
+function assertReferencesAndDates(draft, { references = {}, dateFields = [] }, fields) {
+  for (const [field, entity] of Object.entries(references)) {
     if (fields[field] !== null) draft.requireRecord(entity, fields[field]);
   }
   const { today } = draft.context;
-  for (const field of rules.dateFields ?? []) {
+  for (const field of dateFields) {
     const isFuture = fields[field] !== null && fields[field] > today;
     if (isFuture && fields[field] > getLatestAllowedDate(today))
       throw new OperationRejection('date_too_far', { field });
   }
+}
+
+function parseFields(draft, rules, change) {
+  const fields = parseOrReject(rules.schema, change.fields);
+  assertReferencesAndDates(draft, rules, fields);
+  const spending = change.options?.spending;
+  if (spending) assertReferencesAndDates(draft, SPENDING_OPTION_RULES, spending);
   return fields;
 }
 

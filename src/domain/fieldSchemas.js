@@ -41,3 +41,6 @@ export const spendingFields = {
 };
 
 export const SPENDING_FIELD_NAMES = Object.keys(spendingFields);
+
+/** The entity that each id among `spendingFields` refers to. */
+export const SPENDING_REFERENCES = { event_id: 'event', payer_id: 'person' };

@@ -2,14 +2,15 @@
 
 const DEVANAGARI_ZERO_CODE_POINT = 0x0966;
 const PAISE_DIGIT_COUNT = 2;
+const MAX_AMOUNT_TEXT_LENGTH = 64;
 const UNIT_EXPONENTS = [
   { pattern: /^$/, exponent: 0 },
   { pattern: /^(k|thousand|ह\u091c\u093c?ार)$/, exponent: 3 },
   { pattern: /^(l|lakhs?|lacs?|लाख)$/, exponent: 5 },
   { pattern: /^(cr|crores?|करो\u0921\u093c?)$/, exponent: 7 },
 ];
-const CURRENCY_PREFIX = /^(-?)\s*(?:₹|rs\.?|inr|रु\.?)\s*/;
-const CURRENCY_SUFFIX = /(?:₹|rs\.?|inr|rupees?|रुपये|रुपए|रु\.?)? ?(?:\/[-=])?$/;
+const CURRENCY_PREFIX = /^(-?)\s*(?:[₹₨]|rs\.?|inr|रु\.?)\s*/;
+const CURRENCY_SUFFIX = /(?:[₹₨]|rs\.?|inr|rupees?|रुपये|रुपए|रु\.?)?\s?(?:\/[-=])?$/;
 const AMOUNT_PARTS = /^(-?)([\d,]*)(?:\.(\d*))?\s*([^\d.,]*)$/;
 const VALID_GROUPING = /^(\d*|[1-9]\d{0,2}(,\d{3})+|[1-9]\d?(,\d{2})+,\d{3})$/;
 
@@ -19,7 +20,7 @@ export function normalizeDigits(text) {
 }
 
 function stripCurrency(text) {
-  return normalizeDigits(text.normalize('NFKC'))
+  return normalizeDigits(text.normalize('NFC'))
     .toLowerCase()
     .replace('−', '-')
     .trim()
@@ -30,6 +31,7 @@ function stripCurrency(text) {
 
 /** Returns the paise in `text`, or null when `text` is not one unambiguous amount. */
 export function parseRupees(text) {
+  if (typeof text !== 'string' || text.trim().length > MAX_AMOUNT_TEXT_LENGTH) return null;
   const match = AMOUNT_PARTS.exec(stripCurrency(text));
   if (!match) return null;
 

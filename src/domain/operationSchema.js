@@ -15,6 +15,12 @@ import { MAX_CHANGES_PER_OPERATION } from './limits';
 
 const targetFields = { entity: z.enum(ENTITY_NAMES), id: idSchema };
 
+// No field holds a nested object, so measuring an operation's JSON cannot overflow the stack.
+const fieldsSchema = z.record(
+  z.string(),
+  z.union([z.string(), z.number(), z.boolean(), z.array(z.string())]).nullish(),
+);
+
 // Inputs for derived records that are not stored on the edited record itself.
 const optionsSchema = z.object({
   owner_name: nameSchema.optional(),
@@ -26,16 +32,18 @@ const changeSchema = z.discriminatedUnion('action', [
   z.object({
     action: z.enum(['create', 'update']),
     ...targetFields,
-    fields: z.looseObject({}),
+    fields: fieldsSchema,
     options: optionsSchema.optional(),
   }),
   z.object({ action: z.enum(['delete', 'restore']), ...targetFields }),
-  z.object({
-    action: z.literal('reverse'),
-    ...targetFields,
-    reason: noteSchema,
-    refund: refundSchema.optional(),
-  }),
+  z
+    .object({
+      action: z.literal('reverse'),
+      ...targetFields,
+      reason: noteSchema,
+      refund: refundSchema.optional(),
+    })
+    .refine((change) => !change.refund || change.entity === 'payment', { path: ['refund'] }),
 ]);
 
 export const operationSchema = z.object({

@@ -12,7 +12,9 @@ function listChildren(records, record) {
   const relation = CHILD_RELATIONS.find(({ parentEntity }) => parentEntity === record.entity);
   return [
     ...(relation ? records.findRecords(relation.childEntity, relation.field, record.id) : []),
-    ...records.findRecords('attachment', 'owner_id', record.id),
+    ...records
+      .findRecords('attachment', 'owner_id', record.id)
+      .filter((attachment) => attachment.owner_type === record.entity),
   ];
 }
 

@@ -7,6 +7,7 @@ import {
   idSchema,
   noteSchema,
   positivePaiseSchema,
+  SPENDING_REFERENCES,
   spendingFields,
 } from '../fieldSchemas';
 import { isCountedExpense } from '../ledgerSums';
@@ -42,12 +43,7 @@ function reconcileExpense(draft, savedExpense, previous, options) {
 
 export const expenseRules = {
   schema: expenseSchema,
-  references: {
-    category_id: 'category',
-    vendor_id: 'vendor',
-    event_id: 'event',
-    payer_id: 'person',
-  },
+  references: { category_id: 'category', vendor_id: 'vendor', ...SPENDING_REFERENCES },
   dateFields: ['date'],
   derivedDefaults: { payment_id: null, gold_purchase_id: null, shopping_item_id: null },
   afterSave: reconcileExpense,

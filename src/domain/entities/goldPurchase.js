@@ -10,6 +10,7 @@ import {
   nonNegativePaiseSchema,
   positivePaiseSchema,
   SPENDING_FIELD_NAMES,
+  SPENDING_REFERENCES,
   spendingFields,
 } from '../fieldSchemas';
 import { calculateGoldPayable, calculateGoldTotal, GOLD_PURITIES, toMilligrams } from '../gold';
@@ -72,12 +73,7 @@ function reconcileGoldPurchase(draft, purchase, previous, options) {
 
 export const goldPurchaseRules = {
   schema: goldPurchaseSchema,
-  references: {
-    category_id: 'category',
-    vendor_id: 'vendor',
-    event_id: 'event',
-    payer_id: 'person',
-  },
+  references: { category_id: 'category', vendor_id: 'vendor', ...SPENDING_REFERENCES },
   dateFields: ['date'],
   derivedDefaults: { total_paise: null, expense_id: null },
   afterSave: reconcileGoldPurchase,

@@ -10,6 +10,7 @@ import {
   nameSchema,
   noteSchema,
   positivePaiseSchema,
+  SPENDING_REFERENCES,
   spendingFields,
 } from '../fieldSchemas';
 import { OperationRejection } from '../rejection';
@@ -109,7 +110,7 @@ export function reversePayment(draft, payment, { reason, refund }) {
 export const paymentRules = {
   schema: paymentSchema,
   actions: ['create', 'reverse'],
-  references: { vendor_id: 'vendor', due_id: 'due', event_id: 'event', payer_id: 'person' },
+  references: { vendor_id: 'vendor', due_id: 'due', ...SPENDING_REFERENCES },
   dateFields: ['date'],
   derivedDefaults: {
     // Shared by the payments of one operation, their reversals and their retained amounts.
