@@ -14,6 +14,15 @@ export async function openLocalWorkspaceStore({ keyValueStorage, createId }, wed
   const commitLog = await openCommitLog(keyValueStorage, wedding);
   const snapshot = await commitLog.loadSnapshot();
   const mutex = new Mutex();
+  let isClosed = false;
+
+  // Once closed, the wedding may be open in another store, whose keys this one would overwrite.
+  function runWrite(write) {
+    return mutex.runExclusive(() => {
+      if (isClosed) throw new Error(`The store of workspaceId ${wedding.workspaceId} is closed`);
+      return write();
+    });
+  }
 
   function buildCloudMoveState(cloudMove) {
     return { cloudMove, access: { ...LOCAL_ACCESS, isMovingToCloud: cloudMove !== null } };
@@ -47,20 +56,24 @@ export async function openLocalWorkspaceStore({ keyValueStorage, createId }, wed
       ...buildCloudMoveState(snapshot.state.get('cloud_move') ?? null),
 
       /** Resolves to the changed records once durable; rejects with an OperationRejection or a storage error. */
-      submitOperation: (operation) => mutex.runExclusive(() => commitOperation(operation)),
+      submitOperation: (operation) => runWrite(() => commitOperation(operation)),
 
       /** Resolves to every audit entry, in no particular order. */
       loadAuditEntries: () => commitLog.loadAuditEntries(),
 
       /** Stores the progress of a move to the cloud. The wedding is read-only until it is null. */
       saveCloudMove: (cloudMove) =>
-        mutex.runExclusive(async () => {
+        runWrite(async () => {
           await commitLog.appendCommit({ state: { cloud_move: cloudMove } });
           set(buildCloudMoveState(cloudMove));
         }),
 
-      /** Resolves when every write has finished. */
-      closeWorkspace: () => mutex.runExclusive(commitLog.waitUntilIdle),
+      /** Resolves when every write has finished. Later writes reject. */
+      closeWorkspace: () =>
+        mutex.runExclusive(() => {
+          isClosed = true;
+          return commitLog.waitUntilIdle();
+        }),
     };
   });
 }

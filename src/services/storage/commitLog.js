@@ -7,6 +7,14 @@ import { formatLogKey, serializeLists } from './storageFormat';
 
 export const COMPACTION_THRESHOLD = 50;
 
+// A commit of several parts is merged at once, so that no launch has to read its audit entries.
+function isCompactionDue(parts) {
+  const commitParts = parts.filter(({ kind }) => kind === 'commit');
+  return (
+    commitParts.length >= COMPACTION_THRESHOLD || commitParts.some((part) => part.partCount > 1)
+  );
+}
+
 // The merged parts must include every record written after the oldest of them; otherwise a new
 // segment could place an old version of a record after a newer one.
 function selectPartsToMerge(parts) {
@@ -45,7 +53,6 @@ export async function openCommitLog(keyValueStorage, wedding) {
     lastSequence,
   } = await listLogParts(keyValueStorage, wedding);
 
-  // A write that reported failure may still have reached the disk, so it is removed before the next.
   async function removeAbandonedParts() {
     for (const { key } of abandonedParts) await keyValueStorage.removeItem(key);
     abandonedParts = [];
@@ -59,14 +66,19 @@ export async function openCommitLog(keyValueStorage, wedding) {
       return { ...part, key: formatLogKey(wedding, part) };
     });
     abandonedParts = newParts;
-    for (const { key, partIndex } of newParts)
-      await keyValueStorage.setItem(key, values[partIndex]);
+    try {
+      for (const part of newParts) await keyValueStorage.setItem(part.key, values[part.partIndex]);
+    } catch (error) {
+      // A failed write may still have reached the disk. The next write retries a failed removal.
+      await removeAbandonedParts().catch(() => {});
+      throw error;
+    }
     abandonedParts = [];
     parts = parts.concat(newParts);
   }
 
   async function compactIfNeeded() {
-    if (parts.filter(({ kind }) => kind === 'commit').length < COMPACTION_THRESHOLD) return;
+    if (!isCompactionDue(parts)) return;
     const mergedParts = selectPartsToMerge(parts);
     for (const { kind, value } of serializeSegments(
       await replayParts(keyValueStorage, mergedParts),

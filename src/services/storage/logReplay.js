@@ -1,27 +1,49 @@
 // Reads the parts of a commit log and folds them into current data.
 
 import countBy from 'lodash/countBy';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { getWeddingPrefix, parseLogKey, parseStoredValue, StoredDataError } from './storageFormat';
 
-/**
- * Lists the keys of `wedding` in write order. `incompleteParts` belong to a commit that was
- * interrupted before its last part and was therefore never acknowledged.
- */
-export async function listLogParts(keyValueStorage, wedding) {
-  const prefix = getWeddingPrefix(wedding);
-  const keys = (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const unknownKey = keys.find((key) => !parseLogKey(key));
-  if (unknownKey) throw new StoredDataError('newer_format', unknownKey);
+function getEntryName({ sequence, kind }) {
+  return `${sequence}.${kind}`;
+}
 
-  const parts = sortBy(keys.map(parseLogKey), ['sequence', 'partIndex']);
-  const partCountBySequence = countBy(parts, 'sequence');
-  const isComplete = (part) => partCountBySequence[part.sequence] === part.partCount;
-  return {
-    completeParts: parts.filter(isComplete),
-    incompleteParts: parts.filter((part) => !isComplete(part)),
-    lastSequence: parts.at(-1)?.sequence ?? 0,
-  };
+/**
+ * Sorts the keys of `wedding` among `allKeys` into write order. `incompleteParts` belong to an
+ * entry that lacks a part, and `unknownKeys` are those that this build does not write.
+ */
+export function classifyLogKeys(allKeys, wedding) {
+  const prefix = getWeddingPrefix(wedding);
+  const [knownKeys, unknownKeys] = partition(
+    allKeys.filter((key) => key.startsWith(prefix)),
+    parseLogKey,
+  );
+  const parts = sortBy(knownKeys.map(parseLogKey), ['sequence', 'partIndex']);
+  const partCountByEntry = countBy(parts, getEntryName);
+  const [completeParts, incompleteParts] = partition(
+    parts,
+    (part) => partCountByEntry[getEntryName(part)] === part.partCount,
+  );
+  return { completeParts, incompleteParts, unknownKeys, lastSequence: parts.at(-1)?.sequence ?? 0 };
+}
+
+// An interrupted write is the last entry, and an interrupted removal precedes the segments that
+// replace it. Any other incomplete entry was acknowledged and has lost a part since.
+function findDamagedPart({ completeParts, incompleteParts, lastSequence }) {
+  const lastSegment = completeParts.findLast(({ kind }) => kind !== 'commit');
+  return incompleteParts.find(
+    ({ sequence }) => sequence > (lastSegment?.sequence ?? 0) && sequence < lastSequence,
+  );
+}
+
+/** Resolves to the classified keys of `wedding`, or rejects with a StoredDataError. */
+export async function listLogParts(keyValueStorage, wedding) {
+  const log = classifyLogKeys(await keyValueStorage.getAllKeys(), wedding);
+  if (log.unknownKeys.length > 0) throw new StoredDataError('newer_format', log.unknownKeys[0]);
+  const damagedPart = findDamagedPart(log);
+  if (damagedPart) throw new StoredDataError('unreadable', damagedPart.key);
+  return log;
 }
 
 /**

@@ -39,7 +39,8 @@ export async function openSettingsStorage(keyValueStorage) {
     );
     const previousKey = replaceableKey;
     replaceableKey = key;
-    if (previousKey) await keyValueStorage.removeItem(previousKey);
+    // The settings are stored by now, and a leftover older key is never read.
+    if (previousKey) await keyValueStorage.removeItem(previousKey).catch(() => {});
   }
 
   return { settings: settings ?? {}, saveSettings };

@@ -1,12 +1,17 @@
 // The keys and values of on-device storage.
 
+import { getJsonByteLength } from '../../domain/byteLength';
+
 export const FORMAT_VERSION = 1;
 export const KEY_ROOT = 'toran/';
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a value of this length is under 512 KB.
 const MAX_VALUE_LENGTH = 170_000;
+// A single item above MAX_VALUE_LENGTH gets a value of its own, if it is within this size.
+const MAX_ITEM_BYTES = 500 * 1024;
 const SEQUENCE_DIGIT_COUNT = 10;
-const LOG_KEY_PATTERN = /^toran\/weddings\/([^/]+)\/([^/]+)\/(\d+)\.([a-z]+)\.(\d+)-(\d+)$/;
+const WEDDING_KEY_PATTERN = /^toran\/weddings\/([^/]+)\/([^/]+)\//;
+const PART_NAME_PATTERN = /\/(\d+)\.(commit|records|audit|state)\.(\d+)-(\d+)$/;
 
 /** Stored data that this build cannot read. `code` is `unreadable` or `newer_format`. */
 export class StoredDataError extends Error {
@@ -32,14 +37,19 @@ export function formatLogKey(wedding, { sequence, kind, partIndex, partCount }) 
   return `${getWeddingPrefix(wedding)}${formatSequence(sequence)}.${kind}.${partIndex}-${partCount}`;
 }
 
-/** The inverse of `formatLogKey`; returns null for any other key. */
+/** Returns the `{ userId, workspaceId }` that `key` belongs to, or null for any other key. */
+export function parseWeddingKey(key) {
+  const match = WEDDING_KEY_PATTERN.exec(key);
+  return match && { userId: match[1], workspaceId: match[2] };
+}
+
+/** Returns the part that a wedding's `key` names, or null when `formatLogKey` did not write it. */
 export function parseLogKey(key) {
-  const match = LOG_KEY_PATTERN.exec(key);
+  const match = PART_NAME_PATTERN.exec(key);
   if (!match) return null;
-  const [, userId, workspaceId, sequence, kind, partIndex, partCount] = match;
+  const [, sequence, kind, partIndex, partCount] = match;
   return {
     key,
-    wedding: { userId, workspaceId },
     sequence: Number(sequence),
     kind,
     partIndex: Number(partIndex),
@@ -61,6 +71,9 @@ export function serializeLists(itemsByList) {
   for (const [name, items] of Object.entries(itemsByList)) {
     for (const item of items) {
       const json = JSON.stringify(item);
+      if (json.length > MAX_VALUE_LENGTH && getJsonByteLength(item) > MAX_ITEM_BYTES) {
+        throw new RangeError(`An item of ${name} exceeds ${MAX_ITEM_BYTES} bytes`);
+      }
       if (partLength + json.length > MAX_VALUE_LENGTH) {
         parts.push({});
         partLength = 0;

@@ -2,23 +2,24 @@
 
 import uniqBy from 'lodash/uniqBy';
 import { openCommitLog } from './commitLog';
-import { listLogParts } from './logReplay';
-import { getWeddingPrefix, parseLogKey } from './storageFormat';
+import { classifyLogKeys } from './logReplay';
+import { getWeddingPrefix, parseWeddingKey } from './storageFormat';
 
 /** Returns whether two `{ userId, workspaceId }` descriptors name the same stored wedding. */
 export function isSameWedding(first, second) {
   return first?.userId === second?.userId && first?.workspaceId === second?.workspaceId;
 }
 
-/** Resolves to `{ userId, workspaceId }` for every wedding that has a complete commit. */
+/**
+ * Resolves to `{ userId, workspaceId }` for every stored wedding, unreadable ones included. A
+ * wedding whose first commit was interrupted is not stored.
+ */
 export async function listStoredWeddings(keyValueStorage) {
-  const parts = (await keyValueStorage.getAllKeys()).map(parseLogKey).filter(Boolean);
-  const weddings = uniqBy(
-    parts.map((part) => part.wedding),
-    getWeddingPrefix,
-  );
-  const logs = await Promise.all(weddings.map((wedding) => listLogParts(keyValueStorage, wedding)));
-  return weddings.filter((wedding, index) => logs[index].completeParts.length > 0);
+  const keys = await keyValueStorage.getAllKeys();
+  return uniqBy(keys.map(parseWeddingKey).filter(Boolean), getWeddingPrefix).filter((wedding) => {
+    const { completeParts, unknownKeys } = classifyLogKeys(keys, wedding);
+    return completeParts.length > 0 || unknownKeys.length > 0;
+  });
 }
 
 /** Resolves to the workspace record of a stored wedding, or null before its first sync. */
