@@ -1,8 +1,7 @@
 // An immutable snapshot of a wedding's records. Unchanged tables keep their identity.
 
-import groupBy from 'lodash/groupBy';
 import { accumulateRecord, copySums } from './ledgerSums';
-import RecordTable from './RecordTable';
+import RecordTable, { buildIndex } from './RecordTable';
 
 const EMPTY_TABLE = new RecordTable();
 
@@ -48,15 +47,12 @@ export default class RecordSet {
     if (changedRecords.length === 0) return this;
     const tablesByEntity = { ...this.tablesByEntity };
     const sums = copySums(this.sums);
-    for (const [entity, entityRecords] of Object.entries(groupBy(changedRecords, 'entity'))) {
-      const previousTable = this.getTable(entity);
-      const table = previousTable.mergeRecords(entityRecords);
-      for (const id of new Set(entityRecords.map((record) => record.id))) {
-        const previous = previousTable.getRecord(id);
-        if (previous) accumulateRecord(sums, previous, -1);
-        accumulateRecord(sums, table.getRecord(id), 1);
-      }
-      tablesByEntity[entity] = table;
+    const updateSums = (previous, record) => {
+      if (previous) accumulateRecord(sums, previous, -1);
+      accumulateRecord(sums, record, 1);
+    };
+    for (const [entity, entityRecords] of buildIndex(changedRecords, 'entity')) {
+      tablesByEntity[entity] = this.getTable(entity).mergeRecords(entityRecords, updateSums);
     }
     return new RecordSet(tablesByEntity, sums);
   }
@@ -66,7 +62,7 @@ export default class RecordSet {
     if (removedRecords.length === 0) return this;
     const tablesByEntity = { ...this.tablesByEntity };
     const sums = copySums(this.sums);
-    for (const [entity, entityRecords] of Object.entries(groupBy(removedRecords, 'entity'))) {
+    for (const [entity, entityRecords] of buildIndex(removedRecords, 'entity')) {
       const recordsById = new Map(this.getTable(entity).recordsById);
       for (const { id } of entityRecords) {
         if (recordsById.has(id)) accumulateRecord(sums, recordsById.get(id), -1);

@@ -4,12 +4,13 @@ const NO_RECORDS = Object.freeze([]);
 // Above this many changed records, rebuilding an index is cheaper than copying its buckets.
 const MAX_INDEX_UPDATE_COUNT = 50;
 
-function buildIndex(records, field) {
+/** Returns a Map from each truthy value of `field` to the `records` that hold it. */
+export function buildIndex(records, field) {
   const index = new Map();
   for (const record of records) {
-    if (!record[field]) continue;
-    if (!index.has(record[field])) index.set(record[field], []);
-    index.get(record[field]).push(record);
+    const bucket = index.get(record[field]);
+    if (bucket) bucket.push(record);
+    else if (record[field]) index.set(record[field], [record]);
   }
   return index;
 }
@@ -56,16 +57,20 @@ export default class RecordTable {
     return this.indexesByField.get(field).get(value) ?? NO_RECORDS;
   }
 
-  /** Returns a new table in which `changedRecords` are added or replaced by id. */
-  mergeRecords(changedRecords) {
+  /**
+   * Returns a new table in which `changedRecords` are added or replaced by id. Calls
+   * `onMerge(previous, record)` for each; `previous` is undefined for a new id.
+   */
+  mergeRecords(changedRecords, onMerge) {
     const recordsById = new Map(this.recordsById);
     const retainedIndexes =
       changedRecords.length <= MAX_INDEX_UPDATE_COUNT ? [...this.indexesByField] : [];
     const indexes = retainedIndexes.map(([field, index]) => [field, new Map(index)]);
     for (const record of changedRecords) {
-      for (const [field, index] of indexes)
-        updateIndex(index, field, recordsById.get(record.id), record);
+      const previous = recordsById.get(record.id);
+      for (const [field, index] of indexes) updateIndex(index, field, previous, record);
       recordsById.set(record.id, record);
+      onMerge(previous, record);
     }
     return new RecordTable(recordsById, new Map(indexes));
   }
