@@ -1,0 +1,18 @@
+// A round tick box.
+
+import IconButton from './IconButton';
+
+/** Calls `onChange` with the new state. */
+export default function Checkbox({ label, isChecked, isDisabled = false, onChange }) {
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={isChecked}
+      label={label}
+      icon={isChecked ? 'check-circle' : 'checkbox-blank-circle-outline'}
+      color={isChecked ? 'primary' : 'textSecondary'}
+      disabled={isDisabled}
+      onPress={() => onChange(!isChecked)}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+// Lays out chips: wrapped in a form, or on one scrolling line above a list.
+
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/theme';
+
+/** With `isScrollable`, the line extends past the screen's padding to its edges. */
+export default function ChipRow({ isScrollable, children, ...viewProps }) {
+  const row = (
+    <View style={[styles.row, isScrollable ? styles.line : styles.wrapped]} {...viewProps}>
+      {children}
+    </View>
+  );
+  if (!isScrollable) return row;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      {row}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  wrapped: { flexWrap: 'wrap' },
+  line: { paddingHorizontal: SPACING.screen },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.screen },
+});

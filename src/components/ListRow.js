@@ -1,0 +1,80 @@
+// One row of a card or list.
+
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/**
+ * `leading` (a disc) and `trailing` (an amount, a badge) are part of the pressable area, and
+ * `children` go under the subtitle. `control` (before) and `action` (after) are separate buttons.
+ * When space runs out, `trailing` wraps under the text, so an amount is never truncated.
+ */
+export default function ListRow({
+  leading,
+  title,
+  titleColor,
+  subtitle,
+  trailing,
+  control,
+  action,
+  hasChevron,
+  children,
+  ...touchableProps
+}) {
+  const Body = touchableProps.onPress ? Touchable : View;
+  return (
+    <View style={[styles.row, control && styles.rowWithControl, action && styles.rowWithAction]}>
+      {control}
+      <Body
+        style={[styles.body, control && styles.bodyAfterControl, action && styles.bodyBeforeAction]}
+        {...touchableProps}
+      >
+        {leading}
+        <View style={styles.content}>
+          <View style={styles.text}>
+            <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+                {subtitle}
+              </AppText>
+            )}
+            {children}
+          </View>
+          {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+        </View>
+        {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+      </Body>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  rowWithControl: { paddingLeft: SPACING.xs },
+  rowWithAction: { paddingRight: SPACING.md },
+  body: {
+    flex: 1,
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  bodyAfterControl: { paddingLeft: 0 },
+  bodyBeforeAction: { paddingRight: SPACING.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 108, alignItems: 'flex-start' },
+  trailing: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,17 @@
+// A row with an on/off switch.
+
+import { Switch } from 'react-native-paper';
+import ListRow from './ListRow';
+
+/** Calls `onChange` with the new state. */
+export default function SwitchRow({ title, isOn, isDisabled, onChange, ...rowProps }) {
+  return (
+    <ListRow
+      title={title}
+      action={
+        <Switch aria-label={title} value={isOn} disabled={isDisabled} onValueChange={onChange} />
+      }
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+// The text state of an amount field whose form value is integer paise.
+
+import { useState } from 'react';
+import { formatRupees } from '../../domain/money';
+import { readAmountText, regroupAmountText } from '../../utils/amountText';
+
+/** Returns TextInput props. `paise` is null while the field is empty and NaN while it is invalid. */
+export function useAmountInput(paise, onChange) {
+  const [typedText, setTypedText] = useState('');
+  const formattedText = Number.isInteger(paise) ? formatRupees(paise) : '';
+  // The typed text stands until the form is given another value, by an amount chip for example.
+  const text = Object.is(readAmountText(typedText), paise) ? typedText : formattedText;
+
+  function handleChangeText(nextText) {
+    const regroupedText = regroupAmountText(text, nextText);
+    setTypedText(regroupedText);
+    onChange(readAmountText(regroupedText));
+  }
+
+  return {
+    value: text,
+    onChangeText: handleChangeText,
+    inputMode: 'decimal',
+    placeholder: '₹0',
+    autoComplete: 'off',
+  };
+}

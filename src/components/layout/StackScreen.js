@@ -1,0 +1,32 @@
+// A stacked screen: a top bar, content that does its own scrolling, and an optional footer.
+
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { SPACING } from '../../constants/theme';
+import Footer from './Footer';
+import Screen from './Screen';
+import { useShell } from './ShellContext';
+import TopBar from './TopBar';
+import { useBottomInset } from './useBottomInset';
+
+/** Takes the props of TopBar. With `isGradient`, start the content with a Hero. */
+export default function StackScreen({ footer, children, ...topBarProps }) {
+  const { banner } = useShell();
+  const bottomInset = useBottomInset();
+  return (
+    <Screen hasGradientTop={topBarProps.isGradient}>
+      <TopBar {...topBarProps} />
+      {banner && !topBarProps.isGradient && <View style={styles.banner}>{banner}</View>}
+      {children}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <Footer>{footer}</Footer>
+        </KeyboardStickyView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.md },
+});

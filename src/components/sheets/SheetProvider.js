@@ -1,0 +1,64 @@
+// Shows one sheet at a time above the app.
+
+import { useMemo, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import ConfirmationSheet from './ConfirmationSheet';
+import OptionSheet from './OptionSheet';
+import { SheetContext } from './SheetContext';
+import SheetModal from './SheetModal';
+import TextSheet from './TextSheet';
+
+/**
+ * `DatePicker` takes `{ mode, title, value, onClose }`. When it has `isSystemDialog` set, it draws
+ * its own dialog; otherwise it is shown in a sheet. `isDialog` centres sheets, for a desktop.
+ */
+export default function SheetProvider({ DatePicker, isDialog = false, children }) {
+  const [request, setRequest] = useState(null);
+  const isOpenRef = useRef(false);
+
+  const sheets = useMemo(() => {
+    async function openSheet(Component, props) {
+      // A double tap would otherwise open the same sheet twice.
+      if (isOpenRef.current) return null;
+      isOpenRef.current = true;
+      Keyboard.dismiss();
+      const result = await new Promise((resolve) => {
+        setRequest((previous) => ({ key: (previous?.key ?? 0) + 1, Component, props, resolve }));
+      });
+      isOpenRef.current = false;
+      setRequest((previous) => ({ key: previous.key }));
+      return result;
+    }
+    return {
+      openSheet,
+      askConfirmation: async (props) => (await openSheet(ConfirmationSheet, props)) === true,
+      askText: (props) => openSheet(TextSheet, props),
+      chooseOption: (props) => openSheet(OptionSheet, props),
+      chooseDate: (props) => openSheet(DatePicker, { ...props, mode: 'date' }),
+      chooseTime: (props) => openSheet(DatePicker, { ...props, mode: 'time' }),
+    };
+  }, [DatePicker]);
+
+  const { key, Component, props, resolve } = request ?? {};
+  return (
+    <SheetContext value={sheets}>
+      <View aria-hidden={Boolean(Component)} style={styles.app}>
+        {children}
+      </View>
+      {Component?.isSystemDialog && <Component key={key} {...props} onClose={resolve} />}
+      {Component && !Component.isSystemDialog && (
+        <SheetModal
+          key={key}
+          label={props?.title}
+          isDialog={isDialog}
+          renderContent={(onClose) => <Component {...props} onClose={onClose} />}
+          onClosed={resolve}
+        />
+      )}
+    </SheetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+});

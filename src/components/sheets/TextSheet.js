@@ -1,0 +1,41 @@
+// Asks for one line of text.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { nameSchema } from '../../domain/fieldSchemas';
+import Button from '../Button';
+import TextField from '../forms/TextField';
+import SheetContent from './SheetContent';
+
+/** Closes with the text once `schema` accepts it. */
+export default function TextSheet({
+  title,
+  label,
+  value = '',
+  schema = nameSchema,
+  confirmLabel,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const form = useForm({
+    defaultValues: { text: value },
+    resolver: zodResolver(z.object({ text: schema })),
+  });
+  const handleSubmit = form.handleSubmit(({ text }) => onClose(text));
+  return (
+    <SheetContent title={title} onClose={onClose}>
+      <FormProvider {...form}>
+        <TextField
+          name="text"
+          label={label}
+          autoFocus
+          autoCapitalize="words"
+          onSubmitEditing={handleSubmit}
+        />
+      </FormProvider>
+      <Button label={confirmLabel ?? t('actions.save')} onPress={handleSubmit} />
+    </SheetContent>
+  );
+}

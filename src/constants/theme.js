@@ -1,0 +1,128 @@
+// Design tokens, and the light and dark Paper themes built from them.
+
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24 };
+export const RADII = { field: 12, button: 14, card: 16, sheet: 28, pill: 999 };
+export const MIN_TOUCH_SIZE = 48;
+
+export const TYPOGRAPHY = {
+  display: { fontSize: 48, lineHeight: 58, fontWeight: '700', letterSpacing: -1 },
+  headline: { fontSize: 38, lineHeight: 46, fontWeight: '700', letterSpacing: -0.8 },
+  title: { fontSize: 28, lineHeight: 38, fontWeight: '700', letterSpacing: -0.5 },
+  heading: { fontSize: 22, lineHeight: 30, fontWeight: '700', letterSpacing: -0.3 },
+  subheading: { fontSize: 18, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },
+  body: { fontSize: 15, lineHeight: 22, fontWeight: '400' },
+  bodyStrong: { fontSize: 15, lineHeight: 22, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 19, fontWeight: '400' },
+  captionStrong: { fontSize: 13, lineHeight: 19, fontWeight: '600' },
+  label: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
+};
+
+export const BRAND_COLORS = {
+  marigold: '#FF9A1F',
+  turmeric: '#FFC83D',
+  leaf: '#4CB872',
+  ink: '#5A4FC0',
+};
+
+const SHARED_COLORS = {
+  accent: '#FFC83D',
+  onAccent: '#1F2637',
+  onGradient: '#FFFFFF',
+  onGradientAccent: '#FFDE85',
+  gradientControl: 'rgba(23, 26, 58, 0.22)',
+  gradientTrack: 'rgba(255, 255, 255, 0.28)',
+  backdrop: '#0B0C16',
+  transparent: 'transparent',
+};
+
+const LIGHT_COLORS = {
+  primary: '#4F5BD5',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#ECEEFD',
+  gradientStart: '#4F5BD5',
+  gradientEnd: '#6B3FA0',
+  background: '#F6F7FC',
+  surface: '#FFFFFF',
+  text: '#1F2637',
+  textSecondary: '#5A667A',
+  border: '#E2E6F0',
+  neutral: '#556074',
+  neutralContainer: '#E6E9F2',
+  success: '#17713F',
+  successContainer: '#E3F5EA',
+  warning: '#8A5200',
+  warningContainer: '#FFF1D6',
+  error: '#BE2A37',
+  onError: '#FFFFFF',
+  errorContainer: '#FDEBED',
+  orange: '#E0662B',
+  gold: '#B58100',
+  indigo: '#5865E0',
+  pink: '#D6458A',
+  purple: '#9558D6',
+  teal: '#12909E',
+  blue: '#2483D6',
+  green: '#35944A',
+  coral: '#DB5057',
+  brown: '#A3673A',
+};
+
+const DARK_COLORS = {
+  primary: '#A9B1FF',
+  onPrimary: '#171A3A',
+  primaryContainer: '#282C52',
+  gradientStart: '#343C9C',
+  gradientEnd: '#4A2A74',
+  background: '#11121D',
+  surface: '#1C1E2E',
+  text: '#EEF0F8',
+  textSecondary: '#A4ACC2',
+  border: '#2E3148',
+  neutral: '#B0B7CB',
+  neutralContainer: '#2E3148',
+  success: '#6FD79B',
+  successContainer: '#16301F',
+  warning: '#FFC65C',
+  warningContainer: '#382A0E',
+  error: '#FF8F98',
+  onError: '#3D1A1F',
+  errorContainer: '#3D1A1F',
+  orange: '#F08650',
+  gold: '#DDAA2B',
+  indigo: '#8792FA',
+  pink: '#EE72AC',
+  purple: '#B583EC',
+  teal: '#35B8C6',
+  blue: '#58A8F0',
+  green: '#5CBF72',
+  coral: '#F47C82',
+  brown: '#CC9466',
+};
+
+function createTheme(baseTheme, colors, shadows) {
+  return {
+    ...baseTheme,
+    fonts: configureFonts({ config: { fontFamily: 'System' } }),
+    colors: {
+      ...baseTheme.colors,
+      ...SHARED_COLORS,
+      ...colors,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.textSecondary,
+      outlineVariant: colors.border,
+    },
+    shadows,
+  };
+}
+
+export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS, {
+  card: '0 2px 8px rgba(31, 38, 55, 0.05)',
+  raised: '0 8px 20px rgba(58, 52, 150, 0.28)',
+});
+
+export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS, {
+  card: '0 2px 8px rgba(0, 0, 0, 0.2)',
+  raised: '0 8px 20px rgba(0, 0, 0, 0.5)',
+});

@@ -1,0 +1,43 @@
+// Reads and writes the open wedding, in free and family mode alike.
+
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { useWorkspaceStore } from '../contexts/WorkspaceContext';
+import { buildOperation } from '../domain/operations';
+
+/** Returns `selector(state)` of the open wedding's store. */
+export function useWorkspace(selector) {
+  return useStore(useWorkspaceStore(), selector);
+}
+
+/**
+ * Returns the wedding's RecordSet. A hidden screen is not subscribed, so a save recomputes only
+ * the visible one. Call it in a screen and pass records down; a row that calls it re-renders on
+ * every save.
+ */
+export function useRecords() {
+  const store = useWorkspaceStore();
+  const isFocused = useIsFocused();
+  const subscribeWhileFocused = useCallback(
+    (listener) => (isFocused ? store.subscribe(listener) : () => {}),
+    [store, isFocused],
+  );
+  return useSyncExternalStore(subscribeWhileFocused, () => store.getState().records);
+}
+
+/** Returns the Person of the user who is using the app. */
+export function useCurrentPerson() {
+  return useWorkspace(
+    ({ records, access }) => records.findRecords('person', 'user_id', access.userId)[0] ?? null,
+  );
+}
+
+/** Returns `submitChanges(...changes)`, which saves them as one operation. */
+export function useSubmitChanges() {
+  const submitOperation = useWorkspace((state) => state.submitOperation);
+  return useCallback(
+    (...changes) => submitOperation(buildOperation(...changes)),
+    [submitOperation],
+  );
+}

@@ -1,0 +1,3 @@
+// Routes of sign-in, the workspace and sync.
+
+export const FAMILY_ROUTES = [];

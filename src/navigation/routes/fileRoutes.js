@@ -1,0 +1,3 @@
+// Routes of attachments and backup.
+
+export const FILE_ROUTES = [];

@@ -1,0 +1,3 @@
+// Routes of spreadsheet import and search.
+
+export const IMPORT_ROUTES = [];

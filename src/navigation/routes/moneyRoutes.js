@@ -1,0 +1,3 @@
+// Routes of expenses, payments and cash.
+
+export const MONEY_ROUTES = [];

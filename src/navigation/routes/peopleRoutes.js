@@ -1,0 +1,3 @@
+// Routes of people and settling up.
+
+export const PEOPLE_ROUTES = [];

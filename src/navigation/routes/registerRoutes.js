@@ -1,0 +1,3 @@
+// Routes of gold, shopping and gifts.
+
+export const REGISTER_ROUTES = [];

@@ -1,0 +1,3 @@
+// Routes of reports and statements.
+
+export const REPORT_ROUTES = [];

@@ -1,0 +1,3 @@
+// Routes of events and tasks.
+
+export const SCHEDULE_ROUTES = [];

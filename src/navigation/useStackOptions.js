@@ -1,0 +1,16 @@
+// Transitions of the stack navigators.
+
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** Returns the options of every stacked screen, and the additions for a form. */
+export function useStackOptions() {
+  const isReducedMotion = useReducedMotion();
+  return {
+    screenOptions: {
+      headerShown: false,
+      cardStyle: { flex: 1 },
+      animation: isReducedMotion ? 'none' : 'default',
+    },
+    formOptions: isReducedMotion ? {} : { animation: 'fade_from_bottom' },
+  };
+}

@@ -1,0 +1,24 @@
+// The real services of the phone app.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
+import NativeDatePicker from './NativeDatePicker';
+
+/** Returns everything that App needs from the device. */
+export function createPhoneServices() {
+  return {
+    keyValueStorage: AsyncStorage,
+    createId: randomUUID,
+    getDeviceLanguage: () => getLocales()[0].languageCode,
+    // A phone without a vibration motor rejects; the toast still confirms the save.
+    playSuccessHaptic: () => impactAsync(ImpactFeedbackStyle.Light).catch(() => {}),
+    copyText: (text) => setStringAsync(text),
+    openUrl: (url) => Linking.openURL(url),
+    openSystemSettings: () => Linking.openSettings(),
+    DatePicker: NativeDatePicker,
+  };
+}

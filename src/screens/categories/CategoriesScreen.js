@@ -1,0 +1,88 @@
+// Every category with its budget and spending.
+
+import { useNavigation } from '@react-navigation/native';
+import sumBy from 'lodash/sumBy';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import BudgetRow from '../../components/BudgetRow';
+import EmptyState from '../../components/EmptyState';
+import FloatingButton from '../../components/FloatingButton';
+import GradientCard from '../../components/GradientCard';
+import HeadlineAmount from '../../components/HeadlineAmount';
+import StackScreen from '../../components/layout/StackScreen';
+import RecordList from '../../components/RecordList';
+import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import { formatRupees } from '../../domain/money';
+import { listCategoryTotals } from '../../domain/totals';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { usePermissions } from '../../hooks/usePermissions';
+import { useRecords } from '../../hooks/useWorkspace';
+
+const ALLOCATION_KEY_BY_SIGN = { '-1': 'overAllocated', 0: 'fullyAllocated', 1: 'unallocated' };
+
+function AllocationCard({ records }) {
+  const { t } = useTranslation('categories');
+  const budgetPaise = records.getWorkspace().budget_paise;
+  const allocatedPaise = sumBy(records.listActive('category'), 'budget_paise');
+  const unallocatedPaise = budgetPaise - allocatedPaise;
+  const amounts = {
+    amount: formatRupees(Math.abs(unallocatedPaise)),
+    budget: formatRupees(budgetPaise),
+  };
+  return (
+    <GradientCard>
+      <HeadlineAmount label={t('allocated')} paise={allocatedPaise} />
+      <AppText variant="caption" color="onGradient">
+        {t(ALLOCATION_KEY_BY_SIGN[Math.sign(unallocatedPaise)], amounts)}
+      </AppText>
+    </GradientCard>
+  );
+}
+
+/** A trashed category is listed while it has spending, so that the rows add up to the total spent. */
+export default function CategoriesScreen() {
+  const { t } = useTranslation('categories');
+  const navigation = useNavigation();
+  const openRecord = useOpenRecord();
+  const records = useRecords();
+  const { canEditWedding } = usePermissions();
+  const categoryTotals = listCategoryTotals(records);
+  const hasCategories = categoryTotals.length > 0;
+  const handleAdd = () => navigation.navigate('CategoryForm');
+
+  return (
+    <StackScreen title={t('title')}>
+      <RecordList
+        hasSeparateCards
+        items={categoryTotals}
+        getKey={({ category }) => category.id}
+        header={hasCategories && <AllocationCard records={records} />}
+        renderRow={({ category, spentPaise }) => (
+          <BudgetRow
+            appearance={CATEGORY_APPEARANCE[category.appearance]}
+            title={category.name}
+            subtitle={category.deleted_at && t('common:trash.inTrash')}
+            spentPaise={spentPaise}
+            budgetPaise={category.budget_paise}
+            onPress={() => openRecord(category)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="shape"
+            title={t(canEditWedding ? 'empty.title' : 'empty.viewerTitle')}
+            message={t('empty.message')}
+            action={canEditWedding && { label: t('add'), icon: 'plus', onPress: handleAdd }}
+          />
+        }
+      />
+      {canEditWedding && hasCategories && (
+        <FloatingButton
+          label={t('common:entities.category')}
+          description={t('add')}
+          onPress={handleAdd}
+        />
+      )}
+    </StackScreen>
+  );
+}

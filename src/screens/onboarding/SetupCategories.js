@@ -1,0 +1,77 @@
+// The default categories on the setup form, each of which can be edited or left out.
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import AmountText from '../../components/AmountText';
+import Button from '../../components/Button';
+import Checkbox from '../../components/Checkbox';
+import AmountField from '../../components/forms/AmountField';
+import FieldGroup from '../../components/forms/FieldGroup';
+import FieldMessage from '../../components/forms/FieldMessage';
+import TextField from '../../components/forms/TextField';
+import { useField } from '../../components/forms/useField';
+import IconDisc from '../../components/IconDisc';
+import ListRow from '../../components/ListRow';
+import RowCard from '../../components/RowCard';
+import SheetContent from '../../components/sheets/SheetContent';
+import { useSheets } from '../../components/sheets/SheetContext';
+import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import { categorySchema } from '../../domain/entities/category';
+
+const editSchema = categorySchema.pick({ name: true, budget_paise: true });
+
+function CategoryEditSheet({ title, category, onClose }) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: category, resolver: zodResolver(editSchema) });
+  return (
+    <SheetContent title={title} onClose={onClose}>
+      <FormProvider {...form}>
+        <TextField name="name" label={t('fields.name')} nextField="budget_paise" />
+        <AmountField name="budget_paise" label={t('fields.budget')} autoFocus />
+      </FormProvider>
+      <Button label={t('actions.done')} onPress={form.handleSubmit(onClose)} />
+    </SheetContent>
+  );
+}
+
+/** Writes the user's changes to the form's `categoryEdits`. */
+export default function SetupCategories({ categories }) {
+  const { t } = useTranslation('onboarding');
+  const { openSheet } = useSheets();
+  const { value: edits, setValue } = useField('categoryEdits');
+
+  function applyEdit({ appearance }, edit) {
+    setValue({ ...edits, [appearance]: { ...edits[appearance], ...edit } });
+  }
+
+  async function handleEdit(category) {
+    const edit = await openSheet(CategoryEditSheet, { title: t('editCategory'), category });
+    if (edit) applyEdit(category, { ...edit, isIncluded: true });
+  }
+
+  return (
+    <FieldGroup label={t('categoriesTitle')}>
+      <FieldMessage hint={t('categoriesHint')} />
+      <RowCard>
+        {categories.map((category) => (
+          <ListRow
+            key={category.appearance}
+            leading={<IconDisc {...CATEGORY_APPEARANCE[category.appearance]} size={34} />}
+            title={category.name}
+            titleColor={category.isIncluded ? 'text' : 'textSecondary'}
+            trailing={category.isIncluded && <AmountText paise={category.budget_paise} />}
+            control={
+              <Checkbox
+                label={t('includeCategory', { name: category.name })}
+                isChecked={category.isIncluded}
+                onChange={(isIncluded) => applyEdit(category, { isIncluded })}
+              />
+            }
+            onPress={() => handleEdit(category)}
+          />
+        ))}
+      </RowCard>
+    </FieldGroup>
+  );
+}

@@ -1,0 +1,62 @@
+// The frame of every detail screen: edit and trash actions, and the notice on a trashed record.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ScrollScreen from '../../components/layout/ScrollScreen';
+import { usePermissions } from '../../hooks/usePermissions';
+import { useTrash } from '../../hooks/useTrash';
+import RecordHistory from '../activity/RecordHistory';
+import AttachmentSection from '../attachments/AttachmentSection';
+import TrashedBanner from './TrashedBanner';
+
+/**
+ * Takes the props of ScrollScreen, and ends with the record's attachments and history.
+ *
+ * @param props.formRoute The route that edits the record; omit it for a ledger entry, which has no actions.
+ * @param props.isAdminOnly True for the records that only an Admin edits.
+ * @param props.trashConsequence What trashing does to totals, cash or the calendar.
+ * @param props.onTrashed Runs after trashing; by default the screen closes.
+ */
+export default function RecordDetailScreen({
+  record,
+  formRoute,
+  isAdminOnly,
+  trashConsequence,
+  onTrashed,
+  footer,
+  children,
+  ...screenProps
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { canEdit, canEditWedding } = usePermissions();
+  const { confirmAndTrash } = useTrash();
+  const isEditable =
+    (isAdminOnly ? canEditWedding : canEdit) && Boolean(formRoute) && !record.deleted_at;
+
+  async function handleTrash() {
+    if (await confirmAndTrash(record, trashConsequence)) (onTrashed ?? navigation.goBack)();
+  }
+
+  const actions = [
+    {
+      icon: 'pencil-outline',
+      label: t('actions.edit'),
+      onPress: () => navigation.navigate(formRoute, { id: record.id }),
+    },
+    { icon: 'trash-can-outline', label: t('actions.trash'), onPress: handleTrash },
+  ];
+  return (
+    <ScrollScreen
+      title={t(`entities.${record.entity}`)}
+      actions={isEditable ? actions : []}
+      footer={canEdit && !record.deleted_at && footer}
+      {...screenProps}
+    >
+      {record.deleted_at && <TrashedBanner record={record} />}
+      {children}
+      <AttachmentSection record={record} />
+      <RecordHistory record={record} />
+    </ScrollScreen>
+  );
+}

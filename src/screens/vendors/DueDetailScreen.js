@@ -1,0 +1,58 @@
+// One due: what is left on it and the payments made against it.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import DetailCard from '../../components/DetailCard';
+import HeadlineAmount from '../../components/HeadlineAmount';
+import LabeledProgress from '../../components/LabeledProgress';
+import HeroTitle from '../../components/layout/HeroTitle';
+import { getDueBalance } from '../../domain/vendorAccounts';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { useRecords } from '../../hooks/useWorkspace';
+import { formatDate } from '../../utils/dateFormats';
+import SpendingSections from '../money/SpendingSections';
+import RecordDetailScreen from '../shared/RecordDetailScreen';
+import { usePaidProgress } from './usePaidProgress';
+
+/** `record` is the due. */
+export default function DueDetailScreen({ record: due }) {
+  const { t } = useTranslation('vendors');
+  const navigation = useNavigation();
+  const openRecord = useOpenRecord();
+  const records = useRecords();
+  const vendor = records.getRecord('vendor', due.vendor_id);
+  const { paidPaise, openPaise, status } = getDueBalance(records, due);
+  const progress = usePaidProgress(paidPaise, due.amount_paise);
+  const handlePay = () =>
+    navigation.navigate('PaymentForm', { vendorId: vendor.id, dueId: due.id });
+
+  return (
+    <RecordDetailScreen
+      record={due}
+      formRoute="DueForm"
+      trashConsequence={t('due.trashConsequence')}
+      hero={
+        <>
+          <HeroTitle title={due.label} subtitle={vendor.name} />
+          <HeadlineAmount label={t('due.open')} paise={openPaise} />
+          <LabeledProgress {...progress} />
+        </>
+      }
+      footer={status !== 'paid' && <Button label={t('recordPayment')} onPress={handlePay} />}
+    >
+      <DetailCard
+        rows={[
+          {
+            label: t('common:entities.vendor'),
+            value: vendor.name,
+            onPress: () => openRecord(vendor),
+          },
+          { label: t('due.date'), value: formatDate(due.due_date) },
+          { label: t('due.status'), value: t(`common:dueStatus.${status}`) },
+        ]}
+      />
+      <SpendingSections field="due_id" value={due.id} />
+    </RecordDetailScreen>
+  );
+}

@@ -1,0 +1,70 @@
+// Adds or edits a due of one vendor.
+
+import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner';
+import ChoiceChips from '../../components/ChoiceChips';
+import DateField from '../../components/forms/DateField';
+import FormScreen from '../../components/forms/FormScreen';
+import HeroAmountField from '../../components/forms/HeroAmountField';
+import TextField from '../../components/forms/TextField';
+import { useField } from '../../components/forms/useField';
+import { formatRupees, sumAmounts } from '../../domain/money';
+import { listVendorDues } from '../../domain/vendorCredit';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { useRecords } from '../../hooks/useWorkspace';
+
+const LABEL_KEYS = ['advance', 'instalment', 'final'];
+
+function LabelSuggestions() {
+  const { t } = useTranslation('vendors');
+  const { value, setValue } = useField('label');
+  const labels = LABEL_KEYS.map((key) => t(`due.labels.${key}`));
+  return (
+    <ChoiceChips
+      label={t('due.suggestions')}
+      options={labels.map((label) => ({ value: label, label }))}
+      value={value}
+      onChange={setValue}
+    />
+  );
+}
+
+function UnscheduledAmount({ vendor, dues }) {
+  const { t } = useTranslation('vendors');
+  const { setValue } = useField('amount_paise');
+  const unscheduledPaise = vendor.contract_amount_paise - sumAmounts(dues);
+  if (unscheduledPaise <= 0) return null;
+  return (
+    <Banner
+      message={t('due.unscheduled', { amount: formatRupees(unscheduledPaise), name: vendor.name })}
+      action={{ label: t('due.useAmount'), onPress: () => setValue(unscheduledPaise) }}
+    />
+  );
+}
+
+/** `record` is the due to edit; a new due belongs to `params.vendorId`. */
+export default function DueFormScreen({ record, params }) {
+  const { t } = useTranslation('vendors');
+  const records = useRecords();
+  const newDueVendor = records.getRecord('vendor', params.vendorId);
+  const dues = listVendorDues(records, params.vendorId);
+  const label = t(dues.length === 0 ? 'due.labels.advance' : 'due.labels.instalment');
+  const form = useRecordForm({
+    entity: 'due',
+    record,
+    defaultValues: { vendor_id: params.vendorId, label, amount_paise: null, due_date: null },
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={t(record ? 'due.edit' : 'due.add')}
+      saveLabel={t('due.save')}
+      hero={<HeroAmountField nextField="label" />}
+    >
+      <DateField name="due_date" label={t('due.date')} />
+      <TextField name="label" label={t('due.label')} />
+      <LabelSuggestions />
+      {newDueVendor && <UnscheduledAmount vendor={newDueVendor} dues={dues} />}
+    </FormScreen>
+  );
+}

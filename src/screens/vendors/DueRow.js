@@ -1,0 +1,44 @@
+// One due of a vendor's payment schedule.
+
+import { useTranslation } from 'react-i18next';
+import AmountText from '../../components/AmountText';
+import Badge from '../../components/Badge';
+import IconDisc from '../../components/IconDisc';
+import ListRow from '../../components/ListRow';
+import { formatRupees } from '../../domain/money';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { formatShortDate } from '../../utils/dateFormats';
+import { joinDetails } from '../../utils/text';
+
+const STATUS_APPEARANCE = {
+  open: { icon: 'circle-outline', tone: 'primary' },
+  partly_paid: { icon: 'circle-half-full', tone: 'warning' },
+  paid: { icon: 'check', tone: 'success' },
+  overdue: { icon: 'alert-circle', tone: 'error' },
+};
+
+/** `dueBalance` comes from `getDueBalance`. */
+export default function DueRow({ dueBalance, today }) {
+  const { t } = useTranslation('vendors');
+  const openRecord = useOpenRecord();
+  const { due, openPaise, status } = dueBalance;
+  const shownStatus = status !== 'paid' && due.due_date < today ? 'overdue' : status;
+  const { icon, tone } = STATUS_APPEARANCE[shownStatus];
+  return (
+    <ListRow
+      leading={<IconDisc icon={icon} color={tone} size={34} />}
+      title={due.label}
+      subtitle={joinDetails(
+        formatShortDate(due.due_date),
+        status === 'partly_paid' && t('openAmount', { amount: formatRupees(openPaise) }),
+      )}
+      trailing={
+        <>
+          <AmountText paise={due.amount_paise} />
+          <Badge icon={icon} tone={tone} label={t(`common:dueStatus.${shownStatus}`)} />
+        </>
+      }
+      onPress={() => openRecord(due)}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+// The appearance of records, and their options in pickers and filters.
+
+import sortBy from 'lodash/sortBy';
+import { CATEGORY_APPEARANCE, ENTITY_APPEARANCE } from '../constants/appearance';
+import { normalizeText } from './text';
+
+const SORT_KEYS = {
+  category: ['sort', 'created_at'],
+  event: ['date', 'created_at', 'name'],
+  person: ['created_at', 'name'],
+  vendor: [(vendor) => normalizeText(vendor.name)],
+};
+
+/** Returns the `{ icon, color }` of the category that `record` is or has, otherwise of its entity. */
+export function getRecordAppearance(records, record) {
+  const category =
+    record.entity === 'category' ? record : records.getRecord('category', record.category_id);
+  return category ? CATEGORY_APPEARANCE[category.appearance] : ENTITY_APPEARANCE[record.entity];
+}
+
+/** Returns the untrashed categories, events, people or vendors in display order. */
+export function listSortedRecords(records, entity) {
+  return sortBy(records.listActive(entity), SORT_KEYS[entity]);
+}
+
+/** Returns `listSortedRecords` as the options of a sheet, filter or chip row. */
+export function listRecordOptions(records, entity) {
+  return listSortedRecords(records, entity).map((record) => ({
+    value: record.id,
+    label: record.name,
+    ...getRecordAppearance(records, record),
+  }));
+}
