@@ -1,0 +1,3 @@
+export function createFakeCloudServices() {
+  return { cloud: { isAvailable: false } };
+}

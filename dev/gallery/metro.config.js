@@ -1,0 +1,3 @@
+// Metro configuration of the screenshot gallery.
+
+module.exports = require('../createMetroConfig')(__dirname);

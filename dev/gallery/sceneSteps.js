@@ -1,0 +1,46 @@
+// Performs the steps of a gallery scene in a Playwright page.
+
+const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
+
+function locateControls(page, roles, options) {
+  return roles.map((role) => page.getByRole(role, options)).reduce((all, next) => all.or(next));
+}
+
+// A row's name is its whole text, so a partial match serves when no name matches exactly.
+async function pressControl(page, { role, name }) {
+  const roles = role ? [role] : CONTROL_ROLES;
+  const partialMatches = locateControls(page, roles, { name });
+  await partialMatches.first().waitFor();
+  const exactMatches = locateControls(page, roles, { name, exact: true });
+  const matches = (await exactMatches.count()) > 0 ? exactMatches : partialMatches;
+  await matches.first().click();
+}
+
+/** Performs one step; see the scene format in index.js. */
+export function performStep(page, step) {
+  if (typeof step === 'string') return pressControl(page, { name: step });
+  if (step.name) return pressControl(page, step);
+  if (step.label) return page.getByLabel(step.label, { exact: true }).last().fill(step.text);
+  if (step.waitFor) return page.getByText(step.waitFor).last().waitFor();
+  if (step.scrollTo)
+    return page
+      .getByText(step.scrollTo)
+      .last()
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  return page.evaluate((index) => window.toranGallery.runFunctionStep(index), step.functionIndex);
+}
+
+/** Imitates the system text size. Headings and labels of 11 px are capped, as they are in the app. */
+export function scaleText(page, textScale) {
+  return page.evaluate((scale) => {
+    const elements = [...document.querySelectorAll('[dir]:not([aria-hidden]), input, textarea')];
+    const sizes = elements.map((element) => parseFloat(getComputedStyle(element).fontSize));
+    elements.forEach((element, index) => {
+      const size = sizes[index];
+      if (size > 28) return;
+      const isCapped = size >= 18 || size <= 11 || element.closest('[role=tab]');
+      element.style.fontSize = `${size * (isCapped ? Math.min(scale, 1.2) : scale)}px`;
+      element.style.lineHeight = '1.4';
+    });
+  }, textScale);
+}
