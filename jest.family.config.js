@@ -6,9 +6,10 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 // Keeps Node's fetch under jest-expo, which would otherwise install one backed by a native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const FIREBASE_MODULES = ['app', 'auth', 'firestore', 'functions']
+// Under jest-expo these resolve to builds that need a phone's network stack or a browser.
+const NODE_BUILD_MODULES = ['app', 'auth', 'firestore', 'functions']
   .flatMap((name) => [`firebase/${name}`, `@firebase/${name}`])
-  .concat('@firebase/util');
+  .concat('@firebase/util', 'uuid');
 
 const phoneProject = projects.find(({ displayName }) => displayName === 'ios');
 
@@ -28,8 +29,9 @@ module.exports = {
       testMatch: ['<rootDir>/e2e/family/*.test.js'],
       moduleNameMapper: {
         ...phoneProject.moduleNameMapper,
-        // The Node builds, since the React Native builds need a phone's network stack.
-        ...Object.fromEntries(FIREBASE_MODULES.map((name) => [`^${name}$`, require.resolve(name)])),
+        ...Object.fromEntries(
+          NODE_BUILD_MODULES.map((name) => [`^${name}$`, require.resolve(name)]),
+        ),
       },
     },
   ],

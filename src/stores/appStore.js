@@ -118,7 +118,7 @@ export function createAppStore(services, { settingsStore }) {
         activeWedding: isDiscarded ? null : activeWedding,
       });
       await showActiveWedding().catch(showLoadError);
-      await deleteDiscardedWeddings();
+      await deleteDiscardedWeddings().catch(() => {});
     }
 
     async function describeWedding(wedding) {

@@ -1,11 +1,7 @@
 // The signed-in account and its memberships. Actions that need the server reject with a CloudError.
 
 import { createStore } from 'zustand/vanilla';
-import {
-  countUnsentEntries,
-  listAccountWeddings,
-  listExclusiveFiles,
-} from '../services/auth/accountCopies';
+import { countUnsentEntries, listAccountWeddings, listExclusiveFiles } from './accountCopies';
 import { deleteCloudAccount } from './accountDeletion';
 import { runWhileSignedIn } from './runWhileSignedIn';
 
@@ -17,7 +13,7 @@ export function createSessionStore(services, { appStore, settingsStore }) {
   const getUserId = () => store.getState().account.userId;
 
   async function eraseWeddings(weddings, discardWeddings) {
-    const paths = weddings.length > 0 ? await listExclusiveFiles(services, weddings) : [];
+    const paths = await listExclusiveFiles(services, appStore, weddings);
     await discardWeddings(weddings);
     for (const path of paths) await fileStore.deleteFile(path);
   }
@@ -104,7 +100,7 @@ export function createSessionStore(services, { appStore, settingsStore }) {
 
     /** Resolves to `{ operationCount, uploadCount }` for the account's weddings on this device. */
     countUnsentEntries: async () =>
-      countUnsentEntries(services, await listAccountWeddings(services, getUserId())),
+      countUnsentEntries(services, appStore, await listAccountWeddings(services, getUserId())),
 
     /** Works offline. The account's copies and queues stay, closed, unless `shouldEraseCopies`. */
     signOut: ({ shouldEraseCopies } = {}) => endSession({ shouldEraseCopies }),

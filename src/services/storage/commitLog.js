@@ -5,7 +5,8 @@ import uniqBy from 'lodash/uniqBy';
 import { listLogParts, replayParts } from './logReplay';
 import { formatLogKey, serializeLists } from './storageFormat';
 
-export const COMPACTION_THRESHOLD = 50;
+// Each unmerged commit is one more read at launch.
+export const COMPACTION_THRESHOLD = 16;
 
 // A commit of several parts is merged at once, so that no launch has to read its audit entries.
 function isCompactionDue(parts) {

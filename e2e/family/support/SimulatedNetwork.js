@@ -1,0 +1,121 @@
+// One device's connection to the emulators, which a test can cut or tamper with.
+
+import { randomUUID } from 'node:crypto';
+import { inMemoryPersistence, updateCurrentUser } from 'firebase/auth';
+import { disableNetwork, enableNetwork, setLogLevel } from 'firebase/firestore';
+import { createEmulatorCloud } from '../../../dev/emulatorCloud';
+import { CloudError } from '../../../src/services/firebase/cloudError';
+
+// The SDK logs every denied write, which many tests cause on purpose.
+setLogLevel('silent');
+
+/** An interceptor for a request that never reaches the server. */
+export async function dropRequest() {
+  throw new CloudError('unreachable');
+}
+
+/** An interceptor for a request that the server handles but whose response is lost. */
+export async function dropResponse(sendRequest) {
+  await sendRequest();
+  return dropRequest();
+}
+
+export default class SimulatedNetwork {
+  isOnline = true;
+  /** `(sendRequest, input) => promise`, by the name of a callable or `writeBatch`. */
+  interceptors = {};
+  /** The number of record documents received. */
+  recordReadCount = 0;
+  /** The SDK's clients, or null until the app initialises Firebase. */
+  clients = null;
+  // Stands in for the SDK's session storage, which its Node build lacks.
+  storedUser = null;
+  listeners = new Set();
+  calls = [];
+
+  connectivity = {
+    subscribe: (listener) => {
+      this.listeners.add(listener);
+      return () => this.listeners.delete(listener);
+    },
+  };
+
+  async handleConnected(clients) {
+    this.clients = clients;
+    if (this.storedUser) await updateCurrentUser(clients.auth, this.storedUser);
+    if (!this.isOnline) await disableNetwork(clients.firestore);
+  }
+
+  intercept(name, input, sendRequest) {
+    return this.interceptors[name]?.(sendRequest, input) ?? sendRequest();
+  }
+
+  trackCall(call) {
+    this.calls.push(call);
+    return call;
+  }
+
+  /** Resolves when the server has answered every function call made so far. */
+  waitForCalls() {
+    return Promise.allSettled(this.calls);
+  }
+
+  countRecords(page) {
+    this.recordReadCount += page.items.filter((item) => !item.operation_id).length;
+    return page;
+  }
+
+  /** Returns the `cloud` service of a new launch. */
+  createCloud() {
+    const gateway = createEmulatorCloud({
+      appName: randomUUID(),
+      getAuthPersistence: () => inMemoryPersistence,
+      onConnected: (clients) => this.handleConnected(clients),
+    });
+    this.gateway = gateway;
+    return {
+      ...gateway,
+      callFunction: (name, input) =>
+        this.isOnline
+          ? this.intercept(name, input, () => this.trackCall(gateway.callFunction(name, input)))
+          : dropRequest(),
+      writeBatch: (input) => this.intercept('writeBatch', input, () => gateway.writeBatch(input)),
+      reconnect: async () => this.isOnline && gateway.reconnect(),
+      fetchPage: async (input) => this.countRecords(await gateway.fetchPage(input)),
+      watchRecords: (input, observer) =>
+        gateway.watchRecords(input, {
+          ...observer,
+          onChange: (page) => observer.onChange(this.countRecords(page)),
+        }),
+    };
+  }
+
+  /** Closes the launch's connections and keeps its session for the next launch. */
+  async terminateCloud() {
+    if (this.clients) this.storedUser = this.clients.auth.currentUser;
+    this.clients = null;
+    await this.gateway.terminate();
+  }
+
+  async setOnline(isOnline) {
+    this.isOnline = isOnline;
+    if (this.clients) await (isOnline ? enableNetwork : disableNetwork)(this.clients.firestore);
+    for (const listener of this.listeners) listener(isOnline);
+  }
+
+  /** Passes the next request `name` to `interceptor`. Resolves when that request is made. */
+  interceptOnce(name, interceptor) {
+    return new Promise((resolve) => {
+      this.interceptors[name] = (sendRequest, input) => {
+        delete this.interceptors[name];
+        resolve(sendRequest);
+        return interceptor(sendRequest, input);
+      };
+    });
+  }
+
+  /** Leaves the next request `name` unanswered. Resolves to the function that would send it. */
+  suspendRequest(name) {
+    return this.interceptOnce(name, () => new Promise(() => {}));
+  }
+}
