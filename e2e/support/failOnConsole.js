@@ -2,23 +2,20 @@
 
 import { format } from 'node:util';
 
-// react-native-modal reads this deprecated API each time that it opens.
+// react-native-modal and React Navigation's stack read this deprecated API.
 const KNOWN_LIBRARY_WARNING = /^InteractionManager has been deprecated/;
 
-let loggedMessages = [];
+const loggedMessages = [];
 
 function recordMessage(...values) {
   const message = format(...values);
   if (!KNOWN_LIBRARY_WARNING.test(message)) loggedMessages.push(message);
 }
 
-beforeEach(() => {
-  loggedMessages = [];
-  jest.spyOn(console, 'error').mockImplementation(recordMessage);
-  jest.spyOn(console, 'warn').mockImplementation(recordMessage);
-});
+console.error = recordMessage;
+console.warn = recordMessage;
 
 afterEach(() => {
-  if (loggedMessages.length > 0)
-    throw new Error(`Unexpected console output:\n${loggedMessages.join('\n')}`);
+  const messages = loggedMessages.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join('\n')}`);
 });

@@ -17,6 +17,13 @@ export async function runAndSettle(action) {
   await act(() => waitForMs(ANIMATION_SETTLE_MS));
 }
 
+// A handler that opens a sheet resolves only when the sheet closes, so its promise is not awaited.
+function dispatchEvent(element, eventName, ...data) {
+  return runAndSettle(() => {
+    fireEvent(element, eventName, ...data);
+  });
+}
+
 /** Starts the app, with the wedding of `builder` stored first when given. Resolves to its services. */
 export async function launchApp({ builder, services = createFakeServices() } = {}) {
   if (builder) await storeWedding(services.keyValueStorage, builder);
@@ -34,7 +41,7 @@ export async function restartApp(services) {
 /** Presses the control that has `role` and whose label or text is `name`. */
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await runAndSettle(() => fireEvent.press(control));
+  await dispatchEvent(control, 'press');
 }
 
 /** Presses a button or a row. */
@@ -55,13 +62,13 @@ export function pressRadio(name) {
 /** Turns the switch labelled `label` on or off. */
 export async function setSwitch(label, isOn) {
   const control = await screen.findByRole('switch', { name: label });
-  await runAndSettle(() => fireEvent(control, 'valueChange', isOn));
+  await dispatchEvent(control, 'valueChange', isOn);
 }
 
 /** Replaces the text of the field labelled `label`. */
 export async function typeText(label, text) {
   const input = await screen.findByLabelText(label);
-  await runAndSettle(() => fireEvent.changeText(input, text));
+  await dispatchEvent(input, 'changeText', text);
 }
 
 /** Opens the field or filter labelled `label` and chooses `optionName` in its sheet. */
