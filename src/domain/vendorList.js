@@ -1,4 +1,6 @@
-// Filters and sort orders of the vendor list, over the rows of `listVendorAccounts`.
+// Filters and sort orders over the rows of `listVendorAccounts`.
+
+import sortBy from 'lodash/sortBy';
 
 /** Returns whether the vendor is still owed money and its next due's date is before `today`. */
 export function isVendorOverdue({ outstandingPaise, nextDueBalance }, today) {
@@ -8,6 +10,15 @@ export function isVendorOverdue({ outstandingPaise, nextDueBalance }, today) {
 /** Returns whether the vendor has been paid and is owed nothing more. */
 export function isVendorSettled({ paidPaise, outstandingPaise }) {
   return paidPaise > 0 && outstandingPaise === 0;
+}
+
+/** Returns `{ vendor, due, openPaise }` for each unpaid due of an overdue vendor before `today`, oldest first. */
+export function listOverdueDues(accounts, today) {
+  const overdueDues = accounts
+    .filter((account) => isVendorOverdue(account, today))
+    .flatMap(({ vendor, dueBalances }) => dueBalances.map((balance) => ({ ...balance, vendor })))
+    .filter(({ due, openPaise }) => openPaise > 0 && due.due_date < today);
+  return sortBy(overdueDues, 'due.due_date');
 }
 
 export const VENDOR_FILTERS = {

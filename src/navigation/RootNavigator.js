@@ -1,12 +1,19 @@
-// Chooses between launch, first run, recovery and the open wedding.
+// Chooses between launch, first run, the first download, recovery and the open wedding.
 
 import { WorkspaceContext } from '../contexts/WorkspaceContext';
 import { useApp } from '../hooks/useApp';
 import RecoveryScreen from '../screens/backup/RecoveryScreen';
+import DownloadingScreen from '../screens/family/DownloadingScreen';
 import LaunchScreen from '../screens/onboarding/LaunchScreen';
 import WelcomeScreen from '../screens/onboarding/WelcomeScreen';
 import WelcomeNavigator from './WelcomeNavigator';
 import WorkspaceNavigator from './WorkspaceNavigator';
+
+const START_SCREEN_BY_STATUS = {
+  welcome: WelcomeScreen,
+  downloading: DownloadingScreen,
+  unreadable: RecoveryScreen,
+};
 
 /** Switching weddings remounts the navigator, so no screen outlives its records. */
 export default function RootNavigator() {
@@ -15,12 +22,7 @@ export default function RootNavigator() {
 
   if (status === 'loading') return <LaunchScreen />;
   if (status !== 'ready')
-    return (
-      <WelcomeNavigator
-        key={status}
-        StartScreen={status === 'welcome' ? WelcomeScreen : RecoveryScreen}
-      />
-    );
+    return <WelcomeNavigator key={status} StartScreen={START_SCREEN_BY_STATUS[status]} />;
 
   const { userId, workspaceId } = workspaceStore.getState().wedding;
   return (

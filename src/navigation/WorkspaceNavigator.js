@@ -4,6 +4,9 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { ShellContext } from '../components/layout/ShellContext';
+import SyncNotices from '../screens/family/SyncNotices';
+import WorkspaceBanner from '../screens/family/WorkspaceBanner';
+import ReminderScheduler from '../screens/schedule/ReminderScheduler';
 import RouteGuard from './RouteGuard';
 import { WORKSPACE_ROUTES } from './routes';
 import TabNavigator from './TabNavigator';
@@ -38,7 +41,7 @@ export default function WorkspaceNavigator() {
         { pop: true },
       );
     }
-    return { banner: null, openSection, isDesktop: false };
+    return { banner: <WorkspaceBanner />, openSection, isDesktop: false };
   }, [navigationRef]);
 
   return (
@@ -57,6 +60,8 @@ export default function WorkspaceNavigator() {
             </Stack.Screen>
           ))}
         </Stack.Navigator>
+        <SyncNotices />
+        <ReminderScheduler navigationRef={navigationRef} />
       </ShellContext>
     </NavigationContainer>
   );

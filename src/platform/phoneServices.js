@@ -6,10 +6,16 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
+import { createCloudServices } from './cloudServices';
+import { createFileServices } from './fileServices';
+import { createLockServices } from './lockServices';
 import NativeDatePicker from './NativeDatePicker';
+import { createPrintServices } from './printServices';
+import { createReminderServices } from './reminderServices';
 
 /** Returns everything that App needs from the device. */
 export function createPhoneServices() {
+  const fileServices = createFileServices();
   return {
     keyValueStorage: AsyncStorage,
     createId: randomUUID,
@@ -20,5 +26,10 @@ export function createPhoneServices() {
     openUrl: (url) => Linking.openURL(url),
     openSystemSettings: () => Linking.openSettings(),
     DatePicker: NativeDatePicker,
+    ...fileServices,
+    ...createPrintServices(fileServices),
+    ...createReminderServices(),
+    ...createLockServices(),
+    ...createCloudServices(fileServices),
   };
 }

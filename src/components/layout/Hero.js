@@ -16,13 +16,13 @@ export default function Hero({ children }) {
       <Gradient isHorizontal style={styles.hero}>
         {children}
       </Gradient>
-      {banner && <View style={styles.banner}>{banner}</View>}
+      {banner}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { marginBottom: SPACING.md },
+  container: { gap: SPACING.md, paddingHorizontal: SPACING.screen, marginBottom: SPACING.md },
   // Fills the gap that opens under the top bar when iOS bounces the scroll view.
   overscroll: {
     position: 'absolute',
@@ -33,10 +33,10 @@ const styles = StyleSheet.create({
   },
   hero: {
     gap: SPACING.md,
+    marginHorizontal: -SPACING.screen,
     paddingHorizontal: SPACING.screen,
     paddingBottom: SPACING.screen,
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,
   },
-  banner: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.md },
 });

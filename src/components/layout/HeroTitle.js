@@ -3,11 +3,11 @@
 import { View } from 'react-native';
 import AppText from '../AppText';
 
-/** Long names wrap; they are never truncated here. */
-export default function HeroTitle({ title, subtitle, style }) {
+/** A long name wraps, up to `numberOfLines` when that is given. */
+export default function HeroTitle({ title, subtitle, numberOfLines, style }) {
   return (
     <View style={style}>
-      <AppText role="heading" variant="heading" color="onGradient">
+      <AppText role="heading" variant="heading" color="onGradient" numberOfLines={numberOfLines}>
         {title}
       </AppText>
       {Boolean(subtitle) && (

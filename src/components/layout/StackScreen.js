@@ -16,7 +16,12 @@ export default function StackScreen({ footer, children, ...topBarProps }) {
   return (
     <Screen hasGradientTop={topBarProps.isGradient}>
       <TopBar {...topBarProps} />
-      {banner && !topBarProps.isGradient && <View style={styles.banner}>{banner}</View>}
+      {!topBarProps.isGradient && (
+        <View style={styles.banner}>
+          {banner}
+          <View />
+        </View>
+      )}
       {children}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
@@ -28,5 +33,6 @@ export default function StackScreen({ footer, children, ...topBarProps }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.md },
+  // The gap before the empty View is a bottom margin that collapses when the banner renders nothing.
+  banner: { gap: SPACING.md, paddingHorizontal: SPACING.screen },
 });

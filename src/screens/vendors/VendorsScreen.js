@@ -40,7 +40,7 @@ function NoVendorsState({ onAdd }) {
       action={{ label: t('add'), icon: 'plus', onPress: onAdd }}
       secondaryAction={{
         label: t('import'),
-        onPress: () => navigation.navigate('Import', { kind: 'vendors' }),
+        onPress: () => navigation.navigate('Import', { kind: 'vendor' }),
       }}
     />
   );
