@@ -7,6 +7,7 @@ import { formatLogKey, serializeLists } from './storageFormat';
 
 // Each unmerged commit is one more read at launch.
 export const COMPACTION_THRESHOLD = 16;
+const AUDIT_KINDS = ['commit', 'audit'];
 
 // A commit of several parts is merged at once, so that no launch has to read its audit entries.
 function isCompactionDue(parts) {
@@ -53,6 +54,8 @@ export async function openCommitLog(keyValueStorage, wedding) {
     incompleteParts: abandonedParts,
     lastSequence,
   } = await listLogParts(keyValueStorage, wedding);
+  const auditEntriesById = new Map();
+  const readAuditKeys = new Set();
 
   async function removeAbandonedParts() {
     for (const { key } of abandonedParts) await keyValueStorage.removeItem(key);
@@ -93,25 +96,38 @@ export async function openCommitLog(keyValueStorage, wedding) {
     }
   }
 
-  function replayKinds(kinds) {
-    return mutex.runExclusive(() =>
-      replayParts(
-        keyValueStorage,
-        parts.filter(({ kind }) => kinds.includes(kind)),
-      ),
+  // Resolves to false when every part that holds audit entries has been read.
+  async function readNextAuditPart() {
+    const part = parts.find(
+      ({ kind, key }) => AUDIT_KINDS.includes(kind) && !readAuditKeys.has(key),
     );
+    if (!part) return false;
+    const { auditEntries } = await replayParts(keyValueStorage, [part]);
+    for (const entry of auditEntries) auditEntriesById.set(entry.id, entry);
+    readAuditKeys.add(part.key);
+    return true;
   }
 
   return {
     /** Resolves to `{ records, state }`; in `records`, a later version supersedes an earlier one. */
     async loadSnapshot() {
-      const { records, state } = await replayKinds(['commit', 'records', 'state']);
+      const { records, state } = await mutex.runExclusive(() =>
+        replayParts(
+          keyValueStorage,
+          parts.filter(({ kind }) => kind !== 'audit'),
+        ),
+      );
       return { records, state };
     },
 
-    /** Resolves to every stored audit entry. */
+    /**
+     * Resolves to every stored audit entry. Each part is read once, in a turn of its own, so a
+     * commit waits for at most one part and a later call reads only what was written since.
+     */
     async loadAuditEntries() {
-      return uniqBy((await replayKinds(['commit', 'audit'])).auditEntries, 'id');
+      let hasUnreadParts = true;
+      while (hasUnreadParts) hasUnreadParts = await mutex.runExclusive(readNextAuditPart);
+      return Array.from(auditEntriesById.values());
     },
 
     /**

@@ -1,0 +1,98 @@
+// One trashed record: who deleted it, when, and what returns with it.
+
+import countBy from 'lodash/countBy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import AmountText from '../../components/AmountText';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import IconDisc from '../../components/IconDisc';
+import ListRow from '../../components/ListRow';
+import { SPACING } from '../../constants/theme';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { useTrash } from '../../hooks/useTrash';
+import { formatTimestamp } from '../../utils/dateFormats';
+import { getActorName } from '../../utils/errorMessages';
+import { getRecordAppearance } from '../../utils/recordOptions';
+import { getRecordTitle, summarizeRecord } from '../../utils/recordSummary';
+import { joinDetails } from '../../utils/text';
+
+function RestoreButton({ record, title }) {
+  const { t } = useTranslation('activity');
+  const { restoreFromTrash } = useTrash();
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function handlePress() {
+    setIsBusy(true);
+    await restoreFromTrash(record);
+    setIsBusy(false);
+  }
+
+  return (
+    <Button
+      isCompact
+      variant="tonal"
+      icon="restore"
+      label={t('common:actions.restore')}
+      aria-label={t('trash.restoreRecord', { title })}
+      isBusy={isBusy}
+      onPress={handlePress}
+    />
+  );
+}
+
+/** `item` comes from `listTrashItems`. */
+export default function TrashRow({ item, records, canRestore }) {
+  const { t } = useTranslation('activity');
+  const openRecord = useOpenRecord();
+  const { record, children, trashedParent } = item;
+  const { title, amountPaise } = summarizeRecord(records, record);
+  const childCounts = Object.entries(countBy(children, 'entity')).map(([entity, count]) =>
+    t(`trash.children.${entity}`, { count }),
+  );
+  return (
+    <>
+      <ListRow
+        leading={<IconDisc {...getRecordAppearance(records, record)} />}
+        title={title}
+        subtitle={joinDetails(t(`common:entities.${record.entity}`), ...childCounts)}
+        trailing={amountPaise !== null && <AmountText paise={amountPaise} />}
+        onPress={() => openRecord(record)}
+      />
+      <Divider style={styles.divider} />
+      <View style={styles.footer}>
+        <View style={styles.footerText}>
+          <AppText variant="captionStrong" color="textSecondary">
+            {t('history.delete', { name: getActorName(records, record.deleted_by) })}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatTimestamp(record.deleted_at)}
+          </AppText>
+          {canRestore && trashedParent && (
+            <AppText variant="caption" color="warning">
+              {t('trash.restoreParentFirst', { title: getRecordTitle(records, trashedParent) })}
+            </AppText>
+          )}
+        </View>
+        {canRestore && !trashedParent && (
+          <RestoreButton key={record.id} record={record} title={title} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { marginHorizontal: SPACING.lg },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  footerText: { flexGrow: 1, flexShrink: 1 },
+});
