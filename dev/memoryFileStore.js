@@ -16,6 +16,8 @@ export function createMemoryFileStore() {
     async deleteFile(path) {
       bytesByPath.delete(path);
     },
+    listFiles: async (directory) =>
+      [...bytesByPath.keys()].filter((path) => path.startsWith(`${directory}/`)),
     getUri: async (path) => `file:///documents/${path}`,
   };
 }

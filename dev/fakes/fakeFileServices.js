@@ -1,3 +1,58 @@
+// Stand-ins for the file system, the pickers, the camera, the PDF view and the share sheet.
+
+import { strFromU8, strToU8 } from 'fflate';
+import { concatBytes } from '../../src/utils/bytes';
+import { createMemoryFileStore } from '../memoryFileStore';
+import { decodeDataUri, encodeDataUri } from './dataUri';
+import FakeCameraView from './FakeCameraView';
+import FakePdfView from './FakePdfView';
+import { toPickedFile } from './pickedFile';
+
+/**
+ * `queueDocument` and `queuePhoto` take `{ name, mime, bytes }` and set the next pick; with nothing
+ * queued, a picker is cancelled. `sharedFiles` lists what was shared, in the same shape.
+ * `deniedSources` is a Set that may hold `camera` and `photos`.
+ */
 export function createFakeFileServices() {
-  return {};
+  const memoryFileStore = createMemoryFileStore();
+  const queuedDocuments = [];
+  const queuedPhotos = [];
+  const sharedFiles = [];
+  const deniedSources = new Set();
+  return {
+    sharedFiles,
+    deniedSources,
+    queueDocument: (file) => queuedDocuments.push(toPickedFile(file)),
+    queuePhoto: (file) => queuedPhotos.push({ uri: encodeDataUri(file.bytes) }),
+
+    fileStore: {
+      ...memoryFileStore,
+      getUri: async (path) => encodeDataUri(await memoryFileStore.readBytes(path)),
+    },
+    CameraView: FakeCameraView,
+    PdfView: FakePdfView,
+    requestCameraPermission: async () => !deniedSources.has('camera'),
+    pickDocument: async () => queuedDocuments.shift() ?? null,
+
+    async pickPhotos() {
+      if (deniedSources.has('photos')) throw new Error('Photo library permission is denied');
+      return queuedPhotos.splice(0);
+    },
+
+    async compressImage({ uri, readBytes }) {
+      const bytes = uri ? strToU8(decodeDataUri(uri), true) : await readBytes();
+      if (!strFromU8(bytes).startsWith('<svg')) throw new Error('The file is not a sample photo');
+      return bytes;
+    },
+
+    async shareFile({ name, mime, bytes }) {
+      sharedFiles.push({ name, mime, bytes });
+    },
+
+    async shareStream({ name, mime, writeContents }) {
+      const chunks = [];
+      await writeContents((chunk) => chunks.push(chunk));
+      sharedFiles.push({ name, mime, bytes: concatBytes(chunks) });
+    },
+  };
 }

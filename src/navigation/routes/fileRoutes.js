@@ -1,3 +1,12 @@
 // Routes of attachments and backup.
 
-export const FILE_ROUTES = [];
+import AttachmentViewerScreen from '../../screens/attachments/AttachmentViewerScreen';
+
+export const FILE_ROUTES = [
+  {
+    name: 'AttachmentViewer',
+    component: AttachmentViewerScreen,
+    path: 'attachments/:id',
+    entity: 'attachment',
+  },
+];

@@ -1,0 +1,23 @@
+// The phone's files, pickers, camera, PDF view and share sheet.
+
+import { Camera, CameraView } from 'expo-camera';
+import { pickDocument, pickPhotos } from './filePickers';
+import { shareFile, shareStream } from './fileSharing';
+import { fileStore } from './fileStore';
+import { compressImage } from './imageCompression';
+import NativePdfView from './NativePdfView';
+
+/** Returns the services of attachments, exports and backups. */
+export function createFileServices() {
+  return {
+    fileStore,
+    pickDocument,
+    pickPhotos,
+    compressImage,
+    shareFile,
+    shareStream,
+    requestCameraPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+    CameraView,
+    PdfView: NativePdfView,
+  };
+}

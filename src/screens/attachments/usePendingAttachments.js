@@ -1,0 +1,23 @@
+// The files that were added to a form and are not saved yet.
+
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../contexts/AppContext';
+import { useWorkspaceStore } from '../../contexts/WorkspaceContext';
+import { createPendingFileStore } from '../../stores/pendingFileStore';
+
+/**
+ * Pass the result to AttachmentField. `buildChanges(ownerType, ownerId)` returns the changes to
+ * save with the record, and `clearFiles()` empties the field for the next record. Files that were
+ * not saved are deleted when the form closes.
+ */
+export function usePendingAttachments() {
+  const services = useServices();
+  const workspaceStore = useWorkspaceStore();
+  const [store] = useState(() => createPendingFileStore(services, workspaceStore));
+  const { files, openForm, ...actions } = useStore(store);
+
+  useEffect(() => openForm(), [openForm]);
+
+  return { files, hasFiles: files.length > 0, ...actions };
+}
