@@ -53,12 +53,12 @@ service cloud.firestore {
 
     function isValidChunk(chunkId, chunk) {
       let keyParts = chunk.key.split('_');
-      return chunk.keys().hasOnly(['uploader_id', 'key', 'index', 'chunk_count', 'bytes'])
+      return chunk.keys().hasOnly(['uploader_id', 'key', 'index', 'chunk_count', 'segments'])
         && keyParts.size() == 2 && keyParts[0] == chunk.uploader_id && isUuid(keyParts[1])
         && chunk.chunk_count is int && chunk.chunk_count <= 40
         && chunk.index is int && chunk.index >= 0 && chunk.index < chunk.chunk_count
         && chunkId == chunk.key + '_' + string(chunk.index)
-        && chunk.bytes is bytes && chunk.bytes.size() <= 512 * 1024;
+        && chunk.segments is list && chunk.segments.size() <= 16;
     }
 
     allow get: if isActiveMember();

@@ -17,4 +17,7 @@ export const MAX_UPLOAD_CHUNK_ITEMS = 400;
 export const MAX_UPLOAD_CHUNK_BYTES = 1024 * 1024;
 
 export const MEDIA_CHUNK_BYTES = 512 * 1024;
+// The React Native build of the Firestore SDK decodes a `Bytes` value in one call with an argument
+// per byte, and the Hermes stack holds 128 Ki values. A chunk is therefore a list of small values.
+export const MEDIA_SEGMENT_BYTES = 32 * 1024;
 export const MAX_MEDIA_CHUNK_COUNT = MAX_ATTACHMENT_BYTES / MEDIA_CHUNK_BYTES;

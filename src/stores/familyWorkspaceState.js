@@ -16,14 +16,13 @@ function getSyncState(replicaState, connectionState, pendingCount) {
   return pendingCount > 0 ? 'syncing' : 'synced';
 }
 
-function buildSync(previousSync, replicaState, connectionState) {
-  const { values, syncOps, pendingRecords } = replicaState;
+function buildSync(replicaState, connectionState) {
+  const { values, syncOps, pendingRecordIds } = replicaState;
   const pendingCount = syncOps.filter(isUnconfirmed).length;
-  const pendingRecordIds = new Set(pendingRecords.map(({ id }) => id));
   return {
     state: getSyncState(replicaState, connectionState, pendingCount),
     pendingCount,
-    pendingRecordIds: keepIfEqual(previousSync?.pendingRecordIds, pendingRecordIds),
+    pendingRecordIds,
     firstSyncProgress: values.is_complete ? null : connectionState.firstSyncProgress,
   };
 }
@@ -33,7 +32,7 @@ export function deriveWorkspaceState(previous, { replicaState, connectionState, 
   const { records, values, syncOps } = replicaState;
   const fields = {
     access: getAccess(replicaState),
-    sync: buildSync(previous.sync, replicaState, connectionState),
+    sync: buildSync(replicaState, connectionState),
     members: values.members.filter(({ status }) => status !== 'invited'),
     invitations: values.members.filter(({ status }) => status === 'invited'),
     rejectedOperations: syncOps.filter(({ state }) => state === 'rejected'),

@@ -20,10 +20,12 @@ import {
   MAX_BATCH_BYTES,
   MAX_MEDIA_CHUNK_COUNT,
   MEDIA_CHUNK_BYTES,
+  MEDIA_SEGMENT_BYTES,
 } from '../../../src/domain/familyLimits';
 import { expirePlan, getReference } from '../support/workspaces';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const MAX_SEGMENT_COUNT = MEDIA_CHUNK_BYTES / MEDIA_SEGMENT_BYTES;
 const MEMBERS = {
   invited: { role: 'admin', status: 'invited' },
   removed: { role: 'admin', status: 'removed' },
@@ -89,14 +91,14 @@ function buildChunk(workspace, userId, fields) {
     key: `${userId}_${randomUUID()}`,
     index: 0,
     chunk_count: 1,
-    bytes: createBytes(4),
+    segments: createSegments(1),
     ...fields,
   };
   return { path: `${workspace.path}/media_chunks/${data.key}_${data.index}`, data };
 }
 
-function createBytes(byteCount) {
-  return Bytes.fromUint8Array(new Uint8Array(byteCount));
+function createSegments(segmentCount, byteCount = 4) {
+  return Array(segmentCount).fill(Bytes.fromUint8Array(new Uint8Array(byteCount)));
 }
 
 function canWrite(userId, { path, data }) {
@@ -231,7 +233,7 @@ describe('members', () => {
 
 describe.each([
   ['batch', buildBatch, { operations_json: '[1]' }],
-  ['media chunk', buildChunk, { bytes: createBytes(5) }],
+  ['media chunk', buildChunk, { segments: createSegments(2) }],
 ])('a %s', (_, buildDocument, changedFields) => {
   let workspace;
   let document;
@@ -296,9 +298,12 @@ test.each([
   [
     'at the limits',
     true,
-    { bytes: createBytes(MEDIA_CHUNK_BYTES), chunk_count: MAX_MEDIA_CHUNK_COUNT },
+    {
+      segments: createSegments(MAX_SEGMENT_COUNT, MEDIA_SEGMENT_BYTES),
+      chunk_count: MAX_MEDIA_CHUNK_COUNT,
+    },
   ],
-  ['over the size limit', false, { bytes: createBytes(MEDIA_CHUNK_BYTES + 1) }],
+  ['with too many segments', false, { segments: createSegments(MAX_SEGMENT_COUNT + 1) }],
   ['of a file over the size limit', false, { chunk_count: MAX_MEDIA_CHUNK_COUNT + 1 }],
   ['past the end of its file', false, { index: 1 }],
   ["under another member's key", false, { key: `relative_${randomUUID()}` }],

@@ -131,5 +131,5 @@ test('receipts are backed up after the move', async () => {
   await waitUntil(() => phone.getCurrentVersion(attachment).remote_key);
 
   const [chunk] = await readCollection(workspaceId, 'media_chunks');
-  expect(bytes.equals(chunk.bytes)).toBe(true);
+  expect(bytes.equals(Buffer.concat(chunk.segments))).toBe(true);
 });

@@ -1,7 +1,7 @@
 // A synchronous view of the records loaded so far, which notes every read that it cannot answer.
 
 import chunk from 'lodash/chunk';
-import { listReferences } from '../../../src/domain/integrity/references';
+import { getReferencedEntities, listReferences } from '../../../src/domain/integrity/references';
 import { getLookupKey, getRecordKey, listLookupKeys } from '../recordDocuments';
 
 // Firestore's limit for `array-contains-any`.
@@ -25,7 +25,9 @@ export default class RecordCache {
   }
 
   findRecords(entity, field, value) {
-    if (!value) return [];
+    const referencedEntity = getReferencedEntities(entity)[field];
+    // No stored record references one that is not stored, so a new record needs no query.
+    if (!value || (referencedEntity && !this.getRecord(referencedEntity, value))) return [];
     const lookupKey = getLookupKey(entity, field, value);
     if (!this.recordsByLookupKey.has(lookupKey)) this.missedLookupKeys.add(lookupKey);
     return this.recordsByLookupKey.get(lookupKey) ?? [];
@@ -42,11 +44,11 @@ export default class RecordCache {
 
   /** Calls the pure `compute`, loading what it missed, until it misses nothing. Returns its result. */
   async computeWithLoadedRecords(compute) {
-    let result = compute();
-    while (this.missedKeys.size > 0 || this.missedLookupKeys.size > 0) {
+    let result;
+    do {
       await this.loadMisses();
       result = compute();
-    }
+    } while (this.missedKeys.size > 0 || this.missedLookupKeys.size > 0);
     return result;
   }
 

@@ -2,14 +2,13 @@
 
 import { applyOperation } from '../../../src/domain/applyOperation';
 import { getJsonByteLength } from '../../../src/domain/byteLength';
-import Draft from '../../../src/domain/Draft';
-import { RULES_BY_ENTITY } from '../../../src/domain/entities';
 import { idSchema } from '../../../src/domain/fieldSchemas';
 import { deriveId } from '../../../src/domain/ids';
+import RecordOverlay from '../../../src/domain/RecordOverlay';
 import { repairStrings } from '../repairStrings';
 
-// Firestore allows 10 MiB a transaction, and counts document names and index entries.
-const MAX_WRITE_BYTES = 7 * 1024 * 1024;
+// The emulator's limit for a commit. Firestore's is 10 MiB, with document names and index entries.
+const MAX_WRITE_BYTES = 4 * 1024 * 1024;
 const OVERHEAD_BYTES_PER_DOCUMENT = 1200;
 
 function getOperationId(operation) {
@@ -50,7 +49,7 @@ function applyUntrustedOperation(records, operation, context) {
  *   unexpected exceptions that became rejections.
  */
 export function applyOperations(records, operations, { storedAuditIds, ...context }) {
-  const overlay = new Draft(records, RULES_BY_ENTITY, {});
+  const overlay = new RecordOverlay(records);
   const usedAuditIds = new Set(storedAuditIds);
   const outcomes = [];
   let { lastCashSeq } = context;
@@ -63,7 +62,7 @@ export function applyOperations(records, operations, { storedAuditIds, ...contex
     totalBytes += outcome.writeBytes;
     if (totalBytes > MAX_WRITE_BYTES) break;
 
-    for (const record of outcome.changedRecords) overlay.writeRecord(record);
+    overlay.writeRecords(outcome.changedRecords);
     for (const entry of outcome.auditEntries) usedAuditIds.add(entry.id);
     if (!outcome.rejection) lastCashSeq = outcome.lastCashSeq;
     outcomes.push({ ...outcome, operationId });
@@ -74,7 +73,7 @@ export function applyOperations(records, operations, { storedAuditIds, ...contex
       rejection,
       is_superseded: auditEntries.some((entry) => entry.is_superseded),
     })),
-    changedRecords: overlay.listWrites().map(({ after }) => after),
+    changedRecords: overlay.listWrittenRecords(),
     auditEntries: outcomes.flatMap(({ auditEntries }) => auditEntries),
     lastCashSeq,
     errors: outcomes.flatMap(({ error }) => error ?? []),

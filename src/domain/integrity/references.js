@@ -15,15 +15,19 @@ const DERIVED_REFERENCES = {
   shopping_item_id: 'shopping_item',
 };
 
-/** Returns `{ field, entity, id }` for each record that `record` references. */
-export function listReferences(record) {
-  const entitiesByField = {
-    ...RULES_BY_ENTITY[record.entity].references,
+/** Returns the referenced entity of each id field of `entity` that always names the same one. */
+export function getReferencedEntities(entity) {
+  return {
+    ...RULES_BY_ENTITY[entity].references,
     ...DERIVED_REFERENCES,
-    reverses_id: record.entity,
-    owner_id: record.owner_type,
+    reverses_id: entity,
     payment_ids: 'payment',
   };
+}
+
+/** Returns `{ field, entity, id }` for each record that `record` references. */
+export function listReferences(record) {
+  const entitiesByField = { ...getReferencedEntities(record.entity), owner_id: record.owner_type };
   return Object.entries(entitiesByField).flatMap(([field, entity]) =>
     [record[field] ?? []].flat().map((id) => ({ field, entity, id })),
   );

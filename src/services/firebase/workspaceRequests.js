@@ -3,15 +3,15 @@
 
 import {
   Bytes,
-  collection,
   doc,
   getDocFromServer,
   getDocsFromServer,
   limit,
   query,
   setDoc,
-  where,
 } from 'firebase/firestore';
+import { MEDIA_SEGMENT_BYTES } from '../../domain/familyLimits';
+import { joinBytes, splitBytes } from '../media/byteArrays';
 import { queryAfterCursor, toPage } from './sequencedDocuments';
 
 /** Resolves to `{ items, cursor }` for up to `pageSize` documents; see `queryAfterCursor`. */
@@ -33,21 +33,20 @@ export function writeBatch(firestore, { workspaceId, userId, batchId, operations
   });
 }
 
-/** Stores `chunk`, which is `{ uploader_id, key, index, chunk_count, bytes }`. */
-export function writeMediaChunk(firestore, { workspaceId, chunk }) {
-  const chunkId = `${chunk.key}_${chunk.index}`;
-  return setDoc(doc(firestore, 'workspaces', workspaceId, 'media_chunks', chunkId), {
-    ...chunk,
-    bytes: Bytes.fromUint8Array(chunk.bytes),
-  });
+function getChunkReference(firestore, workspaceId, { key, index }) {
+  return doc(firestore, 'workspaces', workspaceId, 'media_chunks', `${key}_${index}`);
 }
 
-/** Resolves to the stored chunks of `remoteKey`, in no particular order. */
-export async function fetchMediaChunks(firestore, { workspaceId, remoteKey }) {
-  const chunks = collection(firestore, 'workspaces', workspaceId, 'media_chunks');
-  const { docs } = await getDocsFromServer(query(chunks, where('key', '==', remoteKey)));
-  return docs.map((document) => {
-    const chunk = document.data();
-    return { ...chunk, bytes: chunk.bytes.toUint8Array() };
-  });
+/** Stores `chunk`, which is `{ uploader_id, key, index, chunk_count, bytes }`. */
+export function writeMediaChunk(firestore, { workspaceId, chunk: { bytes, ...fields } }) {
+  const segments = splitBytes(bytes, MEDIA_SEGMENT_BYTES).map(Bytes.fromUint8Array);
+  return setDoc(getChunkReference(firestore, workspaceId, fields), { ...fields, segments });
+}
+
+/** Resolves to the chunk `index` of `key`, as `writeMediaChunk` received it, or to null. */
+export async function fetchMediaChunk(firestore, { workspaceId, ...chunk }) {
+  const snapshot = await getDocFromServer(getChunkReference(firestore, workspaceId, chunk));
+  if (!snapshot.exists()) return null;
+  const { segments, ...fields } = snapshot.data();
+  return { ...fields, bytes: joinBytes(segments.map((segment) => segment.toUint8Array())) };
 }

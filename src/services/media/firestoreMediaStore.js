@@ -1,19 +1,24 @@
 // The MediaStore that keeps files in Firestore, in chunks under the document size limit.
 
-import sumBy from 'lodash/sumBy';
-import sortBy from 'lodash/sortBy';
 import { MEDIA_CHUNK_BYTES } from '../../domain/familyLimits';
 import { CloudError } from '../firebase/cloudError';
+import { joinBytes, splitBytes } from './byteArrays';
 import { parseMediaKey } from './mediaKeys';
 
-function joinChunks(chunks) {
-  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.bytes.length));
-  let offset = 0;
-  for (const chunk of sortBy(chunks, 'index')) {
-    bytes.set(chunk.bytes, offset);
-    offset += chunk.bytes.length;
-  }
-  return bytes;
+// One chunk a request, so that a 20 MB file does not delay the records on the same stream.
+async function downloadFile(cloud, key) {
+  const { workspaceId, remoteKey } = parseMediaKey(key);
+  const chunks = [];
+  do {
+    const chunk = await cloud.fetchMediaChunk({
+      workspaceId,
+      key: remoteKey,
+      index: chunks.length,
+    });
+    if (!chunk) throw new CloudError('media_missing', { key });
+    chunks.push(chunk);
+  } while (chunks.length < chunks[0].chunk_count);
+  return joinBytes(chunks.map(({ bytes }) => bytes));
 }
 
 /** Creates `services.mediaStore`. */
@@ -22,27 +27,17 @@ export function createFirestoreMediaStore({ cloud, fileStore }) {
     /** Stores the file at `localPath` under `key`. Repeating an interrupted call is harmless. */
     async put(localPath, key) {
       const { workspaceId, remoteKey, uploaderId } = parseMediaKey(key);
-      const bytes = await fileStore.readBytes(localPath);
-      const chunkCount = Math.ceil(bytes.length / MEDIA_CHUNK_BYTES);
-      for (let index = 0; index < chunkCount; index += 1) {
-        const chunk = {
-          uploader_id: uploaderId,
-          key: remoteKey,
-          index,
-          chunk_count: chunkCount,
-          bytes: bytes.subarray(index * MEDIA_CHUNK_BYTES, (index + 1) * MEDIA_CHUNK_BYTES),
-        };
-        await cloud.writeMediaChunk({ workspaceId, chunk });
+      const byteArrays = splitBytes(await fileStore.readBytes(localPath), MEDIA_CHUNK_BYTES);
+      const fields = { uploader_id: uploaderId, key: remoteKey, chunk_count: byteArrays.length };
+      for (const [index, bytes] of byteArrays.entries()) {
+        await cloud.writeMediaChunk({ workspaceId, chunk: { ...fields, index, bytes } });
       }
     },
 
     /** Resolves to a URI of the file of `key`, which is downloaded to `cachePath` once. */
     async getUrl(key, cachePath = `media/${key}`) {
       if (!(await fileStore.hasFile(cachePath))) {
-        const chunks = await cloud.fetchMediaChunks(parseMediaKey(key));
-        if (chunks.length !== chunks[0]?.chunk_count)
-          throw new CloudError('media_missing', { key });
-        await fileStore.writeBytes(cachePath, joinChunks(chunks));
+        await fileStore.writeBytes(cachePath, await downloadFile(cloud, key));
       }
       return fileStore.getUri(cachePath);
     },

@@ -1,10 +1,10 @@
 // The commits that move an operation through a replica's queue.
 
-import { applyDeviceOperation } from '../../domain/applyOperation';
 import { MAX_BATCH_BYTES, MAX_BATCH_OPERATIONS } from '../../domain/familyLimits';
 import { stampOperation } from '../../domain/operations';
 import { OperationRejection } from '../../domain/rejection';
 import { extendView } from './optimisticView';
+import { applyQueuedOperation } from './queueReplay';
 import { getAccess } from './replica';
 import { splitByLimits } from './splitByLimits';
 import { buildSyncOpValues } from './syncOps';
@@ -19,9 +19,10 @@ export function buildEnqueueCommit(state, unstampedOperation, { id, isAutomatic 
   const { wedding, records, syncOps } = state;
   const stamp = { id, actorId: wedding.userId, nowMs: Date.now() };
   const operation = stampOperation(unstampedOperation, records, stamp);
-  const { rejection, changedRecords } = applyDeviceOperation(records, operation, {
+  const { rejection, changedRecords } = applyQueuedOperation(records, operation, {
     workspaceId: wedding.workspaceId,
     access: getAccess(state),
+    lastCashSeq: records.getTable('cash_entry').size,
   });
   if (rejection) throw new OperationRejection(rejection.code, rejection.details);
 
@@ -43,7 +44,7 @@ export function buildEnqueueCommit(state, unstampedOperation, { id, isAutomatic 
 export function buildDismissCommit({ syncOps }, id) {
   const syncOp = syncOps.find((other) => other.id === id && other.state === 'rejected');
   if (!syncOp) return null;
-  return { operation: syncOp.operation, values: buildSyncOpValues([syncOp], () => null), view: {} };
+  return { operation: syncOp.operation, values: buildSyncOpValues([syncOp], () => null) };
 }
 
 /** Returns the commit that queues the rejected operation `id` again as `newId`, or null. */
@@ -73,7 +74,7 @@ export function buildBatchCommit(state, batchId) {
     state: 'sent',
     batch_id: batchId,
   }));
-  return { values, view: {} };
+  return { values };
 }
 
 /** Returns the commit that stores the server's answer to the batch of `syncOps`. */

@@ -27,6 +27,6 @@ export function downloadAuditEntries(cloud, replica) {
   const { wedding, values } = replica.getState();
   const range = { ...wedding, collectionName: 'audit_entries', cursor: values.audit_cursor };
   return downloadPages(cloud, range, ({ items, cursor }) =>
-    replica.saveCommit(() => ({ auditEntries: items, values: { audit_cursor: cursor }, view: {} })),
+    replica.saveCommit(() => ({ auditEntries: items, values: { audit_cursor: cursor } })),
   );
 }

@@ -2,9 +2,11 @@
 
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import RecordSet from '../../domain/RecordSet';
 import { openCommitLog } from '../storage/commitLog';
-import { rebaseRecords, replayOperations } from './optimisticView';
+import { createView, rebaseView } from './optimisticView';
+import { replayOperations } from './queueReplay';
 import { buildSyncOpValues, isUnconfirmed, listFinishedSyncOps, listSyncOps } from './syncOps';
 
 // The named values of the commit log, besides the SyncOps.
@@ -18,7 +20,7 @@ const DEFAULT_VALUES = {
   plan_expires_at: undefined,
   members: [],
 };
-const EMPTY_VIEW = { records: new RecordSet(), pendingRecords: [] };
+const EMPTY_VIEW = createView(new RecordSet(), []);
 
 function mergeValues(values, changedValues) {
   const mergedValues = { ...values, ...changedValues };
@@ -38,25 +40,34 @@ export function getAccess({ wedding, values }) {
   };
 }
 
-/** Replays the queue of a replica's `state`; see `replayOperations`. */
-export function replayQueue({ wedding, confirmedRecords, syncOps }) {
-  const operations = syncOps.filter(isUnconfirmed).map(({ operation }) => operation);
-  return replayOperations(confirmedRecords, operations, wedding);
+function listUnconfirmedOperations({ syncOps }) {
+  return syncOps.filter(isUnconfirmed).map(({ operation }) => operation);
 }
 
-function buildView(state, previousState, receivedRecords) {
+/** Replays the queue of a replica's `state`; see `replayOperations`. */
+export function replayQueue(state) {
+  return replayOperations(state.confirmedRecords, listUnconfirmedOperations(state), state.wedding);
+}
+
+function buildInitialView(state) {
   if (!state.values.is_complete) return EMPTY_VIEW;
+  const { pendingRecords } = replayQueue(state);
+  return createView(state.confirmedRecords.mergeRecords(pendingRecords), pendingRecords);
+}
+
+// Returns null when the view of `previousState` still holds.
+function buildNextView(state, previousState, receivedRecords) {
+  if (!previousState.values.is_complete) return buildInitialView(state);
+  const isSameQueue = shallow(...[state, previousState].map(listUnconfirmedOperations));
+  if (isSameQueue && receivedRecords.length === 0) return null;
   const { confirmedRecords } = state;
   const { pendingRecords } = replayQueue(state);
-  const records = previousState?.values.is_complete
-    ? rebaseRecords(previousState, { confirmedRecords, receivedRecords, pendingRecords })
-    : confirmedRecords.mergeRecords(pendingRecords);
-  return { records, pendingRecords };
+  return rebaseView(previousState, { confirmedRecords, receivedRecords, pendingRecords });
 }
 
 /**
  * Loads `wedding` from storage. Resolves to a zustand store of
- * `{ wedding, values, syncOps, confirmedRecords, records, pendingRecords }`, with three more methods.
+ * `{ wedding, values, syncOps, confirmedRecords, ...view }`, with three more methods.
  */
 export async function openReplica(keyValueStorage, wedding) {
   const commitLog = await openCommitLog(keyValueStorage, wedding);
@@ -72,9 +83,9 @@ export async function openReplica(keyValueStorage, wedding) {
     { ...DEFAULT_VALUES, ...Object.fromEntries(snapshot.state) },
     new RecordSet().mergeRecords(snapshot.records),
   );
-  const store = createStore(() => ({ ...initialState, ...buildView(initialState) }));
+  const store = createStore(() => ({ ...initialState, ...buildInitialView(initialState) }));
 
-  async function applyCommit({ records = [], auditEntries, values, view }) {
+  async function applyCommit({ records = [], auditEntries, values = {}, view }) {
     const previousState = store.getState();
     const finishedSyncOps = listFinishedSyncOps(mergeValues(previousState.values, values));
     const changedValues = { ...values, ...buildSyncOpValues(finishedSyncOps, () => null) };
@@ -84,7 +95,7 @@ export async function openReplica(keyValueStorage, wedding) {
       mergeValues(previousState.values, changedValues),
       previousState.confirmedRecords.mergeRecords(records),
     );
-    store.setState({ ...state, ...(view ?? buildView(state, previousState, records)) });
+    store.setState({ ...state, ...(view ?? buildNextView(state, previousState, records)) });
   }
 
   return {
@@ -94,7 +105,7 @@ export async function openReplica(keyValueStorage, wedding) {
     /**
      * Stores and applies the commit that `buildCommit(state)` returns, unless that is null.
      * A commit is `{ values, records, auditEntries, view }`: changed values, what the server sent,
-     * and, when the caller knows them, the changes to the view, which saves replaying the queue.
+     * and the next view when the caller knows it, which saves replaying the queue.
      */
     saveCommit: (buildCommit) =>
       mutex.runExclusive(async () => {
