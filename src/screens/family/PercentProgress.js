@@ -1,0 +1,32 @@
+// The progress of a download or an upload.
+
+import { StyleSheet, View } from 'react-native';
+import LabeledProgress from '../../components/LabeledProgress';
+
+/** `progress` runs from 0 to 1. */
+export default function PercentProgress({ label, progress }) {
+  const percent = Math.round(progress * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.container}
+    >
+      <LabeledProgress
+        value={percent}
+        total={100}
+        color="primary"
+        valueLabel={label}
+        totalLabel={`${percent}%`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,33 @@
+// Signs in, then shows the account's invitations and weddings.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import ScrollScreen from '../../../components/layout/ScrollScreen';
+import { useSession } from '../../../hooks/useFamilyStores';
+import WeddingsScreen from '../weddings/WeddingsScreen';
+import SignInForm from './SignInForm';
+
+/** When `params.next` is "back", signing in returns to the previous screen instead. */
+export default function SignInScreen({ params }) {
+  const { t } = useTranslation('signIn');
+  const navigation = useNavigation();
+  const { account, isAvailable } = useSession();
+  const shouldGoBack = params.next === 'back';
+
+  function handleSignedIn() {
+    if (shouldGoBack && navigation.isFocused()) navigation.goBack();
+  }
+
+  if (account && !shouldGoBack) return <WeddingsScreen />;
+  return (
+    <ScrollScreen title={t('title')}>
+      <SignInForm onSignedIn={handleSignedIn} />
+      {isAvailable && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('privacy')}
+        </AppText>
+      )}
+    </ScrollScreen>
+  );
+}

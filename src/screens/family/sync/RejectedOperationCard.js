@@ -1,0 +1,63 @@
+// One refused entry: what was entered, why it was refused, and what to do with it.
+
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AmountText from '../../../components/AmountText';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import IconDisc from '../../../components/IconDisc';
+import ListRow from '../../../components/ListRow';
+import { SPACING } from '../../../constants/theme';
+import { formatTimestamp } from '../../../utils/dateFormats';
+import { describeRejection } from '../../../utils/errorMessages';
+import { joinDetails } from '../../../utils/text';
+import { summarizeOperation } from './operationSummary';
+
+/** Without `onResend`, the entry can only be dismissed. */
+export default function RejectedOperationCard({ records, syncOp, onResend, onDismiss }) {
+  const { t } = useTranslation('sync');
+  const { operation, rejection } = syncOp;
+  const { title, amountPaise, action, appearance } = summarizeOperation(records, operation);
+
+  function buildLabels(label) {
+    return { label, 'aria-label': `${label}: ${title}` };
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<IconDisc {...appearance} />}
+        title={title}
+        subtitle={joinDetails(action, formatTimestamp(operation.at))}
+        trailing={amountPaise !== null && <AmountText paise={amountPaise} />}
+      />
+      <View style={styles.body}>
+        <AppText variant="caption" color="error">
+          {describeRejection(rejection, records)}
+        </AppText>
+        <View style={styles.buttons}>
+          <Button
+            variant="text"
+            isCompact
+            {...buildLabels(t('common:actions.dismiss'))}
+            onPress={onDismiss}
+          />
+          {onResend && (
+            <Button
+              variant="tonal"
+              isCompact
+              icon="refresh"
+              {...buildLabels(t('notSaved.resend'))}
+              onPress={onResend}
+            />
+          )}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
+});
