@@ -32,3 +32,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 setUpTests();
+
+// BarChart starts an animation when it mounts and never cancels it, so the environment outlives it.
+const CHART_ANIMATION_MS = 600;
+afterAll(() => new Promise((resolve) => setTimeout(resolve, CHART_ANIMATION_MS)));

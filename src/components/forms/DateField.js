@@ -1,7 +1,7 @@
 // A date field of a form. Its value is a YYYY-MM-DD string.
 
 import { useTranslation } from 'react-i18next';
-import { getToday } from '../../domain/dates';
+import { getLatestAllowedDate, getToday } from '../../domain/dates';
 import { formatDate, formatDayLabel } from '../../utils/dateFormats';
 import { useSheets } from '../sheets/SheetContext';
 import SelectControl from './SelectControl';
@@ -14,6 +14,7 @@ export default function DateField({ name = 'date', label, isOptional, ...control
   const { value, setValue, error } = useField(name);
   const title = label ?? t('fields.date');
   const formatValue = controlProps.isChip ? formatDayLabel : formatDate;
+  const isTooFarAhead = value > getLatestAllowedDate(getToday());
 
   async function handlePress() {
     const date = await chooseDate({ title, value: value ?? getToday() });
@@ -25,7 +26,7 @@ export default function DateField({ name = 'date', label, isOptional, ...control
       label={title}
       icon="calendar-blank"
       valueText={value ? formatValue(value) : null}
-      error={error}
+      error={isTooFarAhead ? t('rejections:date_too_far') : error}
       onPress={handlePress}
       onClear={isOptional ? () => setValue(null) : undefined}
       {...controlProps}

@@ -9,13 +9,14 @@ import Button from '../Button';
 import TextField from '../forms/TextField';
 import SheetContent from './SheetContent';
 
-/** Closes with the text once `schema` accepts it. */
+/** Closes with the text once `schema` accepts it. `inputProps` go to the text input. */
 export default function TextSheet({
   title,
   label,
   value = '',
   schema = nameSchema,
   confirmLabel,
+  inputProps,
   onClose,
 }) {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ export default function TextSheet({
           autoFocus
           autoCapitalize="words"
           onSubmitEditing={handleSubmit}
+          {...inputProps}
         />
       </FormProvider>
       <Button label={confirmLabel ?? t('actions.save')} onPress={handleSubmit} />

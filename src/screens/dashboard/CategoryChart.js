@@ -64,6 +64,7 @@ function Bars({ categoryTotals, stepPaise, columnWidth }) {
         xAxisColor={colors.border}
         yAxisThickness={0}
         yAxisLabelWidth={0}
+        animationDuration={0}
         hideYAxisText
         disableScroll
         disablePress

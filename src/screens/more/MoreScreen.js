@@ -6,9 +6,12 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import TabScreen from '../../components/layout/TabScreen';
 import MenuRow from '../../components/MenuRow';
 import RowCard from '../../components/RowCard';
+import { toCalendarDate } from '../../domain/dates';
 import { listTrashItems } from '../../domain/trashList';
 import { usePermissions } from '../../hooks/usePermissions';
+import { useWorkspacePreference } from '../../hooks/useSettings';
 import { useRecords } from '../../hooks/useWorkspace';
+import { formatDayLabel } from '../../utils/dateFormats';
 import FamilyPlanCard from '../family/FamilyPlanCard';
 import RegisterCards from './RegisterCards';
 
@@ -22,6 +25,7 @@ export default function MoreScreen() {
   const { t } = useTranslation('more');
   const { canEdit } = usePermissions();
   const records = useRecords();
+  const [lastBackupAt] = useWorkspacePreference('lastBackupAt');
   return (
     <TabScreen title={t('common:tabs.More')}>
       <ScrollContent>
@@ -57,7 +61,12 @@ export default function MoreScreen() {
             title={t('trash')}
             value={listTrashItems(records).length}
           />
-          <RouteRow route="Backup" icon="content-save-outline" title={t('backup')} />
+          <RouteRow
+            route="Backup"
+            icon="content-save-outline"
+            title={t('backup')}
+            value={lastBackupAt && formatDayLabel(toCalendarDate(lastBackupAt))}
+          />
           <RouteRow route="Settings" icon="cog-outline" title={t('settings')} />
         </RowCard>
       </ScrollContent>

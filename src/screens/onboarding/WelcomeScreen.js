@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
+import SessionExpiredBanner from '../family/SessionExpiredBanner';
 import BrandScreen from './BrandScreen';
 
 const FEATURES = [
@@ -20,6 +21,7 @@ export default function WelcomeScreen() {
   const navigation = useNavigation();
   return (
     <BrandScreen>
+      <SessionExpiredBanner />
       <RowCard>
         {FEATURES.map(({ key, ...appearance }) => (
           <ListRow

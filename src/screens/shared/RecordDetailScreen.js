@@ -2,7 +2,10 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import Hero from '../../components/layout/Hero';
 import ScrollScreen from '../../components/layout/ScrollScreen';
+import StackScreen from '../../components/layout/StackScreen';
+import RecordList from '../../components/RecordList';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useTrash } from '../../hooks/useTrash';
 import RecordHistory from '../activity/RecordHistory';
@@ -16,6 +19,7 @@ import TrashedBanner from './TrashedBanner';
  * @param props.isAdminOnly True for the records that only an Admin edits.
  * @param props.trashConsequence What trashing does to totals, cash or the calendar.
  * @param props.onTrashed Runs after trashing; by default the screen closes.
+ * @param props.list The props of RecordList, for a record whose body is a long list.
  */
 export default function RecordDetailScreen({
   record,
@@ -23,6 +27,8 @@ export default function RecordDetailScreen({
   isAdminOnly,
   trashConsequence,
   onTrashed,
+  list,
+  hero,
   footer,
   children,
   ...screenProps
@@ -46,17 +52,41 @@ export default function RecordDetailScreen({
     },
     { icon: 'trash-can-outline', label: t('actions.trash'), onPress: handleTrash },
   ];
-  return (
-    <ScrollScreen
-      title={t(`entities.${record.entity}`)}
-      actions={isEditable ? actions : []}
-      footer={canEdit && !record.deleted_at && footer}
-      {...screenProps}
-    >
+  const frameProps = {
+    title: t(`entities.${record.entity}`),
+    actions: isEditable ? actions : [],
+    footer: canEdit && !record.deleted_at && footer,
+    ...screenProps,
+  };
+  const details = (record.deleted_at || children) && (
+    <>
       {record.deleted_at && <TrashedBanner record={record} />}
       {children}
+    </>
+  );
+  const attachmentsAndHistory = (
+    <>
       <AttachmentSection record={record} />
       <RecordHistory record={record} />
+    </>
+  );
+
+  if (list) {
+    return (
+      <StackScreen isGradient {...frameProps}>
+        <RecordList
+          {...list}
+          hero={<Hero>{hero}</Hero>}
+          header={details}
+          footer={attachmentsAndHistory}
+        />
+      </StackScreen>
+    );
+  }
+  return (
+    <ScrollScreen hero={hero} {...frameProps}>
+      {details}
+      {attachmentsAndHistory}
     </ScrollScreen>
   );
 }

@@ -12,6 +12,8 @@ import { formatRupees, sumAmounts } from '../../domain/money';
 import { listVendorDues } from '../../domain/vendorCredit';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useRecords } from '../../hooks/useWorkspace';
+import AttachmentField from '../attachments/AttachmentField';
+import { usePendingAttachments } from '../attachments/usePendingAttachments';
 
 const LABEL_KEYS = ['advance', 'instalment', 'final'];
 
@@ -49,9 +51,12 @@ export default function DueFormScreen({ record, params }) {
   const newDueVendor = records.getRecord('vendor', params.vendorId);
   const dues = listVendorDues(records, params.vendorId);
   const label = t(dues.length === 0 ? 'due.labels.advance' : 'due.labels.instalment');
+  const pendingAttachments = usePendingAttachments();
   const form = useRecordForm({
     entity: 'due',
     record,
+    hasUnsavedInput: pendingAttachments.hasFiles,
+    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('due', id),
     defaultValues: { vendor_id: params.vendorId, label, amount_paise: null, due_date: null },
   });
   return (
@@ -65,6 +70,7 @@ export default function DueFormScreen({ record, params }) {
       <TextField name="label" label={t('due.label')} />
       <LabelSuggestions />
       {newDueVendor && <UnscheduledAmount vendor={newDueVendor} dues={dues} />}
+      <AttachmentField pendingAttachments={pendingAttachments} />
     </FormScreen>
   );
 }

@@ -7,6 +7,7 @@ import TileRow from '../../components/TileRow';
 import { useServices } from '../../contexts/AppContext';
 import { useNotices } from '../../hooks/useNotices';
 import { usePermissions } from '../../hooks/usePermissions';
+import { useAttachFile } from '../attachments/useAttachFile';
 
 /** "Call" appears only when the vendor has a phone number. */
 export default function VendorActions({ vendor }) {
@@ -14,6 +15,7 @@ export default function VendorActions({ vendor }) {
   const navigation = useNavigation();
   const { openUrl } = useServices();
   const { showFailure } = useNotices();
+  const attachFile = useAttachFile(vendor);
   const isEditable = usePermissions().canEdit && !vendor.deleted_at;
 
   function handleCall() {
@@ -36,6 +38,15 @@ export default function VendorActions({ vendor }) {
           color="orange"
           label={t('due.add')}
           onPress={() => navigation.navigate('DueForm', { vendorId: vendor.id })}
+        />
+      )}
+      {isEditable && (
+        <Tile
+          icon="paperclip"
+          color="blue"
+          label={t('contractFile')}
+          aria-label={t('attachContract')}
+          onPress={attachFile}
         />
       )}
     </TileRow>

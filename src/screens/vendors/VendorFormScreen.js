@@ -7,6 +7,8 @@ import DateField from '../../components/forms/DateField';
 import FormScreen from '../../components/forms/FormScreen';
 import TextField from '../../components/forms/TextField';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import AttachmentField from '../attachments/AttachmentField';
+import { usePendingAttachments } from '../attachments/usePendingAttachments';
 import RecordField from '../shared/RecordField';
 
 const DEFAULT_VALUES = {
@@ -24,9 +26,12 @@ const DEFAULT_VALUES = {
 export default function VendorFormScreen({ record }) {
   const { t } = useTranslation('vendors');
   const navigation = useNavigation();
+  const pendingAttachments = usePendingAttachments();
   const form = useRecordForm({
     entity: 'vendor',
     record,
+    hasUnsavedInput: pendingAttachments.hasFiles,
+    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('vendor', id),
     defaultValues: DEFAULT_VALUES,
     onSaved: record ? undefined : (id) => navigation.replace('VendorDetail', { id }),
   });
@@ -62,6 +67,7 @@ export default function VendorFormScreen({ record }) {
         nextField="notes"
       />
       <TextField name="notes" label={t('fields.notes')} multiline />
+      <AttachmentField pendingAttachments={pendingAttachments} />
     </FormScreen>
   );
 }
