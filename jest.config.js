@@ -37,7 +37,7 @@ module.exports = {
     {
       displayName: 'unit',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,dev,functions/src,web}/**/__tests__/**/*.test.js'],
+      testMatch: ['<rootDir>/{src,dev,functions/src,plugins,web}/**/__tests__/**/*.test.js'],
       testPathIgnorePatterns: ['<rootDir>/src/(platform|components)/'],
     },
     createPhoneProject('ios'),

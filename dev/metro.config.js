@@ -1,0 +1,3 @@
+// Metro configuration of the development entry.
+
+module.exports = require('./createMetroConfig')(__dirname);
