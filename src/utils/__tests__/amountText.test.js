@@ -1,0 +1,36 @@
+// Amounts as they are typed and spelled out.
+
+import { readAmountText, regroupAmountText, spellRupees } from '../amountText';
+
+function typeCharacters(characters) {
+  return [...characters].reduce((text, character) => regroupAmountText(text, text + character), '');
+}
+
+test.each([
+  ['150000', '₹1,50,000'],
+  ['12345678.5', '₹1,23,45,678.5'],
+  ['1,50,000', '₹1,50,000'],
+])('typing %s shows %s', (characters, expected) => {
+  expect(typeCharacters(characters)).toBe(expected);
+});
+
+test('deleting the last digit regroups the rest', () => {
+  expect(regroupAmountText('₹1,50,000', '₹1,50,00')).toBe('₹15,000');
+});
+
+test('a pasted amount with an ambiguous comma is not reinterpreted', () => {
+  expect(readAmountText(regroupAmountText('', '12,50'))).toBeNaN();
+});
+
+test('an empty field has no value', () => {
+  expect(readAmountText('')).toBeNull();
+});
+
+test.each([
+  [18_500_00, 'en', 'Eighteen thousand five hundred rupees'],
+  [1_00, 'en', 'One rupee'],
+  [75_447_50, 'en', 'Seventy five thousand four hundred forty seven rupees and fifty paise'],
+  [1_50_000_00, 'hi', 'एक लाख पचास हज़ार रुपये'],
+])('%i paise in %s is "%s"', (paise, language, expected) => {
+  expect(spellRupees(paise, language).normalize()).toBe(expected.normalize());
+});
