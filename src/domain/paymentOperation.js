@@ -1,8 +1,37 @@
-// Builds the operations of the payment form.
+// The schema, suggested values and operations of the payment form.
 
+import { z } from 'zod';
+import { paymentSchema } from './entities/payment';
+import { flagSchema, idSchema } from './fieldSchemas';
 import { deriveId } from './ids';
 import { buildCreateChange, buildOperation, buildUpdateChange } from './operations';
-import { allocateToDues } from './vendorCredit';
+import { getDueBalance } from './vendorAccounts';
+import { allocateToDues, listVendorDues } from './vendorCredit';
+
+const ADVANCE_LABEL_PATTERN = /advance|bayana|बयान|एडवांस|पेशगी/i;
+
+export const paymentFormSchema = paymentSchema.extend({
+  is_split: flagSchema,
+  expense_ids: z.array(idSchema),
+});
+
+/** Returns the vendor's oldest due that is not fully paid, or null. */
+export function findOldestUnpaidDue(records, vendorId) {
+  return (
+    listVendorDues(records, vendorId).find((due) => getDueBalance(records, due).openPaise > 0) ??
+    null
+  );
+}
+
+/** Returns the `due_id`, `amount_paise` and `is_advance` to prefill for `due`, which may be null. */
+export function suggestDueValues(records, due) {
+  if (!due) return { due_id: null, amount_paise: null, is_advance: false };
+  return {
+    due_id: due.id,
+    amount_paise: getDueBalance(records, due).openPaise || null,
+    is_advance: ADVANCE_LABEL_PATTERN.test(due.label),
+  };
+}
 
 /** Builds the change that links `expense` to `paymentId`, or unlinks it when `paymentId` is null. */
 export function buildLinkChange(records, expense, paymentId) {

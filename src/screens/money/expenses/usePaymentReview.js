@@ -1,0 +1,39 @@
+// The offer to correct a vendor's payments after a linked bill is lowered or trashed.
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSheets } from '../../../components/sheets/SheetContext';
+import { useWorkspaceStore } from '../../../contexts/WorkspaceContext';
+import { formatRupees } from '../../../domain/money';
+import { getVendorBalance } from '../../../domain/vendorAccounts';
+import { listPaymentOptions } from '../payments/paymentOptions';
+
+/** Returns `closeWithPaymentReview(vendorId)`: it closes the screen, or replaces it with the chosen payment. */
+export function usePaymentReview() {
+  const { t } = useTranslation('expenses');
+  const navigation = useNavigation();
+  const { askConfirmation, chooseOption } = useSheets();
+  const store = useWorkspaceStore();
+
+  async function choosePayment(vendorId) {
+    const { records } = store.getState();
+    const vendor = records.getRecord('vendor', vendorId);
+    const amount = formatRupees(getVendorBalance(records, vendor).paidPaise);
+    const isAccepted = await askConfirmation({
+      icon: 'link-variant',
+      title: t('review.title'),
+      message: t('review.message', { name: vendor.name, amount }),
+      confirmLabel: t('review.confirm'),
+      cancelLabel: t('review.cancel'),
+    });
+    if (!isAccepted) return null;
+    const options = listPaymentOptions(records, vendorId);
+    return options.length > 1 ? chooseOption({ title: t('review.choose'), options }) : options[0];
+  }
+
+  return async function closeWithPaymentReview(vendorId) {
+    const choice = await choosePayment(vendorId);
+    if (choice) navigation.replace('PaymentDetail', { id: choice.value });
+    else navigation.goBack();
+  };
+}

@@ -1,0 +1,62 @@
+// The filter chips above the Expenses or Payments list.
+
+import { useTranslation } from 'react-i18next';
+import ChipRow from '../../../components/ChipRow';
+import FilterChip from '../../../components/FilterChip';
+import { useModeOptions } from '../../../components/forms/ModeField';
+import { NONE_FILTER_VALUE } from '../../../domain/spendingList';
+import { getRecordAppearance, listRecordOptions } from '../../../utils/recordOptions';
+
+const FILTERS = {
+  category_id: { entity: 'category', labelKey: 'entities.category' },
+  event_id: { entity: 'event', labelKey: 'entities.event', noneLabelKey: 'noEvent' },
+  vendor_id: { entity: 'vendor', labelKey: 'entities.vendor' },
+  payer_id: { entity: 'person', labelKey: 'fields.paidBy', noneLabelKey: 'notSet' },
+  mode: { labelKey: 'fields.mode' },
+};
+const FIELDS_BY_ENTITY = {
+  expense: ['category_id', 'event_id', 'vendor_id', 'payer_id'],
+  payment: ['vendor_id', 'event_id', 'mode', 'payer_id'],
+};
+
+/** `list` is the result of `useSpendingList`. A trashed record is an option only while selected. */
+export default function SpendingFilters({
+  list: { records, entity: listEntity, filters, setFilter },
+}) {
+  const { t } = useTranslation();
+  const modeOptions = useModeOptions();
+
+  function listOptions(field) {
+    const { entity, noneLabelKey } = FILTERS[field];
+    if (!entity) return modeOptions;
+    const selected = records.getRecord(entity, filters[field]);
+    return [
+      ...listRecordOptions(records, entity),
+      selected?.deleted_at && {
+        value: selected.id,
+        label: selected.name,
+        ...getRecordAppearance(records, selected),
+      },
+      noneLabelKey && {
+        value: NONE_FILTER_VALUE,
+        label: t(noneLabelKey),
+        icon: 'minus',
+        color: 'neutral',
+      },
+    ].filter(Boolean);
+  }
+
+  return (
+    <ChipRow isScrollable>
+      {FIELDS_BY_ENTITY[listEntity].map((field) => (
+        <FilterChip
+          key={field}
+          label={t(FILTERS[field].labelKey)}
+          options={listOptions(field)}
+          value={filters[field]}
+          onChange={(value) => setFilter(field, value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
