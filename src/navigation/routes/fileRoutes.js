@@ -1,6 +1,8 @@
 // Routes of attachments and backup.
 
 import AttachmentViewerScreen from '../../screens/attachments/AttachmentViewerScreen';
+import BackupScreen from '../../screens/backup/BackupScreen';
+import RestoreScreen from '../../screens/backup/RestoreScreen';
 
 export const FILE_ROUTES = [
   {
@@ -9,4 +11,6 @@ export const FILE_ROUTES = [
     path: 'attachments/:id',
     entity: 'attachment',
   },
+  { name: 'Backup', component: BackupScreen },
+  { name: 'Restore', component: RestoreScreen, isStandalone: true },
 ];
