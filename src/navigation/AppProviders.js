@@ -8,6 +8,7 @@ import SheetProvider from '../components/sheets/SheetProvider';
 import ToastHost from '../components/ToastHost';
 import { AppProvider } from '../contexts/AppContext';
 import AppearanceProvider from '../contexts/AppearanceProvider';
+import AppLock from '../screens/settings/AppLock';
 import CrashScreen from '../screens/shared/CrashScreen';
 
 /** `services` come from the entry point. `isDesktop` shows sheets as centred dialogs. */
@@ -18,12 +19,14 @@ export default function AppProviders({ services, isDesktop, children }) {
         <KeyboardProvider>
           <AppProvider services={services}>
             <AppearanceProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen}>
-                <SheetProvider DatePicker={services.DatePicker} isDialog={isDesktop}>
-                  {children}
-                </SheetProvider>
-                <ToastHost />
-              </ErrorBoundary>
+              <AppLock>
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <SheetProvider DatePicker={services.DatePicker} isDialog={isDesktop}>
+                    {children}
+                  </SheetProvider>
+                  <ToastHost />
+                </ErrorBoundary>
+              </AppLock>
             </AppearanceProvider>
           </AppProvider>
         </KeyboardProvider>

@@ -11,7 +11,11 @@ export const DEFAULT_SETTINGS = {
   theme: 'system',
   // 'en' or 'hi'; null follows the device.
   language: null,
+  areRemindersEnabled: true,
   reminderLeadDays: 2,
+  // Android reports a first refusal as a permission that can still be requested.
+  hasRequestedNotifications: false,
+  isReminderHintDismissed: false,
   isAppLockEnabled: false,
   // Per workspace id: values such as the last used payment mode.
   preferencesByWorkspace: {},
@@ -40,6 +44,10 @@ export function createSettingsStore({ keyValueStorage }) {
     return {
       settings: DEFAULT_SETTINGS,
       isLoaded: false,
+      // Read from the system, never stored: 'granted', 'requestable', 'blocked', or null until read.
+      notificationPermission: null,
+
+      setNotificationPermission: (notificationPermission) => set({ notificationPermission }),
 
       loadSettings: () =>
         mutex.runExclusive(async () => {

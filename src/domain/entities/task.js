@@ -5,15 +5,17 @@ import { allowNull, dateSchema, idSchema, nameSchema, noteSchema } from '../fiel
 
 export const TASK_STATUSES = ['todo', 'doing', 'done'];
 
-export const taskSchema = z.object({
-  title: nameSchema,
-  assignee_id: allowNull(idSchema),
-  deadline: allowNull(dateSchema),
-  deadline_time: allowNull(z.iso.time({ precision: -1 })),
-  status: z.enum(TASK_STATUSES).default('todo'),
-  event_id: allowNull(idSchema),
-  note: allowNull(noteSchema),
-});
+export const taskSchema = z
+  .object({
+    title: nameSchema,
+    assignee_id: allowNull(idSchema),
+    deadline: allowNull(dateSchema),
+    deadline_time: allowNull(z.iso.time({ precision: -1 })),
+    status: z.enum(TASK_STATUSES).default('todo'),
+    event_id: allowNull(idSchema),
+    note: allowNull(noteSchema),
+  })
+  .overwrite((task) => (task.deadline === null ? { ...task, deadline_time: null } : task));
 
 export const taskRules = {
   schema: taskSchema,

@@ -1,3 +1,5 @@
-// Routes of the activity log, trash and settings.
+// The route of Settings.
 
-export const SETTINGS_ROUTES = [];
+import SettingsScreen from '../../screens/settings/SettingsScreen';
+
+export const SETTINGS_ROUTES = [{ name: 'Settings', component: SettingsScreen, path: 'settings' }];

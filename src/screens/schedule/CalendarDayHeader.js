@@ -1,0 +1,28 @@
+// The line above a day's records: its date, and what is left to pay on it.
+
+import { useTranslation } from 'react-i18next';
+import ListSectionHeader from '../../components/ListSectionHeader';
+import { sumOpenPaise } from '../../domain/calendar';
+import { formatRupees } from '../../domain/money';
+import { formatWithPattern } from '../../utils/dateFormats';
+import { joinDetails } from '../../utils/text';
+
+function formatLongDate(date, today) {
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatWithPattern(date, isCurrentYear ? 'dddd D MMMM' : 'dddd D MMMM YYYY');
+}
+
+/** `day` is `{ key, items }`; `key` is its date, unless it has a `title` of its own. */
+export default function CalendarDayHeader({ day, schedule: { records, today } }) {
+  const { t } = useTranslation('schedule');
+  const openPaise = sumOpenPaise(records, day.items);
+  return (
+    <ListSectionHeader
+      title={
+        day.title ??
+        joinDetails(day.key === today && t('common:dates.today'), formatLongDate(day.key, today))
+      }
+      summary={openPaise > 0 && t('calendar.dueTotal', { amount: formatRupees(openPaise) })}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+// One task: its status, assignee, deadline and event.
+
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import ChipRow from '../../components/ChipRow';
+import ChoiceChips from '../../components/ChoiceChips';
+import DetailCard from '../../components/DetailCard';
+import HeroTitle from '../../components/layout/HeroTitle';
+import { isTaskOverdue } from '../../domain/taskList';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { formatDate, formatTime } from '../../utils/dateFormats';
+import { joinDetails } from '../../utils/text';
+import RecordDetailScreen from '../shared/RecordDetailScreen';
+import LateBadge from './LateBadge';
+import { useSaveTaskStatus } from './useSaveTaskStatus';
+import { useSchedule } from './useSchedule';
+import { useTaskStatusOptions } from './useTaskStatusOptions';
+
+/** `record` is the task. */
+export default function TaskDetailScreen({ record: task }) {
+  const { t } = useTranslation('schedule');
+  const openRecord = useOpenRecord();
+  const { records, today, overdueCutoff, canEdit } = useSchedule();
+  const saveStatus = useSaveTaskStatus(task);
+  const statusOptions = useTaskStatusOptions();
+  const assignee = records.getRecord('person', task.assignee_id);
+  const event = records.getRecord('event', task.event_id);
+  const isEditable = canEdit && !task.deleted_at;
+  const deadlineText = task.deadline
+    ? joinDetails(formatDate(task.deadline), task.deadline_time && formatTime(task.deadline_time))
+    : t('common:notSet');
+
+  return (
+    <RecordDetailScreen
+      record={task}
+      formRoute="TaskForm"
+      trashConsequence={task.deadline && t('tasks.trashConsequence')}
+      hero={
+        <>
+          <HeroTitle title={task.title} />
+          {!task.deleted_at && isTaskOverdue(task, overdueCutoff) && (
+            <ChipRow>
+              <LateBadge date={task.deadline} today={today} />
+            </ChipRow>
+          )}
+        </>
+      }
+      footer={
+        task.status !== 'done' && (
+          <Button icon="check" label={t('tasks.markDone')} onPress={() => saveStatus('done')} />
+        )
+      }
+    >
+      {isEditable && (
+        <ChoiceChips
+          label={t('tasks.fields.status')}
+          options={statusOptions}
+          value={task.status}
+          onChange={saveStatus}
+        />
+      )}
+      <DetailCard
+        rows={[
+          { label: t('tasks.fields.status'), value: !isEditable && t(`taskStatus.${task.status}`) },
+          {
+            label: t('tasks.fields.assignee'),
+            value: assignee?.name ?? t('tasks.unassigned'),
+            onPress: assignee ? () => openRecord(assignee) : undefined,
+          },
+          { label: t('tasks.fields.deadline'), value: deadlineText },
+          {
+            label: t('common:entities.event'),
+            value: event?.name,
+            onPress: () => openRecord(event),
+          },
+          { label: t('common:fields.note'), value: task.note },
+        ]}
+      />
+    </RecordDetailScreen>
+  );
+}

@@ -1,0 +1,64 @@
+// Words planned reminders as notifications, in the app's language.
+
+import { getCalendarDate } from '../../domain/calendar';
+import { formatRupees } from '../../domain/money';
+import { getDueBalance } from '../../domain/vendorAccounts';
+import i18n from '../../i18n';
+import { formatTime, formatWithPattern } from '../../utils/dateFormats';
+import { joinDetails } from '../../utils/text';
+import { planReminders } from './reminderPlan';
+
+/**
+ * @typedef {object} ReminderNotification
+ * @property {string} id The id of the record that a tap opens.
+ * @property {'due'|'task'} entity
+ * @property {number} triggerMs
+ * @property {string} title
+ * @property {string} body
+ */
+
+/** The entities whose records decide the time or the text of a notification. */
+export const REMINDER_SOURCE_ENTITIES = ['due', 'payment', 'person', 'task', 'vendor'];
+
+// The text is read days after it is written, so it cannot use a label relative to the current date.
+function formatDueDay({ record, leadDays }) {
+  if (leadDays === 0) return i18n.t('schedule:due.today');
+  return i18n.t('schedule:due.onDate', {
+    date: formatWithPattern(getCalendarDate(record), 'ddd D MMM'),
+  });
+}
+
+function describeDue(records, due, dueDay) {
+  return {
+    title: i18n.t('schedule:due.pay', {
+      amount: formatRupees(getDueBalance(records, due).openPaise),
+      name: records.getRecord('vendor', due.vendor_id)?.name,
+    }),
+    body: joinDetails(dueDay, due.label),
+  };
+}
+
+function describeTask(records, task, dueDay) {
+  return {
+    title: task.title,
+    body: joinDetails(
+      dueDay,
+      task.deadline_time && formatTime(task.deadline_time),
+      records.getRecord('person', task.assignee_id)?.name,
+    ),
+  };
+}
+
+/** Returns a ReminderNotification for each reminder of `planReminders(records, options)`. */
+export function buildNotifications(records, options) {
+  return planReminders(records, options).map((reminder) => {
+    const { record, triggerMs } = reminder;
+    const describeRecord = record.entity === 'due' ? describeDue : describeTask;
+    return {
+      id: record.id,
+      entity: record.entity,
+      triggerMs,
+      ...describeRecord(records, record, formatDueDay(reminder)),
+    };
+  });
+}
