@@ -36,7 +36,7 @@ function findTitle(records, record) {
     case 'cash_entry': {
       const source = findCashSource(records, record);
       if (source) return findTitle(records, source);
-      return record.note ?? i18n.t(`activity:values.kind.${record.reversed_kind ?? record.kind}`);
+      return record.note ?? i18n.t(`cash:kinds.${record.reversed_kind ?? record.kind}`);
     }
     case 'reimbursement':
       return [record.payer_id, record.recipient_id]
@@ -67,7 +67,7 @@ function listDetails(records, record) {
     case 'payment':
       return [date, record.mode && i18n.t(`modes.${record.mode}`), record.reference];
     case 'gold_purchase':
-      return [date, i18n.t('activity:grams', { grams: record.grams }), record.purity];
+      return [date, i18n.t('gold:grams', { grams: record.grams }), record.purity];
     case 'gift':
       return [date, record.relation, record.description];
     case 'shopping_item':

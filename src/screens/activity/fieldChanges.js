@@ -12,13 +12,13 @@ const formatMode = (mode) => i18n.t(`modes.${mode}`);
 const FORMATTERS_BY_FIELD = {
   appearance: (appearance) => i18n.t(`categories:names.${appearance}`),
   deadline_time: formatTime,
-  grams: (grams) => i18n.t('activity:grams', { grams }),
-  kind: (kind) => i18n.t(`activity:values.kind.${kind}`),
+  grams: (grams) => i18n.t('gold:grams', { grams }),
+  kind: (kind, version) => i18n.t(`cash:kinds.${version.reversed_kind ?? kind}`),
   mode: formatMode,
   refund_mode: formatMode,
   sort: (index) => String(index + 1),
-  status: (status) => i18n.t(`activity:values.status.${status}`),
-  type: (type) => i18n.t(`activity:values.type.${type}`),
+  status: (status) => i18n.t(`schedule:taskStatus.${status}`),
+  type: (type) => i18n.t(`gifts:types.${type}`),
 };
 
 function formatField(records, version, field) {
@@ -32,7 +32,7 @@ function formatField(records, version, field) {
     const entity = references[field];
     return getRecordTitle(records, records.getRecord(entity, value) ?? { entity });
   }
-  return (FORMATTERS_BY_FIELD[field] ?? String)(value);
+  return (FORMATTERS_BY_FIELD[field] ?? String)(value, version);
 }
 
 /** Returns `{ label, beforeText, afterText }` per field; `beforeText` is null unless `entry` is an edit. */

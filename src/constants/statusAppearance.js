@@ -1,0 +1,21 @@
+// The icon and tone of each status badge.
+
+import { REVERSAL_APPEARANCE } from './appearance';
+
+export const DUE_STATUS_APPEARANCE = {
+  open: { icon: 'circle-outline', tone: 'primary' },
+  partly_paid: { icon: 'circle-half-full', tone: 'warning' },
+  paid: { icon: 'check', tone: 'success' },
+  overdue: { icon: 'alert-circle', tone: 'error' },
+};
+
+export const REPORT_STATUS_APPEARANCE = {
+  ...DUE_STATUS_APPEARANCE,
+  overBudget: { icon: 'arrow-up', tone: 'error' },
+  advance: { icon: 'flag-outline', tone: 'primary' },
+  onAccount: { icon: 'link-variant', tone: 'primary' },
+  reversed: { icon: REVERSAL_APPEARANCE.icon, tone: 'neutral' },
+  reversal: { icon: REVERSAL_APPEARANCE.icon, tone: 'neutral' },
+  refunded: { icon: 'cash-refund', tone: 'neutral' },
+  refund: { icon: 'cash-refund', tone: 'success' },
+};

@@ -1,0 +1,59 @@
+// The buttons that share a report in each of its formats.
+
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import { SPACING } from '../../constants/theme';
+import { useServices } from '../../contexts/AppContext';
+import { useNotices } from '../../hooks/useNotices';
+import { shareReport } from '../../services/reports/shareReport';
+
+const ICONS_BY_FORMAT = {
+  pdf: 'file-document-outline',
+  xlsx: 'table',
+  csv: 'file-delimited-outline',
+  text: 'message-text-outline',
+};
+
+/** The first of `formats` is the main action. */
+export default function ExportButtons({ report, formats }) {
+  const { t } = useTranslation('reports');
+  const services = useServices();
+  const { showFailure } = useNotices();
+  const [busyFormat, setBusyFormat] = useState(null);
+  const isExportingRef = useRef(false);
+
+  async function handleExport(format) {
+    if (isExportingRef.current) return;
+    isExportingRef.current = true;
+    setBusyFormat(format);
+    // Writing a large report blocks the thread, so the busy state renders first.
+    await new Promise((resolve) => setTimeout(resolve));
+    await shareReport(services, report, format).catch(() => showFailure(t('exportFailed')));
+    isExportingRef.current = false;
+    setBusyFormat(null);
+  }
+
+  return (
+    <View style={styles.row}>
+      {formats.map((format, index) => (
+        <Button
+          key={format}
+          variant={index === 0 ? 'primary' : 'tonal'}
+          icon={ICONS_BY_FORMAT[format]}
+          label={t(`formats.${format}`)}
+          aria-label={t('shareAs', { formatName: t(`formats.${format}`) })}
+          isBusy={busyFormat === format}
+          style={styles.button}
+          onPress={() => handleExport(format)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,64 @@
+// The cash ledger with its running balance.
+
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import { isInRange } from '../../../domain/dateRanges';
+import { getCashEffect } from '../../../domain/ledgerSums';
+import { getRecordTitle } from '../../../utils/recordSummary';
+import { translateKey } from '../cellFormats';
+import { buildEntryRow } from './entryRows';
+
+// A reversal is a negative amount in its original's column, so each column's total is net.
+function buildCashRow(records, entry, balancePaise) {
+  const kind = entry.reversed_kind ?? entry.kind;
+  const description = getRecordTitle(records, entry);
+  const type = translateKey(entry.gift_id ? 'entities.gift' : `cash:kinds.${kind}`);
+  return buildEntryRow(records, entry, {
+    description,
+    type,
+    [kind === 'withdrawal' ? 'cashInPaise' : 'cashOutPaise']: entry.amount_paise,
+    balancePaise,
+  });
+}
+
+/** With a range, the first row is the opening balance: the effect of every earlier-dated entry. */
+export function defineCashReport(records, { range }) {
+  const entries = sortBy(records.listAll('cash_entry'), 'seq');
+  const earlierEntries = range ? entries.filter(({ date }) => date < range.startDate) : [];
+  const openingPaise = sumBy(earlierEntries, getCashEffect);
+  const description = translateKey('reports:labels.openingPaise');
+  const rows = range ? [{ date: range.startDate, description, balancePaise: openingPaise }] : [];
+  let balancePaise = openingPaise;
+  for (const entry of entries.filter(({ date }) => isInRange(date, range))) {
+    balancePaise += getCashEffect(entry);
+    rows.push(buildCashRow(records, entry, balancePaise));
+  }
+  const table = {
+    name: 'cash',
+    columns: {
+      date: 'column',
+      description: 'title',
+      type: 'detail',
+      payer: 'detail',
+      cashInPaise: 'column',
+      cashOutPaise: 'column',
+      balancePaise: 'amount',
+      status: 'badge',
+      reason: 'detail',
+    },
+    summedKeys: ['cashInPaise', 'cashOutPaise'],
+    totals: { balancePaise },
+    rows,
+  };
+  return {
+    summary: {
+      ...(range
+        ? { closingPaise: balancePaise, openingPaise }
+        : { cashBalancePaise: balancePaise }),
+      cashInPaise: sumBy(rows, (row) => row.cashInPaise ?? 0),
+      cashOutPaise: sumBy(rows, (row) => row.cashOutPaise ?? 0),
+    },
+    tables: [table],
+    note: translateKey('reports:notes.cash'),
+  };
+}

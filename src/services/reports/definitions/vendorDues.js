@@ -1,0 +1,78 @@
+// Vendor dues: one row per due, then each vendor's account.
+
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import { isInRange } from '../../../domain/dateRanges';
+import { calculateTotals } from '../../../domain/totals';
+import { listVendorAccounts } from '../../../domain/vendorAccounts';
+import { VENDOR_SORT_KEYS } from '../../../domain/vendorList';
+import i18n from '../../../i18n';
+
+/** The summed columns of `listDueRows`. */
+export const DUE_AMOUNT_COLUMNS = {
+  amountPaise: 'amount',
+  paidPaise: 'column',
+  openPaise: 'column',
+};
+
+/** Returns a row for each due of a vendor's `account`. */
+export function listDueRows({ vendor, dueBalances }, today) {
+  return dueBalances.map(({ due, paidPaise, openPaise, status }) => ({
+    record: due,
+    dueDate: due.due_date,
+    vendor: vendor.name,
+    due: due.label,
+    amountPaise: due.amount_paise,
+    paidPaise,
+    openPaise,
+    status: status !== 'paid' && due.due_date < today ? 'overdue' : status,
+  }));
+}
+
+function defineVendorTable(accounts) {
+  return {
+    name: 'vendors',
+    columns: {
+      vendor: 'title',
+      committedPaise: 'column',
+      paidPaise: 'column',
+      outstandingPaise: 'amount',
+    },
+    summedKeys: ['committedPaise', 'paidPaise', 'outstandingPaise'],
+    rows: sortBy(accounts, VENDOR_SORT_KEYS.owed).map((account) => ({
+      ...account,
+      record: account.vendor,
+      vendor: account.vendor.name,
+    })),
+  };
+}
+
+/** A range selects dues by their date; what is paid on them is always as of today. */
+export function defineDuesReport(records, { range, today }) {
+  const accounts = listVendorAccounts(records);
+  const rows = accounts
+    .flatMap((account) => listDueRows(account, today))
+    .filter(({ dueDate }) => isInRange(dueDate, range));
+  const dueTable = {
+    name: 'dues',
+    columns: {
+      dueDate: 'column',
+      vendor: 'title',
+      due: 'detail',
+      ...DUE_AMOUNT_COLUMNS,
+      status: 'badge',
+    },
+    summedKeys: Object.keys(DUE_AMOUNT_COLUMNS),
+    rows: sortBy(rows, ['dueDate', 'vendor']),
+  };
+  return {
+    summary: {
+      ...(!range && { outstandingPaise: calculateTotals(records).outstandingPaise }),
+      openDuesPaise: sumBy(rows, 'openPaise'),
+      overduePaise: sumBy(rows, (row) => (row.status === 'overdue' ? row.openPaise : 0)),
+      paidDuesPaise: sumBy(rows, 'paidPaise'),
+    },
+    tables: range ? [dueTable] : [dueTable, defineVendorTable(accounts)],
+    note: i18n.t(range ? 'reports:notes.rangedDues' : 'reports:notes.dues'),
+  };
+}
