@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
   'gifted-charts-core',
   'standard-navigation',
   'uuid',
+  '@exodus/bytes',
 ];
 
 function createPhoneProject(platform) {
@@ -37,6 +38,7 @@ module.exports = {
     {
       displayName: 'unit',
       testEnvironment: 'node',
+      transformIgnorePatterns: ['node_modules/(?!@exodus/bytes)'],
       testMatch: ['<rootDir>/{src,dev,functions/src,plugins,web}/**/__tests__/**/*.test.js'],
       testPathIgnorePatterns: ['<rootDir>/src/(platform|components)/'],
     },

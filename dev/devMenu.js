@@ -1,9 +1,9 @@
 // Items of the development build's menu, which load sample data and control the stand-ins.
 
 import { reloadAppAsync } from 'expo';
+import { LOCAL_USER_ID } from '../src/domain/ids';
 import { openSettingsStorage } from '../src/services/storage/settingsStorage';
 import { removeStoredWedding } from '../src/services/storage/weddingCatalog';
-import { LOCAL_USER_ID } from '../src/domain/permissions';
 import { createFakeMediaStore } from './fakeMediaStore';
 import { buildSampleWedding } from './sampleWedding';
 import { storeWedding } from './weddingBuilder';

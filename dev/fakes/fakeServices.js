@@ -14,6 +14,7 @@ export function createFakeServices() {
   const openedUrls = [];
   const fileServices = createFakeFileServices();
   return {
+    appVersion: '1.0.0',
     keyValueStorage: createMemoryKeyValueStorage(),
     createId: () => crypto.randomUUID(),
     getDeviceLanguage: () => 'en',

@@ -20,6 +20,7 @@ export function usePermissions() {
   return {
     canEdit: isAllowedByRole('create', 'expense'),
     canEditWedding: isAllowedByRole('update', 'workspace'),
+    canEditEntity: (entity) => isAllowedByRole('update', entity),
     canRestore: isAllowedByRole('restore', 'expense'),
     isAdmin: access.role === 'admin',
     isFamilyPlan: access.plan === 'family',

@@ -1,4 +1,4 @@
-// Loads the record that a route names, and keeps a Viewer out of forms.
+// Loads the record that a route names, and opens a form only for a role that may save it.
 
 import { useState } from 'react';
 import { usePermissions } from '../hooks/usePermissions';
@@ -9,7 +9,7 @@ import UnavailableScreen from '../screens/shared/UnavailableScreen';
 export default function RouteGuard({ definition, params = {} }) {
   const { component: Component, entity, isForm } = definition;
   const record = useWorkspace(({ records }) => records.getRecord(entity, params.id));
-  const { canEdit } = usePermissions();
+  const canEdit = usePermissions().canEditEntity(entity);
   // A form that is open when the role changes stays open, so that its input is not lost.
   const [couldEditOnOpen] = useState(canEdit);
 

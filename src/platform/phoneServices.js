@@ -2,6 +2,7 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
@@ -17,6 +18,7 @@ import { createReminderServices } from './reminderServices';
 export function createPhoneServices() {
   const fileServices = createFileServices();
   return {
+    appVersion: Constants.expoConfig.version,
     keyValueStorage: AsyncStorage,
     createId: randomUUID,
     getDeviceLanguage: () => getLocales()[0].languageCode,

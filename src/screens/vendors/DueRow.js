@@ -5,17 +5,11 @@ import AmountText from '../../components/AmountText';
 import Badge from '../../components/Badge';
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
+import { DUE_STATUS_APPEARANCE } from '../../constants/statusAppearance';
 import { formatRupees } from '../../domain/money';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { formatShortDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
-
-const STATUS_APPEARANCE = {
-  open: { icon: 'circle-outline', tone: 'primary' },
-  partly_paid: { icon: 'circle-half-full', tone: 'warning' },
-  paid: { icon: 'check', tone: 'success' },
-  overdue: { icon: 'alert-circle', tone: 'error' },
-};
 
 /** `dueBalance` comes from `getDueBalance`. */
 export default function DueRow({ dueBalance, today }) {
@@ -23,7 +17,7 @@ export default function DueRow({ dueBalance, today }) {
   const openRecord = useOpenRecord();
   const { due, openPaise, status } = dueBalance;
   const shownStatus = status !== 'paid' && due.due_date < today ? 'overdue' : status;
-  const { icon, tone } = STATUS_APPEARANCE[shownStatus];
+  const { icon, tone } = DUE_STATUS_APPEARANCE[shownStatus];
   return (
     <ListRow
       leading={<IconDisc icon={icon} color={tone} size={34} />}
