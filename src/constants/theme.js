@@ -1,6 +1,7 @@
 // Design tokens, and the light and dark Paper themes built from them.
 
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DARK_COLORS, LIGHT_COLORS } from './colors';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24 };
 export const RADII = { field: 12, button: 14, card: 16, sheet: 28, pill: 999 };
@@ -35,70 +36,6 @@ const SHARED_COLORS = {
   gradientTrack: 'rgba(255, 255, 255, 0.28)',
   backdrop: '#0B0C16',
   transparent: 'transparent',
-};
-
-const LIGHT_COLORS = {
-  primary: '#4F5BD5',
-  onPrimary: '#FFFFFF',
-  primaryContainer: '#ECEEFD',
-  gradientStart: '#4F5BD5',
-  gradientEnd: '#6B3FA0',
-  background: '#F6F7FC',
-  surface: '#FFFFFF',
-  text: '#1F2637',
-  textSecondary: '#5A667A',
-  border: '#E2E6F0',
-  neutral: '#556074',
-  neutralContainer: '#E6E9F2',
-  success: '#17713F',
-  successContainer: '#E3F5EA',
-  warning: '#8A5200',
-  warningContainer: '#FFF1D6',
-  error: '#BE2A37',
-  onError: '#FFFFFF',
-  errorContainer: '#FDEBED',
-  orange: '#E0662B',
-  gold: '#B58100',
-  indigo: '#5865E0',
-  pink: '#D6458A',
-  purple: '#9558D6',
-  teal: '#12909E',
-  blue: '#2483D6',
-  green: '#35944A',
-  coral: '#DB5057',
-  brown: '#A3673A',
-};
-
-const DARK_COLORS = {
-  primary: '#A9B1FF',
-  onPrimary: '#171A3A',
-  primaryContainer: '#282C52',
-  gradientStart: '#343C9C',
-  gradientEnd: '#4A2A74',
-  background: '#11121D',
-  surface: '#1C1E2E',
-  text: '#EEF0F8',
-  textSecondary: '#A4ACC2',
-  border: '#2E3148',
-  neutral: '#B0B7CB',
-  neutralContainer: '#2E3148',
-  success: '#6FD79B',
-  successContainer: '#16301F',
-  warning: '#FFC65C',
-  warningContainer: '#382A0E',
-  error: '#FF8F98',
-  onError: '#3D1A1F',
-  errorContainer: '#3D1A1F',
-  orange: '#F08650',
-  gold: '#DDAA2B',
-  indigo: '#8792FA',
-  pink: '#EE72AC',
-  purple: '#B583EC',
-  teal: '#35B8C6',
-  blue: '#58A8F0',
-  green: '#5CBF72',
-  coral: '#F47C82',
-  brown: '#CC9466',
 };
 
 function createTheme(baseTheme, colors, shadows) {

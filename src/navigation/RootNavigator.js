@@ -19,14 +19,15 @@ const START_SCREEN_BY_STATUS = {
 export default function RootNavigator() {
   const status = useApp((state) => state.status);
   const workspaceStore = useApp((state) => state.workspaceStore);
+  const { userId, workspaceId } = workspaceStore?.getState().wedding ?? {};
+  const key = `${status}/${userId}/${workspaceId}`;
 
   if (status === 'loading') return <LaunchScreen />;
   if (status !== 'ready')
-    return <WelcomeNavigator key={status} StartScreen={START_SCREEN_BY_STATUS[status]} />;
+    return <WelcomeNavigator key={key} StartScreen={START_SCREEN_BY_STATUS[status]} />;
 
-  const { userId, workspaceId } = workspaceStore.getState().wedding;
   return (
-    <WorkspaceContext key={`${userId}/${workspaceId}`} value={workspaceStore}>
+    <WorkspaceContext key={key} value={workspaceStore}>
       <WorkspaceNavigator />
     </WorkspaceContext>
   );
