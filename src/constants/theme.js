@@ -1,6 +1,6 @@
 // Design tokens, and the light and dark Paper themes built from them.
 
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24 };
@@ -38,12 +38,14 @@ const SHARED_COLORS = {
   transparent: 'transparent',
 };
 
-function createTheme(baseTheme, colors, shadows) {
+// Both themes extend DefaultTheme: Paper's Babel plugin bundles every component for MD3DarkTheme.
+function createTheme({ dark, colors, shadows }) {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark,
     fonts: configureFonts({ config: { fontFamily: 'System' } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...SHARED_COLORS,
       ...colors,
       onSurface: colors.text,
@@ -54,12 +56,17 @@ function createTheme(baseTheme, colors, shadows) {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS, {
-  card: '0 2px 8px rgba(31, 38, 55, 0.05)',
-  raised: '0 8px 20px rgba(58, 52, 150, 0.28)',
+export const LIGHT_THEME = createTheme({
+  dark: false,
+  colors: LIGHT_COLORS,
+  shadows: {
+    card: '0 2px 8px rgba(31, 38, 55, 0.05)',
+    raised: '0 8px 20px rgba(58, 52, 150, 0.28)',
+  },
 });
 
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS, {
-  card: '0 2px 8px rgba(0, 0, 0, 0.2)',
-  raised: '0 8px 20px rgba(0, 0, 0, 0.5)',
+export const DARK_THEME = createTheme({
+  dark: true,
+  colors: DARK_COLORS,
+  shadows: { card: '0 2px 8px rgba(0, 0, 0, 0.2)', raised: '0 8px 20px rgba(0, 0, 0, 0.5)' },
 });
