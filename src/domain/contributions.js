@@ -69,6 +69,11 @@ export function listContributionEntries(records, contributorId) {
   return listEntryGroups(records, contributorId).flatMap(({ entries }) => entries);
 }
 
+/** Returns `entries` newest first. */
+export function sortEntries(entries) {
+  return orderBy(entries, ({ record }) => record.date + record.created_at, 'desc');
+}
+
 /** Returns the `{ contributionPaise, entryCount }` of a person's id or one of UNATTRIBUTED_IDS. */
 export function getContribution(records, contributorId) {
   const groups = listEntryGroups(records, contributorId);

@@ -1,5 +1,6 @@
 // The arithmetic of a jeweller's bill, in integer milligrams and paise.
 
+import { MAX_AMOUNT_PAISE } from './limits';
 import { groupDigits, normalizeDigits } from './money';
 
 export const GOLD_PURITIES = ['24K', '22K', '18K'];
@@ -37,4 +38,20 @@ export function calculateGoldPayable(purchase) {
 /** Returns the GST on `totalPaise`, rounding half up. */
 export function calculateGoldGst(totalPaise) {
   return Math.floor((totalPaise * GOLD_GST_PERCENT + 50) / 100);
+}
+
+/**
+ * Returns the bill in a form's unvalidated `values`, counting an empty or invalid field as 0.
+ * Returns null when the total exceeds MAX_AMOUNT_PAISE.
+ */
+export function readGoldBill(values) {
+  const readPaise = (paise) => (paise > 0 && paise <= MAX_AMOUNT_PAISE ? paise : 0);
+  const bill = {
+    grams: values.grams > 0 ? values.grams : 0,
+    rate_paise_per_g: readPaise(values.rate_paise_per_g),
+    making_paise: readPaise(values.making_paise),
+    tax_paise: readPaise(values.tax_paise),
+    exchange_paise: readPaise(values.exchange_paise),
+  };
+  return calculateGoldTotal(bill) <= MAX_AMOUNT_PAISE ? bill : null;
 }

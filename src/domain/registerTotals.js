@@ -5,6 +5,7 @@ import countBy from 'lodash/countBy';
 import sumBy from 'lodash/sumBy';
 import { weakMapMemoize } from 'reselect';
 import { calculateGoldPayable, GOLD_PURITIES, toMilligrams } from './gold';
+import { LARGE_CASH_PAISE } from './largeCash';
 import { sumAmounts } from './money';
 
 function sumPurchases(purchases) {
@@ -50,3 +51,8 @@ export const summarizeGifts = weakMapMemoize((gifts) => ({
   cashPaise: sumAmounts(gifts.filter((gift) => gift.type === 'cash')),
   countByType: { cash: 0, gold: 0, item: 0, ...countBy(gifts, 'type') },
 }));
+
+/** Returns whether the cash among one guest's `gifts` reaches LARGE_CASH_PAISE. */
+export function hasLargeGuestCash(gifts) {
+  return summarizeGifts(gifts).cashPaise >= LARGE_CASH_PAISE;
+}

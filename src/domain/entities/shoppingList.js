@@ -20,3 +20,10 @@ export const shoppingListRules = {
   references: { category_id: 'category' },
   afterSave: moveExpensesToCategory,
 };
+
+/** Returns the untrashed items of the list `listId`, or of a trashed list those trashed with it. */
+export function listShoppingItems(records, listId) {
+  return records
+    .findRecords('shopping_item', 'list_id', listId)
+    .filter((item) => !item.deleted_at || item.deleted_with_id === listId);
+}

@@ -1,0 +1,26 @@
+// The row of an expense, payment, cash entry or reimbursement, with the amount that it contributes.
+
+import { REVERSAL_APPEARANCE } from '../../constants/appearance';
+import { findReversal } from '../../domain/ledgerEntries';
+import i18n from '../../i18n';
+import { getRecordAppearance } from '../../utils/recordOptions';
+import { summarizeRecord } from '../../utils/recordSummary';
+import { joinDetails } from '../../utils/text';
+import LedgerRow from '../money/rows/LedgerRow';
+
+/** Returns the memoised row of a `{ record, paise }` entry. */
+export function renderEntryRow(records, { record, paise }) {
+  const { title, subtitle } = summarizeRecord(records, record);
+  const vendor = record.entity === 'payment' && records.getRecord('vendor', record.vendor_id);
+  const cashKind = record.kind && i18n.t(`people:terms.${record.reversed_kind ?? record.kind}`);
+  const summary = {
+    appearance: record.reverses_id
+      ? REVERSAL_APPEARANCE
+      : getRecordAppearance(records, vendor || record),
+    title,
+    subtitle: joinDetails(subtitle, cashKind),
+    paise,
+    isStruck: record.entity !== 'expense' && findReversal(records, record) !== null,
+  };
+  return <LedgerRow entry={record} summary={summary} />;
+}

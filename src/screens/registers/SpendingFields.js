@@ -1,0 +1,26 @@
+// When, how and by whom a gold or shopping purchase was paid, and its receipt.
+
+import ChipRow from '../../components/ChipRow';
+import DateField from '../../components/forms/DateField';
+import ModeField from '../../components/forms/ModeField';
+import AttachmentField from '../attachments/AttachmentField';
+import CashNotices from '../money/forms/CashNotices';
+import PayerFields from '../money/forms/PayerFields';
+import RecordField from '../shared/RecordField';
+
+/** `buildPreview` is that of CashNotices; `children` are further chips. */
+export default function SpendingFields({ buildPreview, pendingAttachments, children }) {
+  return (
+    <>
+      <ChipRow>
+        <DateField isChip />
+        <ModeField isChip />
+        {children}
+        <RecordField entity="event" isChip isOptional />
+      </ChipRow>
+      <CashNotices buildPreview={buildPreview} />
+      <PayerFields />
+      <AttachmentField pendingAttachments={pendingAttachments} />
+    </>
+  );
+}

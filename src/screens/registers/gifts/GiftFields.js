@@ -1,0 +1,73 @@
+// The card of the gift form: type, guest, relation, and the amount or description.
+
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Card from '../../../components/Card';
+import ChoiceChips from '../../../components/ChoiceChips';
+import AmountField from '../../../components/forms/AmountField';
+import SegmentField from '../../../components/forms/SegmentField';
+import TextField from '../../../components/forms/TextField';
+import { useField } from '../../../components/forms/useField';
+import TileRow from '../../../components/TileRow';
+import { formatRupees } from '../../../domain/money';
+import { useGiftTypeOptions } from './giftTypes';
+import GuestNotices from './GuestNotices';
+
+const CUSTOMARY_AMOUNTS_PAISE = [
+  501_00, 1_100_00, 2_100_00, 5_100_00, 11_000_00, 21_000_00, 51_000_00,
+];
+
+function AmountChips() {
+  const { t } = useTranslation('gifts');
+  const { value, setValue } = useField('amount_paise');
+  const options = CUSTOMARY_AMOUNTS_PAISE.map((paise) => ({
+    value: paise,
+    label: formatRupees(paise),
+  }));
+  return (
+    <ChoiceChips label={t('usualAmounts')} options={options} value={value} onChange={setValue} />
+  );
+}
+
+/** `giftId` is the id of the gift being entered, which its own hints leave out. */
+export default function GiftFields({ giftId }) {
+  const { t } = useTranslation('gifts');
+  const typeOptions = useGiftTypeOptions();
+  const type = useWatch({ name: 'type' });
+  const isCash = type === 'cash';
+  return (
+    <Card>
+      <SegmentField name="type" label={t('fields.type')} options={typeOptions} />
+      <TextField
+        name="guest"
+        label={t('fields.guest')}
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        nextField="relation"
+      />
+      <GuestNotices giftId={giftId} />
+      <TileRow minCellWidth={130}>
+        <TextField
+          name="relation"
+          label={t('fields.relation')}
+          nextField={isCash ? 'amount_paise' : 'description'}
+        />
+        <AmountField
+          name="amount_paise"
+          label={t(isCash ? 'common:fields.amount' : 'fields.worth')}
+          nextField={isCash ? undefined : 'description'}
+        />
+      </TileRow>
+      {isCash ? (
+        <AmountChips />
+      ) : (
+        <TextField
+          name="description"
+          label={t('fields.description')}
+          placeholder={t(`examples.${type}`)}
+        />
+      )}
+    </Card>
+  );
+}

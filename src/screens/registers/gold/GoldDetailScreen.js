@@ -1,0 +1,68 @@
+// One gold purchase: its bill, and the expense or payment through which it counts.
+
+import { useTranslation } from 'react-i18next';
+import Banner from '../../../components/Banner';
+import DetailCard from '../../../components/DetailCard';
+import HeroTitle from '../../../components/layout/HeroTitle';
+import { findLinkedCashEntry } from '../../../domain/entities/linkedCash';
+import { formatGrams, toMilligrams } from '../../../domain/gold';
+import { formatRupees } from '../../../domain/money';
+import { getLinkStatus } from '../../../domain/vendorBills';
+import { useRecords } from '../../../hooks/useWorkspace';
+import { formatDate } from '../../../utils/dateFormats';
+import { joinDetails } from '../../../utils/text';
+import LinkedEntries from '../../money/details/LinkedEntries';
+import { useDetailRows } from '../../money/details/useDetailRows';
+import ExpensePaymentLink from '../../money/expenses/ExpensePaymentLink';
+import { usePaymentReview } from '../../money/expenses/usePaymentReview';
+import RecordDetailScreen from '../../shared/RecordDetailScreen';
+import GoldBill, { GoldBillHeadline } from './GoldBill';
+
+/** `record` is the purchase. */
+export default function GoldDetailScreen({ record: purchase }) {
+  const { t } = useTranslation('gold');
+  const records = useRecords();
+  const { buildLinkRow, buildPayerRows } = useDetailRows(records);
+  const closeWithPaymentReview = usePaymentReview();
+  const expense = records.getRecord('expense', purchase.expense_id);
+  const linkStatus = expense && getLinkStatus(records, expense);
+  const isUnlinked = linkStatus === 'unlinked';
+  const cashEntry = findLinkedCashEntry(records, 'expense_id', purchase.expense_id);
+  const weight = t('grams', { grams: formatGrams(toMilligrams(purchase.grams)) });
+  const trashSentences = [
+    isUnlinked && t('expenses:trash.spent', { amount: formatRupees(expense.amount_paise) }),
+    linkStatus === 'linked' && t('expenses:account.paymentsStay'),
+    cashEntry && t('expenses:trash.cash'),
+  ];
+
+  return (
+    <RecordDetailScreen
+      record={purchase}
+      formRoute="GoldForm"
+      trashConsequence={trashSentences.filter(Boolean).join(' ')}
+      onTrashed={linkStatus === 'linked' ? () => closeWithPaymentReview(purchase.vendor_id) : null}
+      hero={
+        <>
+          <HeroTitle
+            title={purchase.item}
+            subtitle={joinDetails(weight, purchase.purity, formatDate(purchase.date))}
+          />
+          <GoldBillHeadline bill={purchase} />
+        </>
+      }
+    >
+      <GoldBill bill={purchase} />
+      {!expense && <Banner message={t('nothingPayable')} />}
+      <DetailCard
+        rows={[
+          buildLinkRow('vendor', purchase.vendor_id, t('fields.jeweller')),
+          ...(isUnlinked ? buildPayerRows(purchase) : []),
+          buildLinkRow('category', purchase.category_id),
+          buildLinkRow('event', purchase.event_id),
+        ]}
+      />
+      <ExpensePaymentLink records={records} expense={expense} />
+      <LinkedEntries records={records} entries={[isUnlinked && expense, cashEntry]} />
+    </RecordDetailScreen>
+  );
+}

@@ -1,0 +1,132 @@
+// The gold register: total value, grams by purity, and every purchase.
+
+import { useNavigation } from '@react-navigation/native';
+import orderBy from 'lodash/orderBy';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AmountText from '../../../components/AmountText';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import HeadlineAmount from '../../../components/HeadlineAmount';
+import IconDisc from '../../../components/IconDisc';
+import ListRow from '../../../components/ListRow';
+import TileRow from '../../../components/TileRow';
+import { ENTITY_APPEARANCE } from '../../../constants/appearance';
+import { SPACING } from '../../../constants/theme';
+import { formatGrams, toMilligrams } from '../../../domain/gold';
+import { formatRupees } from '../../../domain/money';
+import { summarizeGold } from '../../../domain/registerTotals';
+import { useOpenRecord } from '../../../hooks/useOpenRecord';
+import { useRecords } from '../../../hooks/useWorkspace';
+import { formatShortDate } from '../../../utils/dateFormats';
+import { joinDetails } from '../../../utils/text';
+import PendingBadge from '../../family/PendingBadge';
+import LedgerEmptyState from '../../money/lists/LedgerEmptyState';
+import RegisterScreen from '../RegisterScreen';
+
+const PurchaseRow = memo(function PurchaseRow({ purchase, jeweller }) {
+  const { t } = useTranslation('gold');
+  const openRecord = useOpenRecord();
+  return (
+    <ListRow
+      leading={<IconDisc {...ENTITY_APPEARANCE.gold_purchase} />}
+      title={purchase.item}
+      subtitle={joinDetails(formatShortDate(purchase.date), jeweller?.name)}
+      trailing={
+        <>
+          <AmountText paise={purchase.total_paise} />
+          <AppText variant="caption" color="textSecondary">
+            {joinDetails(
+              t('grams', { grams: formatGrams(toMilligrams(purchase.grams)) }),
+              purchase.purity,
+            )}
+          </AppText>
+        </>
+      }
+      onPress={() => openRecord(purchase)}
+    >
+      <PendingBadge recordId={purchase.id} />
+    </ListRow>
+  );
+});
+
+function PurityCard({ purity, milligrams }) {
+  const { t } = useTranslation('gold');
+  const weight = t('grams', { grams: formatGrams(milligrams) });
+  return (
+    <Card accessible role="group" aria-label={`${purity}: ${weight}`} style={styles.purityCard}>
+      <AppText variant="captionStrong" color="warning">
+        {purity}
+      </AppText>
+      <AppText variant="subheading" color={milligrams > 0 ? 'text' : 'textSecondary'}>
+        {weight}
+      </AppText>
+    </Card>
+  );
+}
+
+function GoldTotals({ milligrams, totalPaise, payablePaise }) {
+  const { t } = useTranslation('gold');
+  return (
+    <View>
+      <HeadlineAmount
+        label={joinDetails(t('totalValue'), t('grams', { grams: formatGrams(milligrams) }))}
+        paise={totalPaise}
+        color="onGradientAccent"
+      />
+      {payablePaise !== totalPaise && (
+        <AppText variant="caption" color="onGradient">
+          {t('totalPayable', { amount: formatRupees(payablePaise) })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** A row shows the purchase's value before tax and old gold, so the rows add up to the headline. */
+export default function GoldScreen() {
+  const { t } = useTranslation('gold');
+  const navigation = useNavigation();
+  const records = useRecords();
+  const activePurchases = records.listActive('gold_purchase');
+  const purchases = useMemo(
+    () => orderBy(activePurchases, ['date', 'created_at'], ['desc', 'desc']),
+    [activePurchases],
+  );
+  const summary = summarizeGold(activePurchases);
+  const handleAdd = () => navigation.navigate('GoldForm');
+  return (
+    <RegisterScreen
+      namespace="gold"
+      hasRecords={purchases.length > 0}
+      onAdd={handleAdd}
+      hero={<GoldTotals {...summary} />}
+      header={
+        <TileRow minCellWidth={86}>
+          {summary.purities.map(({ purity, milligrams }) => (
+            <PurityCard key={purity} purity={purity} milligrams={milligrams} />
+          ))}
+        </TileRow>
+      }
+      items={purchases}
+      renderRow={(purchase) => (
+        <PurchaseRow
+          purchase={purchase}
+          jeweller={records.getRecord('vendor', purchase.vendor_id)}
+        />
+      )}
+      empty={
+        <LedgerEmptyState
+          namespace="gold"
+          icon="gold"
+          action={{ label: t('add'), icon: 'plus', onPress: handleAdd }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  purityCard: { flexGrow: 1, gap: 0, padding: SPACING.md },
+});

@@ -1,0 +1,60 @@
+// The state and saving of the gold form.
+
+import { useNavigation } from '@react-navigation/native';
+import { calculateGoldPayable } from '../../../domain/gold';
+import { buildCreateChange, buildOperation, buildUpdateChange } from '../../../domain/operations';
+import { isLinkedAmountLowered } from '../../../domain/vendorBills';
+import { useRecordForm } from '../../../hooks/useRecordForm';
+import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
+import { listSortedRecords } from '../../../utils/recordOptions';
+import { usePendingAttachments } from '../../attachments/usePendingAttachments';
+import { usePaymentReview } from '../../money/expenses/usePaymentReview';
+
+const BLANK_PURCHASE = {
+  item: '',
+  purity: '22K',
+  grams: null,
+  rate_paise_per_g: null,
+  making_paise: null,
+  tax_paise: null,
+  exchange_paise: null,
+  vendor_id: null,
+  is_on_account: false,
+};
+
+/** Returns the `form`, the stored `expense` of `purchase`, and the props of SpendingFields. */
+export function useGoldForm(records, purchase) {
+  const navigation = useNavigation();
+  const closeWithPaymentReview = usePaymentReview();
+  const pendingAttachments = usePendingAttachments();
+  const { spendingDefaults, rememberSpending } = useSpendingDefaults();
+  const expense = records.getRecord('expense', purchase?.expense_id);
+  const category = listSortedRecords(records, 'category').find(
+    ({ appearance }) => appearance === 'jewellery',
+  );
+
+  async function handleSaved(id, values) {
+    if (!purchase) rememberSpending(values);
+    if (!navigation.isFocused()) return;
+    const bill = { ...values, amount_paise: calculateGoldPayable(values) };
+    if (expense && isLinkedAmountLowered(records, expense, bill))
+      await closeWithPaymentReview(expense.vendor_id);
+    else navigation.goBack();
+  }
+
+  const form = useRecordForm({
+    entity: 'gold_purchase',
+    record: purchase,
+    defaultValues: { ...BLANK_PURCHASE, ...spendingDefaults, category_id: category?.id ?? null },
+    hasUnsavedInput: pendingAttachments.hasFiles,
+    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('gold_purchase', id),
+    onSaved: handleSaved,
+  });
+  const buildPreview = (values) =>
+    buildOperation(
+      purchase
+        ? buildUpdateChange(purchase, values)
+        : buildCreateChange('gold_purchase', form.recordId, values),
+    );
+  return { form, expense, spendingProps: { pendingAttachments, buildPreview } };
+}

@@ -1,0 +1,85 @@
+// Adds items to a shopping list, or edits one.
+
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import AmountField from '../../../components/forms/AmountField';
+import FormScreen from '../../../components/forms/FormScreen';
+import NumberField from '../../../components/forms/NumberField';
+import TextField from '../../../components/forms/TextField';
+import TileRow from '../../../components/TileRow';
+import { shoppingItemSchema } from '../../../domain/entities/shoppingItem';
+import { useRecordForm } from '../../../hooks/useRecordForm';
+import AttachmentField from '../../attachments/AttachmentField';
+import { usePendingAttachments } from '../../attachments/usePendingAttachments';
+import PersonChipsField from '../../shared/PersonChipsField';
+
+// The purchase is left out, so that saving never undoes a tick made while the form was open.
+const formSchema = shoppingItemSchema.omit({ bought: true, actual_paise: true });
+
+/** `record` is the item to edit; a new item belongs to `params.listId`. */
+export default function ShoppingItemFormScreen({ record, params }) {
+  const { t } = useTranslation('shopping');
+  const navigation = useNavigation();
+  const pendingAttachments = usePendingAttachments();
+  const isAddingAnotherRef = useRef(false);
+  const defaultValues = {
+    list_id: params.listId,
+    name: '',
+    qty: 1,
+    est_paise: null,
+    assignee_id: null,
+  };
+  const form = useRecordForm({
+    entity: 'shopping_item',
+    record,
+    schema: formSchema,
+    defaultValues,
+    hasUnsavedInput: pendingAttachments.hasFiles,
+    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('shopping_item', id),
+    onSaved: handleSaved,
+  });
+
+  function handleSaved(id, { assignee_id }) {
+    if (isAddingAnotherRef.current) {
+      pendingAttachments.clearFiles();
+      form.setFocus('name');
+      form.startNextRecord({ ...defaultValues, assignee_id });
+    } else if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  async function handleSaveAndAdd() {
+    if (isAddingAnotherRef.current) return;
+    isAddingAnotherRef.current = true;
+    await form.handleSave();
+    isAddingAnotherRef.current = false;
+  }
+
+  return (
+    <FormScreen form={form} title={t(record ? 'item.edit' : 'item.add')} saveLabel={t('item.save')}>
+      <TextField name="name" label={t('item.name')} autoFocus nextField="qty" />
+      <TileRow minCellWidth={130}>
+        <NumberField
+          name="qty"
+          label={t('item.quantity')}
+          selectTextOnFocus
+          nextField="est_paise"
+        />
+        <AmountField name="est_paise" label={t('item.estimate')} hint={t('item.estimateHint')} />
+      </TileRow>
+      <PersonChipsField name="assignee_id" label={t('item.assignee')} />
+      <AttachmentField pendingAttachments={pendingAttachments} />
+      {!record && (
+        <Button
+          variant="tonal"
+          icon="plus"
+          label={t('item.saveAndAdd')}
+          onPress={handleSaveAndAdd}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,74 @@
+// Ticks a shopping item with its cost, or changes the cost of a bought one.
+
+import pick from 'lodash/pick';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Banner from '../../../components/Banner';
+import FormScreen from '../../../components/forms/FormScreen';
+import HeroAmountField from '../../../components/forms/HeroAmountField';
+import { SPENDING_FIELD_NAMES } from '../../../domain/fieldSchemas';
+import { formatRupees } from '../../../domain/money';
+import { buildOperation } from '../../../domain/operations';
+import { buildPurchaseChange, purchaseFormSchema } from '../../../domain/shoppingPurchase';
+import { useSaveForm } from '../../../hooks/useSaveForm';
+import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
+import { useRecords, useSubmitChanges } from '../../../hooks/useWorkspace';
+import { getRecordName } from '../../../utils/recordSummary';
+import { usePendingAttachments } from '../../attachments/usePendingAttachments';
+import SpendingFields from '../SpendingFields';
+
+/** `record` is the item. Its estimate is offered, never prefilled, so that it is not saved as a cost unnoticed. */
+export default function ShoppingPurchaseFormScreen({ record: item }) {
+  const { t } = useTranslation('shopping');
+  const records = useRecords();
+  const submitChanges = useSubmitChanges();
+  const pendingAttachments = usePendingAttachments();
+  const { spendingDefaults, rememberSpending } = useSpendingDefaults();
+  const expense = records.getRecord('expense', item.expense_id);
+  const list = records.getRecord('shopping_list', item.list_id);
+
+  async function savePurchase(values) {
+    await submitChanges(
+      buildPurchaseChange(item, values),
+      ...pendingAttachments.buildChanges('shopping_item', item.id),
+    );
+    if (!expense) rememberSpending(values);
+  }
+
+  const form = useSaveForm({
+    schema: purchaseFormSchema,
+    defaultValues: {
+      ...spendingDefaults,
+      ...pick(expense, SPENDING_FIELD_NAMES),
+      actual_paise: item.actual_paise,
+    },
+    onSave: savePurchase,
+    successMessage: t('common:saved'),
+    hasUnsavedInput: pendingAttachments.hasFiles,
+  });
+  const hasCost = useWatch({ control: form.control, name: 'actual_paise' }) !== null;
+  const estimateAction = {
+    label: t('purchase.useEstimate', { amount: formatRupees(item.est_paise) }),
+    onPress: () => form.setValue('actual_paise', item.est_paise, { shouldDirty: true }),
+  };
+
+  return (
+    <FormScreen
+      form={form}
+      title={item.name}
+      saveLabel={t(item.bought ? 'purchase.saveCost' : 'purchase.markBought')}
+      hero={<HeroAmountField name="actual_paise" label={t('purchase.cost')} />}
+    >
+      <Banner
+        message={t(hasCost ? 'purchase.withCost' : 'purchase.withoutCost', {
+          category: getRecordName(records, 'category', (expense ?? list).category_id),
+        })}
+        action={!hasCost && item.est_paise > 0 && estimateAction}
+      />
+      <SpendingFields
+        buildPreview={(values) => buildOperation(buildPurchaseChange(item, values))}
+        pendingAttachments={pendingAttachments}
+      />
+    </FormScreen>
+  );
+}

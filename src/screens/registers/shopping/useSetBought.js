@@ -1,0 +1,52 @@
+// Ticks and unticks shopping items.
+
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSheets } from '../../../components/sheets/SheetContext';
+import { useWorkspaceStore } from '../../../contexts/WorkspaceContext';
+import { formatRupees } from '../../../domain/money';
+import { buildUpdateChange } from '../../../domain/operations';
+import { useNotices } from '../../../hooks/useNotices';
+import { useSubmitChanges } from '../../../hooks/useWorkspace';
+
+/**
+ * Returns a stable `setBought(item, isBought)`. Ticking opens the form that asks for the cost;
+ * unticking asks first when it trashes an expense.
+ */
+export function useSetBought() {
+  const { t } = useTranslation('shopping');
+  const navigation = useNavigation();
+  const { askConfirmation } = useSheets();
+  const { runSave } = useNotices();
+  const store = useWorkspaceStore();
+  const submitChanges = useSubmitChanges();
+
+  return useCallback(
+    async ({ id, name, expense_id }, isBought) => {
+      if (isBought) {
+        navigation.navigate('ShoppingPurchaseForm', { id });
+        return;
+      }
+      const expense = store.getState().records.getRecord('expense', expense_id);
+      const isConfirmed =
+        !expense ||
+        (await askConfirmation({
+          tone: 'error',
+          icon: 'undo-variant',
+          title: t('untick.title', { name }),
+          message: t(expense.mode === 'cash' ? 'untick.cashMessage' : 'untick.message', {
+            amount: formatRupees(expense.amount_paise),
+          }),
+          confirmLabel: t('untick.confirm'),
+        }));
+      if (!isConfirmed) return;
+      const item = store.getState().records.getRecord('shopping_item', id);
+      await runSave(
+        () => submitChanges(buildUpdateChange(item, { bought: false })),
+        t('untick.done'),
+      );
+    },
+    [askConfirmation, navigation, runSave, store, submitChanges, t],
+  );
+}
