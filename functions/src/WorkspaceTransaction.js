@@ -1,5 +1,8 @@
-// One workspace inside a Firestore transaction, as seen by one user.
+// One workspace inside a Firestore transaction, as seen by one user. Every change to its members or
+// records also writes the workspace document, so reading that document locks the whole workspace
+// and queries need no range lock of their own.
 
+import { FieldValue } from 'firebase-admin/firestore';
 import pick from 'lodash/pick';
 import { isPlanLapsed } from '../../src/domain/permissions';
 import { getLookupKey, getRecordKey, toRecord, toRecordDocument } from './recordDocuments';
@@ -84,7 +87,7 @@ export class WorkspaceTransaction {
 
   /** Returns every member document: invited, active and removed. */
   async listMembers() {
-    return listData(await this.transaction.get(this.getCollection('members')));
+    return listData(await this.getCollection('members').get());
   }
 
   /** Returns the record of each document id in `keys`, or null where there is none. */
@@ -109,7 +112,7 @@ export class WorkspaceTransaction {
       'array-contains-any',
       lookupKeys,
     );
-    return listData(await this.transaction.get(query)).map(toRecord);
+    return listData(await query.get()).map(toRecord);
   }
 
   updateWorkspace(fields) {
@@ -119,10 +122,16 @@ export class WorkspaceTransaction {
 
   saveMember(member) {
     this.transaction.set(this.getCollection('members').doc(member.id), member);
+    this.incrementMembersVersion();
   }
 
   deleteMember(member) {
     this.transaction.delete(this.getCollection('members').doc(member.id));
+    this.incrementMembersVersion();
+  }
+
+  incrementMembersVersion() {
+    this.transaction.update(this.reference, { members_version: FieldValue.increment(1) });
   }
 
   /** Stores `records` and `auditEntries`, each with the next `server_seq` of its collection. */

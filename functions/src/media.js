@@ -10,8 +10,7 @@ export function removeMedia(services, caller, { workspace_id, key }) {
     if (!key.startsWith(`${caller.userId}_`)) throw createRefusal('role_forbidden');
     const attachments = await scope.findRecords('attachment', 'remote_key', key);
     if (attachments.length > 0) throw createRefusal('media_in_use');
-    const query = scope.getCollection('media_chunks').where('key', '==', key).select();
-    const chunks = await scope.transaction.get(query);
+    const chunks = await scope.getCollection('media_chunks').where('key', '==', key).select().get();
     for (const chunk of chunks.docs) scope.transaction.delete(chunk.ref);
   });
 }

@@ -14,6 +14,12 @@ export const RATE_LIMITS = {
   workspacesPerUser: { maxCount: 10, windowMs: 24 * HOUR_MS },
 };
 
+/** Returns the reference of the document that counts the uses of `limitName` by `subject`. */
+export function getRateLimitReference(services, limitName, subject) {
+  const id = computeKeyedHash(services, limitName, subject);
+  return services.firestore.collection('rate_limits').doc(id);
+}
+
 /**
  * Counts one use against each configured limit in `subjectsByLimit`, or refuses with `rate_limited`.
  * It reads and then writes, so call it after the transaction's other reads.
@@ -21,9 +27,7 @@ export const RATE_LIMITS = {
 export async function consumeRateLimits(services, transaction, subjectsByLimit) {
   const limitNames = Object.keys(subjectsByLimit).filter((name) => name in services.rateLimits);
   const references = limitNames.map((name) =>
-    services.firestore
-      .collection('rate_limits')
-      .doc(computeKeyedHash(services, name, subjectsByLimit[name])),
+    getRateLimitReference(services, name, subjectsByLimit[name]),
   );
   const windows = await readDocuments(transaction, references);
   windows.forEach((stored, index) => {

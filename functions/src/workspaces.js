@@ -7,9 +7,14 @@ import { createRefusal } from './refusal';
 import { listData } from './transactions';
 import { buildMembership, getWorkspaceReference, runInWorkspace } from './WorkspaceTransaction';
 
-/** Returns the query for the member documents, in any workspace, whose `field` equals `value`. */
-export function queryMembers(firestore, field, value) {
-  return firestore.collectionGroup('members').where(field, '==', value);
+/** Returns two query snapshots of member documents: those with the caller's id, and their address. */
+export async function fetchMemberDocuments(services, caller) {
+  const email = await getVerifiedEmail(services, caller);
+  const members = services.firestore.collectionGroup('members');
+  return Promise.all([
+    members.where('user_id', '==', caller.userId).get(),
+    members.where('email', '==', email).get(),
+  ]);
 }
 
 /** Creates an empty, unpaid workspace whose Admin is the caller. */
@@ -80,11 +85,7 @@ function listByStatus(querySnapshot, status) {
 /** Returns the caller's active `memberships` and pending `invitations`, oldest first. */
 export async function listMemberships(services, caller) {
   const { firestore } = services;
-  const email = await getVerifiedEmail(services, caller);
-  const [own, addressed] = await Promise.all([
-    queryMembers(firestore, 'user_id', caller.userId).get(),
-    queryMembers(firestore, 'email', email).get(),
-  ]);
+  const [own, addressed] = await fetchMemberDocuments(services, caller);
   return {
     memberships: await Promise.all(
       listByStatus(own, 'active').map((member) => readMembershipWithCounts(firestore, member)),

@@ -2,9 +2,9 @@
 // move resume: `{ user_id, workspace_id, upload_id, stage }`.
 
 import { Mutex } from 'async-mutex';
-import sortBy from 'lodash/sortBy';
 import { createStore } from 'zustand/vanilla';
 import { LOCAL_USER_ID } from '../domain/ids';
+import { findMoveTarget } from '../domain/members';
 import { finishUpload, uploadChunks } from '../services/cloudMove/weddingUpload';
 import { CloudError, isRefusal } from '../services/firebase/cloudError';
 import { createRetryLoop } from '../services/sync/retryLoop';
@@ -88,11 +88,9 @@ export function createCloudMoveStore(services, { appStore, sessionStore }) {
     }
   }
 
-  // An unfinished workspace is reused, the paid one first, so that a bought year is never stranded.
   async function createWorkspace() {
-    const memberships = await sessionStore.getState().refreshMemberships();
-    const unfinished = memberships.filter(({ is_ready }) => !is_ready);
-    if (unfinished.length > 0) return sortBy(unfinished, (row) => row.plan_expires_at ?? '').at(-1);
+    const unfinished = findMoveTarget(await sessionStore.getState().refreshMemberships());
+    if (unfinished) return unfinished;
 
     const { records } = getOpenStore().getState();
     const [owner] = records.findRecords('person', 'user_id', LOCAL_USER_ID);

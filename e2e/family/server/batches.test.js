@@ -9,7 +9,6 @@ import { callAs } from '../../../dev/emulators/server';
 import { buildSampleWedding } from '../../../dev/sampleWedding';
 import { createWeddingBuilder } from '../../../dev/weddingBuilder';
 import { applyDeviceOperation } from '../../../src/domain/applyOperation';
-import { getToday } from '../../../src/domain/dates';
 import {
   buildDeleteChange,
   buildRestoreChange,
@@ -197,21 +196,17 @@ describe('concurrent writers', () => {
 });
 
 describe("Firestore's transaction limit", () => {
-  async function createInBulk(changes) {
-    for (const part of chunk(changes, 1000)) {
-      await submitBatch(
-        family,
-        admin,
-        chunk(part, 200).map((items) => stampChanges(admin, items)),
-      );
-    }
+  // Trashing or restoring one of these writes about 22 KB.
+  async function createLargeExpenses(expenseCount) {
+    const values = { description: 'क'.repeat(2000), amount_paise: 100 };
+    const expenses = times(expenseCount, () => buildCreation(family, 'expense', values));
+    for (const changes of chunk(expenses, 30)) await submitChanges(family, admin, ...changes);
+    return expenses;
   }
 
   test('a batch whose writes exceed it applies in several transactions', async () => {
-    const values = { description: 'क'.repeat(2000), amount_paise: 100 };
-    const expenses = times(30, () => buildCreation(family, 'expense', values));
-    await createInBulk(expenses);
-    const operations = times(31, (index) =>
+    const expenses = await createLargeExpenses(30);
+    const operations = times(15, (index) =>
       stampChanges(admin, expenses.map(index % 2 === 0 ? buildDeleteChange : buildRestoreChange)),
     );
 
@@ -224,11 +219,8 @@ describe("Firestore's transaction limit", () => {
   });
 
   test('an operation whose writes exceed it is rejected, and the next one applies', async () => {
-    const { vendor_id } = payment;
-    await createInBulk(
-      times(2000, () => buildCreation(family, 'due', { vendor_id, due_date: getToday() })),
-    );
-    const trashing = stampChanges(admin, [buildDeleteChange({ entity: 'vendor', id: vendor_id })]);
+    const expenses = await createLargeExpenses(200);
+    const trashing = stampChanges(admin, expenses.map(buildDeleteChange));
 
     const { results } = await submitBatch(family, admin, [trashing, stampCashExpense(admin)]);
 

@@ -1,10 +1,11 @@
 // Sign-in by e-mailed code.
 
 import { randomUUID } from 'node:crypto';
+import { FieldValue } from 'firebase-admin/firestore';
 import times from 'lodash/times';
 import { callAs, serverServices } from '../../../dev/emulators/server';
 import { getSignInReference } from '../../../functions/src/accounts/signIn';
-import { RATE_LIMITS } from '../../../functions/src/rateLimits';
+import { getRateLimitReference, RATE_LIMITS } from '../../../functions/src/rateLimits';
 import { createAccount, createEmail } from '../support/accounts';
 import { listMessages, readSignInCode } from '../support/mailbox';
 import { getOutcome, getRefusal, listOutcomes } from '../support/refusals';
@@ -16,8 +17,6 @@ let email;
 beforeEach(() => {
   email = createEmail();
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 async function requestCode() {
   await callAs(null, 'requestCode', { email });
@@ -41,8 +40,11 @@ async function failAttempts(attemptCount) {
   return codes;
 }
 
-function advanceClock(minuteCount) {
-  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + minuteCount * 60_000);
+// Moves the stored times back. A mocked clock would also expire the deadlines of gRPC calls.
+function ageSignInState(minuteCount) {
+  const decrement = FieldValue.increment(-minuteCount * 60_000);
+  const reference = getSignInReference(serverServices, email);
+  return reference.update({ expires_at_ms: decrement, locked_until_ms: decrement });
 }
 
 describe('accounts', () => {
@@ -121,7 +123,7 @@ describe('a code', () => {
     [10, 'code_expired'],
   ])('after %i minutes gives %s', async (minuteCount, expected) => {
     const { code } = await requestCode();
-    advanceClock(minuteCount);
+    await ageSignInState(minuteCount);
     expect(await getOutcome(verifyCode(code))).toBe(expected);
   });
 
@@ -158,7 +160,7 @@ describe('wrong attempts', () => {
     [15, 'ok'],
   ])('signing in %i minutes after a lock gives %s', async (minuteCount, expected) => {
     await failAttempts(5);
-    advanceClock(minuteCount);
+    await ageSignInState(minuteCount);
     expect(await getOutcome(signIn())).toBe(expected);
   });
 
@@ -207,7 +209,9 @@ describe('the production rate limits', () => {
 
   test('a limit resets after its window', async () => {
     await countAccepted(6, () => requestFrom(randomUUID(), email));
-    advanceClock(60);
+    const reference = getRateLimitReference(serverServices, 'codesPerAddress', email);
+    const windowEndMs = (await reference.get()).get('delete_at').toMillis();
+    await reference.update({ delete_at: new Date(windowEndMs - 60 * 60_000) });
     expect(await getOutcome(requestFrom(randomUUID(), email))).toBe('ok');
   });
 });

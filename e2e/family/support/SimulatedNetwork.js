@@ -1,8 +1,9 @@
 // One device's connection to the emulators, which a test can cut or tamper with.
 
 import { randomUUID } from 'node:crypto';
+import { Mutex } from 'async-mutex';
 import { inMemoryPersistence, updateCurrentUser } from 'firebase/auth';
-import { disableNetwork, enableNetwork, setLogLevel } from 'firebase/firestore';
+import { disableNetwork, setLogLevel } from 'firebase/firestore';
 import { createEmulatorCloud } from '../../../dev/emulatorCloud';
 import { CloudError } from '../../../src/services/firebase/cloudError';
 
@@ -32,6 +33,7 @@ export default class SimulatedNetwork {
   storedUser = null;
   listeners = new Set();
   calls = [];
+  streamMutex = new Mutex();
 
   connectivity = {
     subscribe: (listener) => {
@@ -80,7 +82,7 @@ export default class SimulatedNetwork {
           ? this.intercept(name, input, () => this.trackCall(gateway.callFunction(name, input)))
           : dropRequest(),
       writeBatch: (input) => this.intercept('writeBatch', input, () => gateway.writeBatch(input)),
-      reconnect: async () => this.isOnline && gateway.reconnect(),
+      reconnect: () => this.resetStreams(),
       fetchPage: async (input) => this.countRecords(await gateway.fetchPage(input)),
       watchRecords: (input, observer) =>
         gateway.watchRecords(input, {
@@ -97,9 +99,18 @@ export default class SimulatedNetwork {
     await this.gateway.terminate();
   }
 
+  /** Closes Firestore's streams, and reopens them if the network is online. */
+  resetStreams() {
+    return this.streamMutex.runExclusive(async () => {
+      if (!this.clients) return;
+      await (this.isOnline ? this.gateway.reconnect() : disableNetwork(this.clients.firestore));
+    });
+  }
+
   async setOnline(isOnline) {
+    const isChanged = isOnline !== this.isOnline;
     this.isOnline = isOnline;
-    if (this.clients) await (isOnline ? enableNetwork : disableNetwork)(this.clients.firestore);
+    if (isChanged) await this.resetStreams();
     for (const listener of this.listeners) listener(isOnline);
   }
 

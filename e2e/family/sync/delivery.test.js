@@ -80,6 +80,16 @@ describe.each(['writeBatch', 'processOperationBatch'])('when %s', (requestName) 
   });
 });
 
+test('overlapping reconnections during a write leave the payment counted once', async () => {
+  const { gateway } = editor.network;
+  editor.network.interceptOnce('writeBatch', (sendRequest) =>
+    Promise.all([sendRequest(), gateway.reconnect(), gateway.reconnect()]),
+  );
+  await payInCash();
+
+  expect(await readOutcome()).toMatchObject(DELIVERED_ONCE);
+});
+
 describe('a stored batch whose result has not arrived', () => {
   let processBatch;
 

@@ -33,6 +33,7 @@ function loadBundle(asyncStorage = createMemoryKeyValueStorage()) {
 
 afterEach(() => {
   jest.restoreAllMocks();
+  jest.useRealTimers();
   return stopDevices();
 });
 
@@ -59,6 +60,8 @@ describe('the session', () => {
   });
 
   test('survives an offline launch', async () => {
+    // The SDK does not clear the timeout of a failed request.
+    jest.useFakeTimers();
     jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
     expect(await runLaunch(readUserId)).toBe(account.userId);
     expect(fetch).toHaveBeenCalled();

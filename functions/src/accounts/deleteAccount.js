@@ -4,9 +4,9 @@ import { hasAnotherAdmin } from '../members/roles';
 import { listLinkedPeople, savePersonChanges, buildPersonUpdate } from '../members/people';
 import { createRefusal } from '../refusal';
 import { listData, runTransaction } from '../transactions';
-import { queryMembers } from '../workspaces';
+import { fetchMemberDocuments } from '../workspaces';
 import { getWorkspaceReference, WorkspaceTransaction } from '../WorkspaceTransaction';
-import { deleteUser, getVerifiedEmail } from './users';
+import { deleteUser } from './users';
 
 async function readDeparture(scope) {
   const [members, people] = await Promise.all([scope.listMembers(), listLinkedPeople(scope)]);
@@ -61,20 +61,16 @@ async function eraseWorkspace(firestore, reference, userId) {
 /** Removes the caller's sign-in and address from everywhere, or refuses and changes nothing. */
 export async function deleteAccount(services, caller, { local_copies }) {
   const { firestore } = services;
-  const email = await getVerifiedEmail(services, caller);
+  const [own, addressed] = await fetchMemberDocuments(services, caller);
   const closedReferences = await runTransaction(firestore, async (transaction) => {
-    const addressed = await transaction.get(queryMembers(firestore, 'email', email));
-    const ownMembers = listData(
-      await transaction.get(queryMembers(firestore, 'user_id', caller.userId)),
-    );
-    const departures = await Promise.all(
-      ownMembers.map(async ({ workspace_id }) => {
+    const scopes = await Promise.all(
+      listData(own).map(({ workspace_id }) => {
         const reference = getWorkspaceReference(firestore, workspace_id);
-        return readDeparture(
-          await WorkspaceTransaction.open(transaction, reference, caller.userId),
-        );
+        return WorkspaceTransaction.open(transaction, reference, caller.userId);
       }),
     );
+    // A simultaneous call may have erased a workspace since the query.
+    const departures = await Promise.all(scopes.filter(({ member }) => member).map(readDeparture));
     for (const departure of departures) {
       assertCanDepart(departure, local_copies);
       if (departure.isSoleMember) closeWorkspace(departure);

@@ -23,7 +23,7 @@ export function assertCurrentUpload(scope, uploadId) {
 async function discardNextPage(scope, nextUploadId) {
   const pages = await Promise.all(
     UPLOADED_COLLECTIONS.map((name) =>
-      scope.transaction.get(scope.getCollection(name).select().limit(DELETION_PAGE_SIZE)),
+      scope.getCollection(name).select().limit(DELETION_PAGE_SIZE).get(),
     ),
   );
   const snapshots = pages.flatMap((page) => page.docs);

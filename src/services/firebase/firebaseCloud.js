@@ -1,5 +1,6 @@
 // The cloud gateway over the Firebase SDK. Firebase is initialised by the first call, not before.
 
+import { Mutex } from 'async-mutex';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { initializeAuth, onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
@@ -27,6 +28,13 @@ async function callFunction({ auth, functions }, name, input) {
   }
 }
 
+// Calls must not overlap: on an enabled client, `enableNetwork` opens a second write stream, whose
+// duplicate acknowledgement fails an SDK assertion and stops the client for good.
+async function reopenStreams({ firestore }) {
+  await disableNetwork(firestore);
+  await enableNetwork(firestore);
+}
+
 /**
  * Creates `services.cloud`. Its requests reject, and its listeners fail, with a CloudError.
  *
@@ -36,6 +44,7 @@ async function callFunction({ auth, functions }, name, input) {
  * @param [options.appName] Tells apart several gateways in one process.
  */
 export function createFirebaseCloud({ config, getAuthPersistence, connectEmulators, appName }) {
+  const reconnectMutex = new Mutex();
   let clientsPromise = null;
 
   async function initializeClients() {
@@ -89,11 +98,7 @@ export function createFirebaseCloud({ config, getAuthPersistence, connectEmulato
       ),
 
     /** Reopens Firestore's streams now; its own backoff can wait a minute. */
-    reconnect: () =>
-      runRequest(async ({ firestore }) => {
-        await disableNetwork(firestore);
-        await enableNetwork(firestore);
-      }),
+    reconnect: () => reconnectMutex.runExclusive(() => runRequest(reopenStreams)),
 
     /** Releases every connection. The gateway is unusable afterwards. */
     terminate: async () => clientsPromise && deleteApp((await clientsPromise).app),

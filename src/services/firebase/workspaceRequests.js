@@ -11,7 +11,8 @@ import {
   setDoc,
 } from 'firebase/firestore';
 import { MEDIA_SEGMENT_BYTES } from '../../domain/familyLimits';
-import { joinBytes, splitBytes } from '../media/byteArrays';
+import { concatBytes } from '../../utils/bytes';
+import { splitBytes } from '../media/splitBytes';
 import { queryAfterCursor, toPage } from './sequencedDocuments';
 
 /** Resolves to `{ items, cursor }` for up to `pageSize` documents; see `queryAfterCursor`. */
@@ -48,5 +49,5 @@ export async function fetchMediaChunk(firestore, { workspaceId, ...chunk }) {
   const snapshot = await getDocFromServer(getChunkReference(firestore, workspaceId, chunk));
   if (!snapshot.exists()) return null;
   const { segments, ...fields } = snapshot.data();
-  return { ...fields, bytes: joinBytes(segments.map((segment) => segment.toUint8Array())) };
+  return { ...fields, bytes: concatBytes(segments.map((segment) => segment.toUint8Array())) };
 }

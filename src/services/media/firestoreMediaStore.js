@@ -1,8 +1,9 @@
 // The MediaStore that keeps files in Firestore, in chunks under the document size limit.
 
 import { MEDIA_CHUNK_BYTES } from '../../domain/familyLimits';
+import { concatBytes } from '../../utils/bytes';
 import { CloudError } from '../firebase/cloudError';
-import { joinBytes, splitBytes } from './byteArrays';
+import { splitBytes } from './splitBytes';
 import { parseMediaKey } from './mediaKeys';
 
 // One chunk a request, so that a 20 MB file does not delay the records on the same stream.
@@ -18,7 +19,7 @@ async function downloadFile(cloud, key) {
     if (!chunk) throw new CloudError('media_missing', { key });
     chunks.push(chunk);
   } while (chunks.length < chunks[0].chunk_count);
-  return joinBytes(chunks.map(({ bytes }) => bytes));
+  return concatBytes(chunks.map(({ bytes }) => bytes));
 }
 
 /** Creates `services.mediaStore`. */
