@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import MessageScreen from '../../components/layout/MessageScreen';
+import PercentProgress from '../../components/PercentProgress';
 import { SPACING } from '../../constants/theme';
 import { useApp } from '../../hooks/useApp';
 import { useNotices } from '../../hooks/useNotices';
-import PercentProgress from './PercentProgress';
 
 const ICON_BY_PHASE = {
   active: 'cloud-download-outline',

@@ -6,10 +6,10 @@ import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
+import PercentProgress from '../../../components/PercentProgress';
 import { useSheets } from '../../../components/sheets/SheetContext';
 import { useCloudAction } from '../../../hooks/useCloudAction';
 import { useCloudMove } from '../../../hooks/useFamilyStores';
-import PercentProgress from '../PercentProgress';
 
 /** The move goes on when this screen closes, and resumes after a restart. */
 export default function MoveProgress() {

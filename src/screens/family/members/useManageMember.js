@@ -2,18 +2,18 @@
 
 import { useTranslation } from 'react-i18next';
 import { useSheets } from '../../../components/sheets/SheetContext';
-import { useServices } from '../../../contexts/AppContext';
 import { useCloudAction } from '../../../hooks/useCloudAction';
 import { useSession } from '../../../hooks/useFamilyStores';
 import { useNotices } from '../../../hooks/useNotices';
 import { useWorkspace } from '../../../hooks/useWorkspace';
+import { useShareText } from '../useShareText';
 import MemberSheet from './MemberSheet';
 
 /** Returns `manageMember(member, name)`, which opens the sheet, and the id of the member being changed. */
 export function useManageMember() {
   const { t } = useTranslation('family');
   const { openSheet, askConfirmation } = useSheets();
-  const { shareText } = useServices();
+  const shareText = useShareText();
   const { showSuccess } = useNotices();
   const { runAction, runningAction } = useCloudAction();
   const session = useSession();

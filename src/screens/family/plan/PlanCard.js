@@ -22,9 +22,12 @@ function StatusBadge({ expiresAt, isLapsed }) {
   return <Badge icon="check" tone="success" label={t('plan.active')} />;
 }
 
-/** `expiresAt` is null for a wedding that has never had a year. `children` follow the terms. */
-export default function PlanCard({ expiresAt, isLapsed, note, children }) {
+/** `expiresAt` is null while unpaid. An active plan's headline is its expiry, otherwise `price`. */
+export default function PlanCard({ expiresAt, isLapsed, price, note, children }) {
   const { t } = useTranslation('family');
+  const activeUntil = expiresAt && !isLapsed && t('plan.until', { date: formatDate(expiresAt) });
+  const headline = activeUntil || price;
+  const footnote = note || (activeUntil && price);
   return (
     <GradientCard>
       <View style={styles.terms}>
@@ -34,18 +37,18 @@ export default function PlanCard({ expiresAt, isLapsed, note, children }) {
           </AppText>
           {expiresAt && <StatusBadge expiresAt={expiresAt} isLapsed={isLapsed} />}
         </View>
-        {expiresAt && !isLapsed && (
+        {Boolean(headline) && (
           <AppText variant="heading" color="onGradientAccent">
-            {t('plan.until', { date: formatDate(expiresAt) })}
+            {headline}
           </AppText>
         )}
         <AppText variant="caption" color="onGradient">
           {t('plan.terms', { limit: MAX_MEMBER_COUNT })}
         </AppText>
       </View>
-      {Boolean(note) && (
+      {Boolean(footnote) && (
         <AppText variant="bodyStrong" color="onGradient">
-          {note}
+          {footnote}
         </AppText>
       )}
       {children}

@@ -55,7 +55,7 @@ export default function PlanPurchase({
           />
         </PlanCard>
       ) : (
-        <PlanCard {...cardProps} note={offer && t('plan.price', { price: offer.priceText })}>
+        <PlanCard {...cardProps} price={offer && t('plan.price', { price: offer.priceText })}>
           <Button
             variant="inverse"
             label={t(expiresAt ? 'plan.renew' : 'plan.buy')}

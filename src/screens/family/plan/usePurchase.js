@@ -2,11 +2,11 @@
 
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../../contexts/AppContext';
 import { useCloudAction, useOnlineGuard } from '../../../hooks/useCloudAction';
 import { usePlan } from '../../../hooks/useFamilyStores';
 import { useNotices } from '../../../hooks/useNotices';
 import { useWorkspace } from '../../../hooks/useWorkspace';
+import { useShareText } from '../useShareText';
 
 const TONE_BY_OUTCOME = {
   declined: 'error',
@@ -19,7 +19,7 @@ const TONE_BY_OUTCOME = {
 /** `getWorkspaceId` resolves to the workspace that gets the year. `outcome` holds the props of a Banner. */
 export function usePurchase(getWorkspaceId) {
   const { t } = useTranslation('family');
-  const { shareText } = useServices();
+  const shareText = useShareText();
   const { showSuccess } = useNotices();
   const { offer, offerStatus, loadOffer, purchaseYear, restorePurchases } = usePlan();
   const name = useWorkspace(({ records }) => records.getWorkspace().name);

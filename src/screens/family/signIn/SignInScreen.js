@@ -2,8 +2,11 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Garland from '../../../components/Garland';
 import ScrollScreen from '../../../components/layout/ScrollScreen';
+import { SPACING } from '../../../constants/theme';
 import { useSession } from '../../../hooks/useFamilyStores';
 import WeddingsScreen from '../weddings/WeddingsScreen';
 import SignInForm from './SignInForm';
@@ -13,6 +16,7 @@ export default function SignInScreen({ params }) {
   const { t } = useTranslation('signIn');
   const navigation = useNavigation();
   const { account, isAvailable } = useSession();
+  const { width } = useWindowDimensions();
   const shouldGoBack = params.next === 'back';
 
   function handleSignedIn() {
@@ -21,7 +25,14 @@ export default function SignInScreen({ params }) {
 
   if (account && !shouldGoBack) return <WeddingsScreen />;
   return (
-    <ScrollScreen title={t('title')}>
+    <ScrollScreen
+      title={t('title')}
+      hero={
+        <View style={styles.garland}>
+          <Garland width={width} />
+        </View>
+      }
+    >
       <SignInForm onSignedIn={handleSignedIn} />
       {isAvailable && (
         <AppText variant="caption" color="textSecondary" align="center">
@@ -31,3 +42,7 @@ export default function SignInScreen({ params }) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  garland: { marginHorizontal: -SPACING.screen, overflow: 'hidden' },
+});

@@ -22,6 +22,7 @@ export default function NotSavedScreen() {
   const { canEdit } = usePermissions();
   const {
     records,
+    access,
     rejectedOperations = NO_OPERATIONS,
     resendOperation,
     dismissOperation,
@@ -55,6 +56,7 @@ export default function NotSavedScreen() {
         renderRow={(syncOp) => (
           <RejectedOperationCard
             records={records}
+            access={access}
             syncOp={syncOp}
             onResend={canEdit && (() => handleResend([syncOp]))}
             onDismiss={() => handleDismiss(syncOp)}

@@ -8,16 +8,24 @@ import Button from '../../../components/Button';
 import IconDisc from '../../../components/IconDisc';
 import ListRow from '../../../components/ListRow';
 import { SPACING } from '../../../constants/theme';
+import { getDenialCode } from '../../../domain/permissions';
+import { useClockValue } from '../../../hooks/useClock';
 import { formatTimestamp } from '../../../utils/dateFormats';
 import { describeRejection } from '../../../utils/errorMessages';
 import { joinDetails } from '../../../utils/text';
 import { summarizeOperation } from './operationSummary';
 
+const ACCESS_REJECTION_CODES = ['not_member', 'role_forbidden', 'plan_lapsed'];
+
 /** Without `onResend`, the entry can only be dismissed. */
-export default function RejectedOperationCard({ records, syncOp, onResend, onDismiss }) {
+export default function RejectedOperationCard({ records, access, syncOp, onResend, onDismiss }) {
   const { t } = useTranslation('sync');
   const { operation, rejection } = syncOp;
   const { title, amountPaise, action, appearance } = summarizeOperation(records, operation);
+  const denialCode = useClockValue(() =>
+    getDenialCode(access, operation.changes[0], new Date().toISOString()),
+  );
+  const isAccessRestored = ACCESS_REJECTION_CODES.includes(rejection.code) && denialCode === null;
 
   function buildLabels(label) {
     return { label, 'aria-label': `${label}: ${title}` };
@@ -32,8 +40,8 @@ export default function RejectedOperationCard({ records, syncOp, onResend, onDis
         trailing={amountPaise !== null && <AmountText paise={amountPaise} />}
       />
       <View style={styles.body}>
-        <AppText variant="caption" color="error">
-          {describeRejection(rejection, records)}
+        <AppText variant="caption" color={isAccessRestored ? 'success' : 'error'}>
+          {isAccessRestored ? t('notSaved.accessRestored') : describeRejection(rejection, records)}
         </AppText>
         <View style={styles.buttons}>
           <Button

@@ -1,7 +1,7 @@
-// The progress of a download or an upload.
+// The progress of a long task, as a bar and a percentage.
 
 import { StyleSheet, View } from 'react-native';
-import LabeledProgress from '../../components/LabeledProgress';
+import LabeledProgress from './LabeledProgress';
 
 /** `progress` runs from 0 to 1. */
 export default function PercentProgress({ label, progress }) {
