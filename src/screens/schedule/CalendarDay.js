@@ -7,19 +7,14 @@ import Touchable from '../../components/Touchable';
 import { ENTITY_APPEARANCE } from '../../constants/appearance';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 
-const DISC_SIZE = 34;
-
-/** A dot in the colour of `entity`. */
-export function EntityDot({ entity, size = 6 }) {
-  const backgroundColor = useTheme().colors[ENTITY_APPEARANCE[entity].color];
-  return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor }} />;
-}
+const DISC_SIZE = 44;
+const DOT_SIZE = 6;
 
 /** The `dayComponent` of a Calendar. `marking` is `{ label, entities, isSelected, isToday }`. */
 export default function CalendarDay({ date, marking, onPress }) {
   const { colors } = useTheme();
   const { label, entities, isSelected, isToday } = marking;
-  const unselectedColor = isToday ? 'primary' : 'text';
+  const getContentColor = (color) => (isSelected ? 'onPrimary' : color);
   const discStyle = {
     backgroundColor: isSelected ? colors.primary : colors.surface,
     borderColor: isSelected || isToday ? colors.primary : colors.surface,
@@ -29,16 +24,22 @@ export default function CalendarDay({ date, marking, onPress }) {
       <View style={[styles.disc, discStyle]}>
         <AppText
           variant={isSelected || isToday ? 'bodyStrong' : 'body'}
-          color={isSelected ? 'onPrimary' : unselectedColor}
-          maxFontSizeMultiplier={1.3}
+          color={getContentColor(isToday ? 'primary' : 'text')}
+          maxFontSizeMultiplier={1.2}
         >
           {date.day}
         </AppText>
-      </View>
-      <View style={styles.dots}>
-        {entities.map((entity) => (
-          <EntityDot key={entity} entity={entity} />
-        ))}
+        <View style={styles.dots}>
+          {entities.map((entity) => (
+            <View
+              key={entity}
+              style={[
+                styles.dot,
+                { backgroundColor: colors[getContentColor(ENTITY_APPEARANCE[entity].color)] },
+              ]}
+            />
+          ))}
+        </View>
       </View>
     </Touchable>
   );
@@ -49,17 +50,19 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
-    gap: 2,
-    paddingTop: 2,
-    borderRadius: RADII.field,
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
   },
   disc: {
-    minWidth: DISC_SIZE,
+    width: DISC_SIZE,
+    maxWidth: '100%',
     height: DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingBottom: 2,
     borderWidth: 1.5,
     borderRadius: DISC_SIZE / 2,
   },
-  dots: { flexDirection: 'row', gap: 2 },
+  dots: { position: 'absolute', bottom: 5, flexDirection: 'row', gap: 2 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
 });

@@ -3,6 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AmountText from '../../components/AmountText';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -10,6 +11,7 @@ import Button from '../../components/Button';
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
 import { ENTITY_APPEARANCE } from '../../constants/appearance';
+import { SPACING } from '../../constants/theme';
 import { countDaysBetween } from '../../domain/dates';
 import { formatRupees } from '../../domain/money';
 import { getDueBalance } from '../../domain/vendorAccounts';
@@ -60,8 +62,12 @@ const CalendarDueRow = memo(function CalendarDueRow({
       action={!isPaid && canEdit && payButton}
       onPress={() => openRecord(due)}
     >
-      {!isPaid && <AppText variant="captionStrong">{t('vendors:openAmount', { amount })}</AppText>}
-      {!isPaid && due.due_date < today && <LateBadge date={due.due_date} today={today} />}
+      {!isPaid && (
+        <View style={styles.openAmount}>
+          <AppText variant="captionStrong">{t('vendors:openAmount', { amount })}</AppText>
+          {due.due_date < today && <LateBadge date={due.due_date} today={today} />}
+        </View>
+      )}
       <PendingBadge recordId={due.id} />
     </ListRow>
   );
@@ -98,3 +104,13 @@ export default function CalendarRow({ record, schedule, hasDate }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  openAmount: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+});

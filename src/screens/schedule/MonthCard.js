@@ -8,10 +8,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
+import LegendItem from '../../components/LegendItem';
+import { ENTITY_APPEARANCE } from '../../constants/appearance';
 import { SPACING } from '../../constants/theme';
 import { CALENDAR_ENTITIES, listMonthDays } from '../../domain/calendar';
 import { formatWithPattern } from '../../utils/dateFormats';
-import CalendarDay, { EntityDot } from './CalendarDay';
+import CalendarDay from './CalendarDay';
 import { useDayMarkings } from './useDayMarkings';
 
 const SWIPE_DISTANCE = 24;
@@ -50,12 +52,11 @@ function Legend() {
   return (
     <View aria-hidden style={styles.legend}>
       {CALENDAR_ENTITIES.map((entity) => (
-        <View key={entity} style={styles.legendEntry}>
-          <EntityDot entity={entity} size={8} />
-          <AppText variant="caption" color="textSecondary">
-            {t(`calendar.legend.${entity}`)}
-          </AppText>
-        </View>
+        <LegendItem
+          key={entity}
+          label={t(`calendar.legend.${entity}`)}
+          color={ENTITY_APPEARANCE[entity].color}
+        />
       ))}
     </View>
   );
@@ -136,5 +137,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: SPACING.lg,
   },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

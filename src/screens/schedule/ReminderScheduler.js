@@ -44,6 +44,8 @@ function ReminderEffects({ reminders, navigationRef }) {
   const sourceTables = useWorkspace(useShallow(selectSourceTables));
   const isActive = useStore(settingsStore, selectIsActive);
   const [leadDays] = useSetting('reminderLeadDays');
+  // A notification shows outside the app lock.
+  const [hidesAmounts] = useSetting('isAppLockEnabled');
   const foregroundCount = useForegroundCount();
 
   // The permission can change in the phone's settings while the app is in the background.
@@ -56,7 +58,7 @@ function ReminderEffects({ reminders, navigationRef }) {
     if (isActive === null) return;
     const { records } = workspaceStore.getState();
     const notifications = isActive
-      ? buildNotifications(records, { leadDays, nowMs: Date.now() })
+      ? buildNotifications(records, { leadDays, hidesAmounts, nowMs: Date.now() })
       : [];
     reminders
       .replaceSchedule(notifications, { channelName: t('reminders.channel') })
@@ -68,6 +70,7 @@ function ReminderEffects({ reminders, navigationRef }) {
     sourceTables,
     isActive,
     leadDays,
+    hidesAmounts,
     t,
     foregroundCount,
   ]);

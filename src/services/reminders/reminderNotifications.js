@@ -28,9 +28,9 @@ function formatDueDay({ record, leadDays }) {
   });
 }
 
-function describeDue(records, due, dueDay) {
+function describeDue(records, due, { dueDay, hidesAmounts }) {
   return {
-    title: i18n.t('schedule:due.pay', {
+    title: i18n.t(hidesAmounts ? 'schedule:due.payVendor' : 'schedule:due.pay', {
       amount: formatRupees(getDueBalance(records, due).openPaise),
       name: records.getRecord('vendor', due.vendor_id)?.name,
     }),
@@ -38,7 +38,7 @@ function describeDue(records, due, dueDay) {
   };
 }
 
-function describeTask(records, task, dueDay) {
+function describeTask(records, task, { dueDay }) {
   return {
     title: task.title,
     body: joinDetails(
@@ -49,16 +49,16 @@ function describeTask(records, task, dueDay) {
   };
 }
 
-/** Returns a ReminderNotification for each reminder of `planReminders(records, options)`. */
-export function buildNotifications(records, options) {
-  return planReminders(records, options).map((reminder) => {
+/** Returns a ReminderNotification per reminder of `planReminders`; `hidesAmounts` leaves rupees out of the text. */
+export function buildNotifications(records, { leadDays, nowMs, hidesAmounts }) {
+  return planReminders(records, { leadDays, nowMs }).map((reminder) => {
     const { record, triggerMs } = reminder;
     const describeRecord = record.entity === 'due' ? describeDue : describeTask;
     return {
       id: record.id,
       entity: record.entity,
       triggerMs,
-      ...describeRecord(records, record, formatDueDay(reminder)),
+      ...describeRecord(records, record, { dueDay: formatDueDay(reminder), hidesAmounts }),
     };
   });
 }
