@@ -33,6 +33,7 @@ export default function CashEntryDetailScreen({ record: entry }) {
   return (
     <RecordDetailScreen
       record={entry}
+      attachmentOwner={source ?? entry}
       hero={<EntryHero summary={describeEntry(records, entry)} date={entry.date} />}
       footer={
         isUnreversed(records, entry) && (

@@ -8,6 +8,7 @@ import FormScreen from '../../../components/forms/FormScreen';
 import HeroAmountField from '../../../components/forms/HeroAmountField';
 import ModeField from '../../../components/forms/ModeField';
 import TextField from '../../../components/forms/TextField';
+import { useWorkspaceStore } from '../../../contexts/WorkspaceContext';
 import { useRecords } from '../../../hooks/useWorkspace';
 import { getRecordName } from '../../../utils/recordSummary';
 import AttachmentField from '../../attachments/AttachmentField';
@@ -42,12 +43,14 @@ function AccountField({ expense }) {
 export default function ExpenseFormScreen({ record: expense, params }) {
   const { t } = useTranslation('expenses');
   const records = useRecords();
+  const store = useWorkspaceStore();
   const { form, pendingAttachments, buildPreview } = useExpenseForm(records, expense, params);
 
   function handleVendorPicked(vendorId) {
     if (!vendorId || form.getValues('category_id')) return;
-    const categoryId = records.getRecord('vendor', vendorId)?.category_id ?? null;
-    form.setValue('category_id', categoryId, { shouldValidate: categoryId !== null });
+    // The picker may have created the vendor after `records` was read.
+    const vendor = store.getState().records.getRecord('vendor', vendorId);
+    form.setValue('category_id', vendor.category_id, { shouldValidate: true });
   }
 
   return (

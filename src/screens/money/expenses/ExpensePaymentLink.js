@@ -7,8 +7,10 @@ import Button from '../../../components/Button';
 import Section from '../../../components/Section';
 import { useSheets } from '../../../components/sheets/SheetContext';
 import TileRow from '../../../components/TileRow';
+import { formatRupees } from '../../../domain/money';
 import { buildLinkChange } from '../../../domain/paymentOperation';
 import { getLinkStatus } from '../../../domain/vendorBills';
+import { calculateVendorCredit } from '../../../domain/vendorCredit';
 import { useNotices } from '../../../hooks/useNotices';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useSubmitChanges } from '../../../hooks/useWorkspace';
@@ -62,6 +64,7 @@ export default function ExpensePaymentLink({ records, expense }) {
   if (!payment || expense.deleted_at) return null;
 
   const isReversed = getLinkStatus(records, expense) === 'reversed';
+  const uncoveredPaise = -calculateVendorCredit(records, expense.vendor_id);
   return (
     <Section title={t('link.section')}>
       <LedgerRows records={records} entries={[payment]} omitsVendor />
@@ -75,6 +78,12 @@ export default function ExpensePaymentLink({ records, expense }) {
         <Banner
           icon="link-variant"
           message={t('link.linked', { name: getRecordName(records, 'vendor', expense.vendor_id) })}
+        />
+      )}
+      {!isReversed && uncoveredPaise > 0 && (
+        <Banner
+          tone="warning"
+          message={t('link.uncovered', { amount: formatRupees(uncoveredPaise) })}
         />
       )}
       {isReversed && canEdit && <RelinkActions records={records} expense={expense} />}

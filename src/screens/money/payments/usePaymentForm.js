@@ -12,6 +12,7 @@ import {
   suggestDueValues,
 } from '../../../domain/paymentOperation';
 import { listLinkableExpenses } from '../../../domain/vendorBills';
+import { calculateShortfall } from '../../../domain/vendorCredit';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { useSubmitChanges } from '../../../hooks/useWorkspace';
@@ -37,7 +38,10 @@ function buildNewValues(records, { vendorId, dueId, eventId, expenseId }) {
     note: '',
     expense_ids: [],
     ...suggestDueValues(records, due),
-    ...(expense && { amount_paise: expense.amount_paise, expense_ids: [expense.id] }),
+    ...(expense && {
+      amount_paise: calculateShortfall(records, expense, null) || expense.amount_paise,
+      expense_ids: [expense.id],
+    }),
   };
 }
 

@@ -9,6 +9,7 @@ import IconDisc from '../../../components/IconDisc';
 import ListRow from '../../../components/ListRow';
 import { formatRupees } from '../../../domain/money';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
+import UploadBadge from '../../attachments/UploadBadge';
 import PendingBadge from '../../family/PendingBadge';
 
 function LedgerRow({ entry, summary, balancePaise }) {
@@ -41,6 +42,7 @@ function LedgerRow({ entry, summary, balancePaise }) {
     >
       {hasBalance && badgeElement}
       <PendingBadge recordId={entry.id} />
+      <UploadBadge record={entry} />
     </ListRow>
   );
 }

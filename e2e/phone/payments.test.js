@@ -1,0 +1,126 @@
+// Recording and listing payments, through the rendered app.
+
+import { screen } from '@testing-library/react-native';
+import { addDays } from '../../src/domain/dates';
+import {
+  buildWeddingWithVendor,
+  openMoneySection,
+  pressButtonTwice,
+  readDashboardTotal,
+  VENDOR_NAME,
+} from '../support/moneyFlows';
+import {
+  launchApp,
+  pressButton,
+  pressControl,
+  pressRadio,
+  pressTab,
+  selectOption,
+  typeText,
+} from '../support/phoneDriver';
+
+function buildWeddingWithDues() {
+  const builder = buildWeddingWithVendor();
+  for (const [label, dayCount] of [
+    ['Final', 20],
+    ['Booking advance', 10],
+  ])
+    builder.createRecord('due', {
+      label,
+      amount_paise: 1_00_000_00,
+      due_date: addDays(builder.today, dayCount),
+    });
+  return builder;
+}
+
+async function openPaymentForm(builder) {
+  await launchApp({ builder });
+  await pressTab('Vendors');
+  await pressButton(VENDOR_NAME);
+  await pressButton('Record payment');
+}
+
+test('the form is prefilled from the oldest unpaid due', async () => {
+  const builder = buildWeddingWithDues();
+  builder.createRecord('payment', {
+    due_id: builder.findByName('due', 'Booking advance').id,
+    amount_paise: 25_000_00,
+  });
+  await openPaymentForm(builder);
+
+  expect(screen.getByRole('radio', { name: 'Booking advance' })).toBeChecked();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('₹75,000');
+  expect(screen.getByRole('switch', { name: 'This is an advance' })).toBeChecked();
+});
+
+test('choosing another due keeps a typed amount', async () => {
+  await openPaymentForm(buildWeddingWithDues());
+  await typeText('Amount', '40000');
+  await pressRadio('Final');
+
+  expect(screen.getByRole('radio', { name: 'Final' })).toBeChecked();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('₹40,000');
+});
+
+test('₹1,50,000 against two dues of ₹1,00,000 leaves ₹50,000 open', async () => {
+  await openPaymentForm(buildWeddingWithDues());
+  await typeText('Amount', '150000');
+  await pressButton('Save payment');
+
+  expect(await screen.findByRole('button', { name: 'Final' })).toHaveTextContent(/₹50,000 left/);
+});
+
+test('a ₹50,000 bill linked to its payment counts once', async () => {
+  const builder = buildWeddingWithVendor();
+  builder.createRecord('expense', {
+    description: 'Dhol',
+    amount_paise: 50_000_00,
+    vendor_id: builder.findByName('vendor', VENDOR_NAME).id,
+  });
+  await openPaymentForm(builder);
+  await pressControl('checkbox', 'Dhol');
+  await pressButton('Save payment');
+
+  expect(await screen.findByRole('button', { name: 'UPI payment' })).toHaveTextContent(/₹50,000/);
+  expect(await readDashboardTotal('Spent')).toBe('₹50,000');
+});
+
+test('cash that brings a vendor to ₹2,00,000 shows the income-tax note and still saves', async () => {
+  const builder = buildWeddingWithVendor();
+  builder.createRecord('payment', { amount_paise: 1_50_000_00, mode: 'cash' });
+  await openPaymentForm(builder);
+  await typeText('Amount', '50000');
+  await pressRadio('Cash');
+
+  expect(screen.getByText(/Income-tax law restricts/)).toBeOnTheScreen();
+
+  await pressButton('Save payment');
+  await pressButton('Back');
+
+  expect(await readDashboardTotal('Spent')).toBe('₹2,00,000');
+});
+
+test('a cash payment above the cash in hand warns', async () => {
+  await openPaymentForm(buildWeddingWithDues());
+  await pressRadio('Cash');
+
+  expect(screen.getByText('Cash in hand will be −₹1,00,000')).toBeOnTheScreen();
+});
+
+test('a double tap on Save records one payment', async () => {
+  await openPaymentForm(buildWeddingWithDues());
+  await pressButtonTwice('Save payment');
+  await pressButton('Back');
+
+  expect(await readDashboardTotal('Spent')).toBe('₹1,00,000');
+});
+
+test('the mode filter totals the matching payments', async () => {
+  const builder = buildWeddingWithVendor();
+  builder.createRecord('payment', { amount_paise: 7_000_00, mode: 'cheque' });
+  builder.createRecord('payment', { mode: 'upi' });
+  await openMoneySection(builder, 'Payments');
+  await selectOption('Mode', 'Cheque');
+
+  expect(await screen.findByLabelText('Total: ₹7,000')).toBeOnTheScreen();
+});
