@@ -5,6 +5,7 @@ import escape from 'lodash/escape';
 import sumBy from 'lodash/sumBy';
 import { getAttachmentPath } from '../src/domain/entities/attachment';
 import { formatRupees } from '../src/domain/money';
+import { buildMediaKey, buildRemoteKey } from '../src/services/media/mediaKeys';
 
 const FLOWER_ITEMS = [
   ['Marigold strings × 120', 10_800_00],
@@ -13,8 +14,8 @@ const FLOWER_ITEMS = [
   ['Delivery and fixing', 1_500_00],
 ];
 
-/** Returns the SVG of a shop's bill lying on a table; `items` are `[label, paise]`. */
-export function drawReceipt(shopName = 'Phoolwala & Sons', items = FLOWER_ITEMS) {
+// Returns the SVG of a shop's bill lying on a table; `items` are `[label, paise]`.
+function drawReceipt(shopName = 'Phoolwala & Sons', items = FLOWER_ITEMS) {
   const drawLine = (label, paise, y) =>
     `<text x="130" y="${y}">${escape(label)}</text><text x="620" y="${y}" text-anchor="end">${formatRupees(paise)}</text>`;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="750" height="1000" viewBox="0 0 750 1000">
@@ -61,4 +62,13 @@ export async function attachSampleFile({ builder, fileStore }, owner, { name, mi
   });
   await fileStore.writeBytes(getAttachmentPath(attachment), bytes);
   return attachment;
+}
+
+/** Leaves the file of `attachment` only in `mediaStore`, as if another phone had uploaded it. */
+export async function moveFileToCloud({ builder, fileStore, mediaStore }, attachment) {
+  const remoteKey = buildRemoteKey('papa', attachment);
+  const path = getAttachmentPath(attachment);
+  await mediaStore.put(path, buildMediaKey(builder.workspaceId, remoteKey));
+  await fileStore.deleteFile(path);
+  builder.updateRecord(attachment, { remote_key: remoteKey });
 }

@@ -1,11 +1,11 @@
 // Stand-ins for the file system, the pickers, the camera, the PDF view and the share sheet.
 
 import { strFromU8, strToU8 } from 'fflate';
-import { concatBytes } from '../../src/utils/bytes';
 import { createMemoryFileStore } from '../memoryFileStore';
 import { decodeDataUri, encodeDataUri } from './dataUri';
 import FakeCameraView from './FakeCameraView';
 import FakePdfView from './FakePdfView';
+import { createFakeSharing } from './fakeSharing';
 import { toPickedFile } from './pickedFile';
 
 /**
@@ -17,10 +17,9 @@ export function createFakeFileServices() {
   const memoryFileStore = createMemoryFileStore();
   const queuedDocuments = [];
   const queuedPhotos = [];
-  const sharedFiles = [];
   const deniedSources = new Set();
   return {
-    sharedFiles,
+    ...createFakeSharing(),
     deniedSources,
     queueDocument: (file) => queuedDocuments.push(toPickedFile(file)),
     queuePhoto: (file) => queuedPhotos.push({ uri: encodeDataUri(file.bytes) }),
@@ -43,16 +42,6 @@ export function createFakeFileServices() {
       const bytes = uri ? strToU8(decodeDataUri(uri), true) : await readBytes();
       if (!strFromU8(bytes).startsWith('<svg')) throw new Error('The file is not a sample photo');
       return bytes;
-    },
-
-    async shareFile({ name, mime, bytes }) {
-      sharedFiles.push({ name, mime, bytes });
-    },
-
-    async shareStream({ name, mime, writeContents }) {
-      const chunks = [];
-      await writeContents((chunk) => chunks.push(chunk));
-      sharedFiles.push({ name, mime, bytes: concatBytes(chunks) });
     },
   };
 }

@@ -64,7 +64,7 @@ export default function CameraCapture({ onClose }) {
           <View style={styles.choices}>
             <TileRow minCellWidth={140}>
               <Button
-                variant="textOnGradient"
+                variant="inverse"
                 icon="camera-retake-outline"
                 label={t('camera.retake')}
                 onPress={() => setPhotoUri(null)}

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
-import ScrollContent from '../../components/layout/ScrollContent';
+import CenteredContent from '../../components/layout/CenteredContent';
 
 const ICONS = {
   missing: 'file-question-outline',
@@ -18,13 +18,13 @@ const ICONS = {
 export default function FileProblem({ problem, authorName, action }) {
   const { t } = useTranslation('attachments');
   return (
-    <ScrollContent>
+    <CenteredContent>
       <EmptyState
         icon={ICONS[problem]}
         title={t(`problems.${problem}.title`)}
         message={t(`problems.${problem}.message`, { name: authorName })}
         action={action}
       />
-    </ScrollContent>
+    </CenteredContent>
   );
 }

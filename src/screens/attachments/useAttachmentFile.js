@@ -19,7 +19,7 @@ export function useAttachmentFile(attachment) {
     () => ({ attachment, isOffline, retryCount }),
     [attachment, isOffline, retryCount],
   );
-  const isReady = result?.status === 'ready';
+  const isReady = result?.status === 'ready' && result.request.attachment.id === attachment.id;
 
   useEffect(() => {
     if (isReady) return undefined;

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import CenteredContent from '../../components/layout/CenteredContent';
 import ScrollScreen from '../../components/layout/ScrollScreen';
+import StackScreen from '../../components/layout/StackScreen';
 import BackupPreview from './BackupPreview';
 import { describeFailure } from './describeFailure';
 import TaskProgress from './TaskProgress';
@@ -30,16 +32,27 @@ export default function RestoreScreen() {
   const { t } = useTranslation('backup');
   const restore = useRestore();
   const { task, backup, chooseFile } = restore;
+  const screenProps = { title: t('restore.title'), footer: <RestoreFooter {...restore} /> };
+
+  if (backup) {
+    return (
+      <ScrollScreen {...screenProps}>
+        <BackupPreview backup={backup} />
+        {!task.progress && (
+          <Button variant="text" label={t('restore.chooseAnother')} onPress={chooseFile} />
+        )}
+      </ScrollScreen>
+    );
+  }
+
   const prompt = task.failure
     ? { icon: 'file-alert-outline', ...describeFailure(task.failure) }
     : { icon: 'backup-restore', ...t('restore.intro', { returnObjects: true }) };
-
   return (
-    <ScrollScreen title={t('restore.title')} footer={<RestoreFooter {...restore} />}>
-      {backup ? <BackupPreview backup={backup} /> : <EmptyState {...prompt} />}
-      {backup && !task.progress && (
-        <Button variant="text" label={t('restore.chooseAnother')} onPress={chooseFile} />
-      )}
-    </ScrollScreen>
+    <StackScreen {...screenProps}>
+      <CenteredContent>
+        <EmptyState {...prompt} />
+      </CenteredContent>
+    </StackScreen>
   );
 }

@@ -22,7 +22,7 @@ import {
   RECORDS_PATH,
 } from './backupFormat';
 import { startStage } from './progress';
-import { listZipEntries, readZipEntry, streamZipEntry } from './zipReader';
+import { listZipEntries, readVerifiedEntry, streamZipEntry } from './zipReader';
 
 // An absolute path, a drive letter or a `..` segment.
 const ESCAPING_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
@@ -54,7 +54,9 @@ function indexEntries(entries) {
 }
 
 async function readManifest(file, entry) {
-  const value = JSON.parse(strFromU8(await readZipEntry(file, entry)));
+  const chunks = [];
+  await streamZipEntry(file, entry, (chunk) => chunks.push(chunk));
+  const value = JSON.parse(strFromU8(concatBytes(chunks)));
   assertBackup(!(value?.format_version > BACKUP_FORMAT_VERSION), 'newer_format');
   const { success, data } = manifestSchema.safeParse(value);
   assertBackup(success, 'damaged');
@@ -117,7 +119,7 @@ async function readContents(file, options) {
     createdAt: manifest.created_at,
     attachments,
     readAttachment: (attachment, onChunk) =>
-      readZipEntry(file, requireFileEntry(attachment), onChunk),
+      readVerifiedEntry(file, requireFileEntry(attachment), onChunk),
   };
 }
 

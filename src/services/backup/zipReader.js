@@ -94,8 +94,7 @@ function createInflater() {
   };
 }
 
-/** Awaits `onChunk(bytes)` for each piece of `entry`, then rejects if its size or CRC is wrong. */
-export async function streamZipEntry(file, entry, onChunk) {
+async function unpackEntry(file, entry, onChunk) {
   const { method, compressedBytes, headerOffset } = entry;
   assertBackup(!entry.isEncrypted, 'encrypted');
   assertBackup(Object.values(METHODS).includes(method), 'unsupported_zip');
@@ -106,26 +105,36 @@ export async function streamZipEntry(file, entry, onChunk) {
 
   const inflateChunk = method === METHODS.deflated ? createInflater() : null;
   const chunkBytes = inflateChunk ? DEFLATED_CHUNK_BYTES : STORED_CHUNK_BYTES;
-  // fflate exposes its CRC-32 only as the `crc` of an entry that is being written.
-  const checksum = Object.assign(new ZipPassThrough(entry.path), { ondata: () => {} });
+  let unpackedBytes = 0;
   for (let offset = 0; offset < compressedBytes; offset += chunkBytes) {
     const length = Math.min(chunkBytes, compressedBytes - offset);
     const bytes = await file.readRange(dataOffset + offset, length);
     const chunk = inflateChunk?.(bytes, offset + length === compressedBytes) ?? bytes;
-    assertBackup(checksum.size + chunk.length <= entry.sizeBytes, 'damaged');
-    checksum.push(chunk);
-    await onChunk(chunk);
+    assertBackup(unpackedBytes + chunk.length <= entry.sizeBytes, 'damaged');
+    await onChunk(chunk, unpackedBytes);
+    unpackedBytes += chunk.length;
   }
-  checksum.push(new Uint8Array(), true);
-  assertBackup(checksum.size === entry.sizeBytes && checksum.crc >>> 0 === entry.crc, 'damaged');
+  assertBackup(unpackedBytes === entry.sizeBytes, 'damaged');
 }
 
-/** Resolves to the whole contents of `entry`, whose `sizeBytes` the caller has checked. */
-export async function readZipEntry(file, entry, onChunk) {
-  const chunks = [];
-  await streamZipEntry(file, entry, (chunk) => {
-    chunks.push(chunk);
+/** Awaits `onChunk(bytes)` for each piece of `entry`, then rejects if its size or CRC is wrong. */
+export async function streamZipEntry(file, entry, onChunk) {
+  // fflate exposes its CRC-32 only as the `crc` of an entry that is being written.
+  const checksum = Object.assign(new ZipPassThrough(entry.path), { ondata: () => {} });
+  await unpackEntry(file, entry, (chunk) => {
+    checksum.push(chunk);
+    return onChunk(chunk);
+  });
+  checksum.push(new Uint8Array(), true);
+  assertBackup(checksum.crc >>> 0 === entry.crc, 'damaged');
+}
+
+/** Resolves to the contents of an `entry` that `streamZipEntry` accepted. It skips the slow CRC. */
+export async function readVerifiedEntry(file, entry, onChunk) {
+  const bytes = new Uint8Array(entry.sizeBytes);
+  await unpackEntry(file, entry, (chunk, offset) => {
+    bytes.set(chunk, offset);
     return onChunk?.(chunk);
   });
-  return concatBytes(chunks);
+  return bytes;
 }
