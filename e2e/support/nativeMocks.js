@@ -1,6 +1,7 @@
 // Replaces the native parts of the UI libraries with the mocks that those libraries document.
 
 import { setUpTests } from 'react-native-reanimated';
+import './hermesTextDecoding';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>

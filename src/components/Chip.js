@@ -7,7 +7,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** `hasMenu` adds the arrow of a chip that opens a list of options. */
+/** `hasMenu` adds the arrow of a chip that opens a list of options. Without `label`, pass `aria-label`. */
 export default function Chip({ label, icon, isSelected = false, hasMenu, ...touchableProps }) {
   const { colors } = useTheme();
   const color = isSelected ? 'primary' : 'text';
@@ -18,13 +18,15 @@ export default function Chip({ label, icon, isSelected = false, hasMenu, ...touc
     <Touchable
       aria-label={label}
       hitSlop={SPACING.xs}
-      style={[styles.chip, colorStyle]}
+      style={[styles.chip, icon && styles.withIcon, colorStyle]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
-      <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
+      {Boolean(label) && (
+        <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      )}
       {hasMenu && <Icon name="chevron-down" size={17} color={color} />}
     </Touchable>
   );
@@ -33,13 +35,16 @@ export default function Chip({ label, icon, isSelected = false, hasMenu, ...touc
 const styles = StyleSheet.create({
   chip: {
     minHeight: MIN_TOUCH_SIZE - 2 * SPACING.xs,
+    minWidth: MIN_TOUCH_SIZE - 2 * SPACING.xs,
     maxWidth: 260,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    justifyContent: 'center',
+    gap: SPACING.xs,
     paddingHorizontal: 13,
     borderWidth: 1,
     borderRadius: RADII.pill,
   },
+  withIcon: { paddingHorizontal: 10 },
   label: { flexShrink: 1 },
 });

@@ -42,23 +42,27 @@ export default function SheetProvider({ DatePicker, isDialog = false, children }
   const { key, Component, props, resolve } = request ?? {};
   return (
     <SheetContext value={sheets}>
-      <View aria-hidden={Boolean(Component)} style={styles.app}>
-        {children}
+      <View style={styles.stackingContext}>
+        <View aria-hidden={Boolean(Component)} style={styles.app}>
+          {children}
+        </View>
+        {Component?.isSystemDialog && <Component key={key} {...props} onClose={resolve} />}
+        {Component && !Component.isSystemDialog && (
+          <SheetModal
+            key={key}
+            label={props?.title}
+            isDialog={isDialog}
+            renderContent={(onClose) => <Component {...props} onClose={onClose} />}
+            onClosed={resolve}
+          />
+        )}
       </View>
-      {Component?.isSystemDialog && <Component key={key} {...props} onClose={resolve} />}
-      {Component && !Component.isSystemDialog && (
-        <SheetModal
-          key={key}
-          label={props?.title}
-          isDialog={isDialog}
-          renderContent={(onClose) => <Component {...props} onClose={onClose} />}
-          onClosed={resolve}
-        />
-      )}
     </SheetContext>
   );
 }
 
 const styles = StyleSheet.create({
+  // Contains the sheet's own zIndex, so that toasts and the app lock are drawn above it.
+  stackingContext: { flex: 1, zIndex: 0 },
   app: { flex: 1 },
 });

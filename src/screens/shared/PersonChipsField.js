@@ -33,12 +33,7 @@ export default function PersonChipsField({ name = 'payer_id', label, isOptional 
       options={people.map((person) => ({ value: person.id, label: person.name }))}
       isOptional={isOptional}
     >
-      <Chip
-        icon="plus"
-        label={t('entities.person')}
-        aria-label={t('create.person')}
-        onPress={handleAdd}
-      />
+      <Chip icon="plus" aria-label={t('create.person')} onPress={handleAdd} />
     </ChoiceField>
   );
 }

@@ -19,6 +19,7 @@ import TrashedBanner from './TrashedBanner';
  * @param props.isAdminOnly True for the records that only an Admin edits.
  * @param props.trashConsequence What trashing does to totals, cash or the calendar.
  * @param props.onTrashed Runs after trashing; by default the screen closes.
+ * @param props.attachmentOwner The linked record that holds this record's attachments.
  * @param props.list The props of RecordList, for a record whose body is a long list.
  */
 export default function RecordDetailScreen({
@@ -27,6 +28,7 @@ export default function RecordDetailScreen({
   isAdminOnly,
   trashConsequence,
   onTrashed,
+  attachmentOwner = record,
   list,
   hero,
   footer,
@@ -66,7 +68,7 @@ export default function RecordDetailScreen({
   );
   const attachmentsAndHistory = (
     <>
-      <AttachmentSection record={record} />
+      <AttachmentSection record={attachmentOwner} />
       <RecordHistory record={record} />
     </>
   );
