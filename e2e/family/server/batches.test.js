@@ -11,6 +11,7 @@ import { createWeddingBuilder } from '../../../dev/weddingBuilder';
 import { applyDeviceOperation } from '../../../src/domain/applyOperation';
 import {
   buildDeleteChange,
+  buildRefundChange,
   buildRestoreChange,
   buildReverseChange,
   buildUpdateChange,
@@ -196,9 +197,9 @@ describe('concurrent writers', () => {
 });
 
 describe("Firestore's transaction limit", () => {
-  // Trashing or restoring one of these writes about 22 KB.
-  async function createLargeExpenses(expenseCount) {
-    const values = { description: 'क'.repeat(2000), amount_paise: 100 };
+  // Changing one of these writes about 22 KB.
+  async function createLargeExpenses(expenseCount, fields) {
+    const values = { description: 'क'.repeat(2000), amount_paise: 100, ...fields };
     const expenses = times(expenseCount, () => buildCreation(family, 'expense', values));
     for (const changes of chunk(expenses, 30)) await submitChanges(family, admin, ...changes);
     return expenses;
@@ -219,10 +220,12 @@ describe("Firestore's transaction limit", () => {
   });
 
   test('an operation whose writes exceed it is rejected, and the next one applies', async () => {
-    const expenses = await createLargeExpenses(200);
-    const trashing = stampChanges(admin, expenses.map(buildDeleteChange));
+    await createLargeExpenses(200, { vendor_id: payment.vendor_id, is_on_account: true });
+    // A partial refund relinks every bill of the payment.
+    const refund = { amount_paise: 100, mode: 'cash', reason: 'Discount' };
+    const refunding = stampChanges(admin, [buildRefundChange(payment, refund)]);
 
-    const { results } = await submitBatch(family, admin, [trashing, stampCashExpense(admin)]);
+    const { results } = await submitBatch(family, admin, [refunding, stampCashExpense(admin)]);
 
     expect(results).toMatchObject([
       { rejection: { code: 'operation_too_large' } },
