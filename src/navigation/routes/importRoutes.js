@@ -1,3 +1,5 @@
 // Routes of spreadsheet import and search.
 
-export const IMPORT_ROUTES = [];
+import SearchScreen from '../../screens/search/SearchScreen';
+
+export const IMPORT_ROUTES = [{ name: 'Search', component: SearchScreen, path: 'search' }];

@@ -1,0 +1,67 @@
+// A row of the file as it will be saved, with its tick.
+
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import AmountText from '../../components/AmountText';
+import Badge from '../../components/Badge';
+import Icon from '../../components/Icon';
+import ListRow from '../../components/ListRow';
+import { formatRupees } from '../../domain/money';
+import { formatDate } from '../../utils/dateFormats';
+import { joinDetails } from '../../utils/text';
+import { shortenCell } from './cellSummary';
+
+function describeEntry(t, kind, { date, links, ...entry }) {
+  const linkNames = Object.values(links).map((link) => link?.name);
+  if (kind === 'gift')
+    return joinDetails(entry.description, entry.relation, ...linkNames, formatDate(date));
+  if (kind === 'expense')
+    return joinDetails(
+      formatDate(date),
+      ...linkNames,
+      t(`common:modes.${entry.mode}`),
+      entry.isRefunded && t('preview.afterRefund'),
+    );
+  const { advancePaise, due } = entry;
+  return joinDetails(
+    ...linkNames,
+    advancePaise > 0 && t('preview.advance', { amount: formatRupees(advancePaise) }),
+    due && t('preview.due', { amount: formatRupees(due.paise), date: formatDate(due.date) }),
+  );
+}
+
+function describeWarning(t, { code, title = '', paise = 0, rowNumber }) {
+  return t(`warnings.${code}`, {
+    title: shortenCell(title),
+    amount: formatRupees(paise),
+    rowNumber,
+  });
+}
+
+function PreviewRow({ row, kind, isSelected, onChange }) {
+  const { t } = useTranslation('import');
+  const { entry, warning } = row;
+  const tickProps = isSelected
+    ? { name: 'check-circle', color: 'primary' }
+    : { name: 'checkbox-blank-circle-outline', color: 'textSecondary' };
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      leading={<Icon size={24} {...tickProps} />}
+      title={entry.title}
+      subtitle={describeEntry(t, kind, entry)}
+      trailing={
+        entry.amountPaise > 0 && (
+          <AmountText paise={entry.amountPaise} color={isSelected ? 'text' : 'textSecondary'} />
+        )
+      }
+      onPress={() => onChange([row], !isSelected)}
+    >
+      {warning && <Badge tone="warning" icon="alert-outline" label={describeWarning(t, warning)} />}
+    </ListRow>
+  );
+}
+
+/** Calls `onChange([row], isSelected)`. */
+export default memo(PreviewRow);

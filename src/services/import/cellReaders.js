@@ -1,0 +1,110 @@
+// Builds the parser of each mapped column. A parser returns `{ value }`, or `{ code }` for a refusal.
+
+import memoize from 'lodash/memoize';
+import { addDays, getLatestAllowedDate } from '../../domain/dates';
+import { MAX_AMOUNT_PAISE, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
+import { findHeaderUnit, parseAmountCell, parseDirection } from './amountCells';
+import { createPhraseMatcher } from './cellText';
+import {
+  countOrderEvidence,
+  hasSwappedDateCells,
+  resolveDate,
+  restoreTypedDate,
+  splitDateCell,
+} from './dateCells';
+
+const MAX_AGE_DAY_COUNT = 3653;
+// A date with no year falls in the twelve months that start this many days before today.
+const YEARLESS_LOOKBACK_DAY_COUNTS = { past: 304, upcoming: 61 };
+
+const findMode = createPhraseMatcher({
+  upi: 'upi, gpay, g pay, google pay, phonepe, phone pe, paytm, bhim, यूपीआई',
+  cheque: 'cheque, check, chq, dd, चेक',
+  card: 'card, pos, visa, rupay, कार्ड',
+  bank: 'bank, neft, rtgs, imps, transfer, netbanking, net banking, बैंक',
+  cash: 'cash, nakad, नकद, नगद, कैश',
+});
+
+function createTextReader(maxLength) {
+  function readCell(cell) {
+    const value = String(cell).replace(/\s+/g, ' ').trim();
+    return value.length > maxLength ? { code: 'tooLong', maxLength } : { value: value || null };
+  }
+  return { readCell };
+}
+
+function createAmountReader({ field, header, cells }, { isStatement }) {
+  const options = {
+    unit: findHeaderUnit(header),
+    isStatement: isStatement || cells.some((cell) => /dr\W{0,2}$/i.test(cell)),
+  };
+  function readCell(cell) {
+    const amount = parseAmountCell(cell, options);
+    if (amount)
+      return Math.abs(amount.paise) > MAX_AMOUNT_PAISE
+        ? { code: 'amountTooLarge' }
+        : { value: amount };
+    const isDescription =
+      field.allowsText && !/[\d०-९#=?]/.test(cell) && cell.length <= MAX_NAME_LENGTH;
+    return isDescription ? { value: { paise: 0, text: cell } } : { code: 'invalidAmount' };
+  }
+  return { readCell, notices: options.unit ? [{ code: `unit.${options.unit}`, header }] : [] };
+}
+
+function createDateReader({ field, cells }, { today, isMonthFirst: chosenOrder }) {
+  const partsByCell = new Map([...new Set(cells)].map((cell) => [cell, splitDateCell(cell)]));
+  const { dayFirstCount, monthFirstCount } = countOrderEvidence([...partsByCell.values()]);
+  const isSwapped = chosenOrder === null && dayFirstCount > 0 && hasSwappedDateCells(cells);
+  if (isSwapped) {
+    for (const cell of partsByCell.keys())
+      partsByCell.set(cell, splitDateCell(restoreTypedDate(cell)));
+  }
+  const isMonthFirst = chosenOrder ?? monthFirstCount > dayFirstCount;
+  const lookbackDayCount = YEARLESS_LOOKBACK_DAY_COUNTS[field.isUpcoming ? 'upcoming' : 'past'];
+  const options = { isMonthFirst, windowStart: addDays(today, -lookbackDayCount) };
+  const earliestDate = addDays(today, -MAX_AGE_DAY_COUNT);
+  const latestDate = getLatestAllowedDate(today);
+
+  function readCell(cell) {
+    const value = resolveDate(partsByCell.get(cell), options);
+    if (value === null) return { code: 'invalidDate' };
+    if (value < earliestDate) return { code: 'dateTooOld' };
+    return value > latestDate ? { code: 'dateTooFar' } : { value };
+  }
+
+  function buildNotice(code, isExample) {
+    const cell = [...partsByCell.keys()].find(
+      (candidate) => readCell(candidate).value && isExample(partsByCell.get(candidate)),
+    );
+    return cell && { code, value: cell, date: readCell(cell).value };
+  }
+
+  const dependsOnOrder = ({ isNumeric, day, month }) => isNumeric && day !== month;
+  const isProvenDayFirst = !isMonthFirst && dayFirstCount > 0 && monthFirstCount === 0;
+  const notices = [
+    !isProvenDayFirst && buildNotice(isMonthFirst ? 'monthFirst' : 'dayFirst', dependsOnOrder),
+    isSwapped && buildNotice('swappedDates', (parts) => dependsOnOrder(parts) && parts.day <= 12),
+    buildNotice('noYear', ({ year }) => year === null),
+  ];
+  return { readCell, notices: notices.filter(Boolean) };
+}
+
+const READER_FACTORIES = {
+  name: () => createTextReader(MAX_NAME_LENGTH),
+  note: () => createTextReader(MAX_NOTE_LENGTH),
+  amount: createAmountReader,
+  date: createDateReader,
+  mode: () => ({ readCell: (cell) => ({ value: findMode(cell) }) }),
+  direction: () => ({ readCell: (cell) => ({ value: parseDirection(cell) }) }),
+};
+
+/**
+ * Returns `readCell(cell)` for `column`, and `notices` of the assumptions that it makes.
+ *
+ * @param column `{ field, header, cells }`, where `cells` are those of the entry rows.
+ * @param options `{ today, isStatement, isMonthFirst }`; a null `isMonthFirst` is inferred.
+ */
+export function createCellReader(column, options) {
+  const { readCell, notices = [] } = READER_FACTORIES[column.field.type](column, options);
+  return { readCell: memoize(readCell), notices };
+}

@@ -1,0 +1,95 @@
+// Works out what importing a sheet would add, without changing anything.
+
+import partition from 'lodash/partition';
+import sumBy from 'lodash/sumBy';
+import { getDefaultDate } from './importSettings';
+import { RULES_BY_KIND } from './kinds';
+import { createNameResolver } from './nameResolver';
+import { applyRefundRows } from './refundRows';
+import { addRowWarnings } from './rowWarnings';
+import { inferIsSpendingNegative } from './signConvention';
+import { parseTable } from './tableParser';
+
+function resolveSignConvention(rows, headerCells, settings) {
+  const inferredValue =
+    settings.kind === 'expense' ? inferIsSpendingNegative(rows, headerCells) : null;
+  if (inferredValue === null) return { isSpendingNegative: false };
+  const isSpendingNegative = settings.isSpendingNegative ?? inferredValue;
+  const code = isSpendingNegative ? 'negativeIsSpending' : 'negativeIsRefund';
+  return { isSpendingNegative, signNotice: { code } };
+}
+
+function listRowNotices({ rows, skippedRows, unmatchedNames }, { defaults }) {
+  const countSkipped = (code) => skippedRows.filter((row) => row.skipReason.code === code).length;
+  const entries = rows.map(({ entry }) => entry);
+  const undatedEntries = entries.filter(({ date, hasOwnDate }) => date && !hasOwnDate);
+  const cashEntries = entries.filter(({ mode }) => mode === 'cash');
+  const [selfFundedEntries, sharedCashEntries] = partition(cashEntries, 'isSelfFunded');
+  const describeNames = (names) => ({ count: names.size, names: [...names] });
+  return [
+    { code: 'noCategory', count: countSkipped('noCategory') },
+    { code: 'noDate', count: countSkipped('noDate') },
+    { code: 'datedToday', count: defaults.date ? 0 : undatedEntries.length },
+    { code: 'unknownCategories', ...describeNames(unmatchedNames.category) },
+    { code: 'unknownEvents', ...describeNames(unmatchedNames.event) },
+    { code: 'vendorExtras', count: entries.filter(({ links }) => links.vendor).length },
+    { code: 'selfFunded', count: selfFundedEntries.length },
+    { code: 'sharedCash', count: sharedCashEntries.length },
+  ].filter(({ count }) => count > 0);
+}
+
+/**
+ * Returns the importable `rows` (`{ rowNumber, entry, warning }`), the `skippedRows`
+ * (`{ rowNumber, cells, skipReason }`) and the `notices` that state each assumption.
+ *
+ * @param options `{ records, today, canEditWedding }`; only that role creates categories and events.
+ */
+export function buildPreview(sheet, settings, { records, today, canEditWedding }) {
+  const rules = RULES_BY_KIND[settings.kind];
+  const table = parseTable(sheet, settings, today);
+  const headerCells = sheet.rows[settings.headerIndex];
+  const { isSpendingNegative, signNotice } = resolveSignConvention(
+    table.rows,
+    headerCells,
+    settings,
+  );
+  const adminEntities = canEditWedding && settings.createsMissing ? ['category', 'event'] : [];
+  const { resolveName, unmatchedNames } = createNameResolver(records, ['person', ...adminEntities]);
+  const context = {
+    settings,
+    isSpendingNegative,
+    defaultDate: getDefaultDate(settings, today),
+    resolveLink: (entity, name) =>
+      resolveName(entity, name) ?? records.getRecord(entity, settings.defaults[entity]),
+  };
+
+  const builtRows = table.rows.map((row) =>
+    row.values ? { ...row, ...rules.buildEntry(row.values, context) } : row,
+  );
+  const [skippedRows, entryRows] = partition(applyRefundRows(builtRows), 'skipReason');
+  const rows = addRowWarnings(entryRows, records, rules);
+  const rowNotices = listRowNotices({ rows, skippedRows, unmatchedNames }, settings);
+  return {
+    rows,
+    skippedRows,
+    notices: [...table.notices, signNotice, ...rowNotices].filter(Boolean),
+  };
+}
+
+/** Returns the people, categories and events that `entries` name and the wedding lacks. */
+export function listNewLinks(entries) {
+  const links = new Set(entries.flatMap((entry) => Object.values(entry.links)));
+  return [...links].filter((link) => link && !link.id);
+}
+
+/** Returns the count and totals of `entries`. Only cash gifts add to `totalPaise`. */
+export function summarizeEntries(entries) {
+  const [moneyEntries, itemEntries] = partition(entries, ({ type = 'cash' }) => type === 'cash');
+  return {
+    count: entries.length,
+    itemCount: itemEntries.length,
+    totalPaise: sumBy(moneyEntries, 'amountPaise'),
+    advancePaise: sumBy(entries, (entry) => entry.advancePaise ?? 0),
+    duePaise: sumBy(entries, (entry) => entry.due?.paise ?? 0),
+  };
+}
