@@ -55,7 +55,11 @@ export function proposeTransfers(balances) {
  * has no share. Both lists are empty until someone has a share.
  */
 export const calculateSettlement = weakMapMemoize((records) => {
-  const people = sortBy(calculateContributions(records).people, ['person.created_at', 'person.id']);
+  const people = sortBy(calculateContributions(records).people, [
+    'person.created_at',
+    'person.name',
+    'person.id',
+  ]);
   const weights = people.map(({ person }) => (person.deleted_at ? 0 : person.share_weight));
   if (sum(weights) === 0) return { hasShares: false, balances: [], transfers: [] };
 

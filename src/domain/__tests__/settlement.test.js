@@ -6,6 +6,7 @@ import { MAX_SHARE_WEIGHT } from '../entities/person';
 import { calculateSettlement, proposeTransfers, splitByWeights } from '../settlement';
 import { calculateTotals } from '../totals';
 import { buildRandomWedding, commandsArbitrary } from './support/randomWedding';
+import { buildSharedWedding } from './support/sharedWedding';
 
 const SEEDED_RUNS = { seed: 11, numRuns: 500 };
 
@@ -29,19 +30,6 @@ function applyTransfers(balances, transfers) {
     person,
     balancePaise: balancePaise + sumFor('payer', person) - sumFor('recipient', person),
   }));
-}
-
-function buildFamily() {
-  const builder = createWeddingBuilder();
-  for (const [name, share_weight, amount_paise] of [
-    ['Papa', 50, 60_000_00],
-    ['Chachaji', 50, 20_000_00],
-    ['Mamaji', 0, 20_000_00],
-  ]) {
-    const person = builder.createRecord('person', { name, share_weight });
-    builder.createRecord('expense', { payer_id: person.id, amount_paise });
-  }
-  return builder;
 }
 
 function listTransfers({ records }) {
@@ -125,11 +113,11 @@ describe('calculateSettlement', () => {
   ];
 
   test('with shares of 50/50/0 and ₹60,000, ₹20,000 and ₹20,000 put in, the second person pays both others', () => {
-    expect(listTransfers(buildFamily())).toEqual(EXPECTED_TRANSFERS);
+    expect(listTransfers(buildSharedWedding())).toEqual(EXPECTED_TRANSFERS);
   });
 
   test('gift cash and entries with no payer are left out', () => {
-    const builder = buildFamily();
+    const builder = buildSharedWedding();
     builder.createRecord('gift', { is_added_to_cash: true });
     builder.createRecord('expense');
 
@@ -137,7 +125,7 @@ describe('calculateSettlement', () => {
   });
 
   test('a trashed person has no share and is repaid in full', () => {
-    const builder = buildFamily();
+    const builder = buildSharedWedding();
     builder.trashRecord(builder.findByName('person', 'Chachaji'));
 
     expect(listTransfers(builder)).toEqual([

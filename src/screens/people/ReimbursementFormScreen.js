@@ -1,8 +1,8 @@
 // Records money that one relative paid back to another.
 
 import { useTranslation } from 'react-i18next';
-import Banner from '../../components/Banner';
 import DateField from '../../components/forms/DateField';
+import FieldMessage from '../../components/forms/FieldMessage';
 import FormScreen from '../../components/forms/FormScreen';
 import HeroAmountField from '../../components/forms/HeroAmountField';
 import TextField from '../../components/forms/TextField';
@@ -41,12 +41,12 @@ export default function ReimbursementFormScreen({ params }) {
       saveLabel={t('repayment.save')}
       hero={<HeroAmountField autoFocus={!transfer} />}
     >
+      <FieldMessage hint={t('repayment.notSpending')} />
       <PersonChipsField isOptional={false} />
       <PersonChipsField name="recipient_id" label={t('repayment.paidTo')} isOptional={false} />
       <DateField />
       <TextField name="note" label={t('common:fields.note')} />
       <AttachmentField pendingAttachments={pendingAttachments} />
-      <Banner message={t('repayment.notSpending')} />
     </FormScreen>
   );
 }

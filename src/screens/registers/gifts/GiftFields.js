@@ -2,11 +2,14 @@
 
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import ChoiceChips from '../../../components/ChoiceChips';
 import AmountField from '../../../components/forms/AmountField';
+import FieldMessage from '../../../components/forms/FieldMessage';
 import SegmentField from '../../../components/forms/SegmentField';
 import TextField from '../../../components/forms/TextField';
+import { useAmountWords } from '../../../components/forms/useAmountWords';
 import { useField } from '../../../components/forms/useField';
 import TileRow from '../../../components/TileRow';
 import { formatRupees } from '../../../domain/money';
@@ -25,7 +28,13 @@ function AmountChips() {
     label: formatRupees(paise),
   }));
   return (
-    <ChoiceChips label={t('usualAmounts')} options={options} value={value} onChange={setValue} />
+    <ChoiceChips
+      isScrollable
+      label={t('usualAmounts')}
+      options={options}
+      value={value}
+      onChange={setValue}
+    />
   );
 }
 
@@ -33,10 +42,11 @@ function AmountChips() {
 export default function GiftFields({ giftId }) {
   const { t } = useTranslation('gifts');
   const typeOptions = useGiftTypeOptions();
-  const type = useWatch({ name: 'type' });
+  const [type, amountPaise] = useWatch({ name: ['type', 'amount_paise'] });
+  const amountWords = useAmountWords(amountPaise);
   const isCash = type === 'cash';
   return (
-    <Card>
+    <Card style={styles.card}>
       <SegmentField name="type" label={t('fields.type')} options={typeOptions} />
       <TextField
         name="guest"
@@ -55,6 +65,7 @@ export default function GiftFields({ giftId }) {
         />
         <AmountField
           name="amount_paise"
+          hasWords={!isCash}
           label={t(isCash ? 'common:fields.amount' : 'fields.worth')}
           nextField={isCash ? undefined : 'description'}
         />
@@ -68,6 +79,12 @@ export default function GiftFields({ giftId }) {
           placeholder={t(`examples.${type}`)}
         />
       )}
+      {/* Under the chips, so that choosing one does not move them. */}
+      {isCash && <FieldMessage hint={amountWords} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden' },
+});

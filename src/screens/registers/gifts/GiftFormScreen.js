@@ -10,7 +10,9 @@ import FormScreen from '../../../components/forms/FormScreen';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
 import RowCard from '../../../components/RowCard';
+import { buildOperation, buildUpdateChange } from '../../../domain/operations';
 import AttachmentField from '../../attachments/AttachmentField';
+import CashNotices from '../../money/forms/CashNotices';
 import RecordField from '../../shared/RecordField';
 import GiftFields from './GiftFields';
 import GiftQueueHero from './GiftQueueHero';
@@ -36,6 +38,9 @@ export default function GiftFormScreen({ record, params }) {
         <RowCard>
           <SwitchField name="is_added_to_cash" title={t('addToCash')} />
         </RowCard>
+      )}
+      {record && (
+        <CashNotices buildPreview={(values) => buildOperation(buildUpdateChange(record, values))} />
       )}
       <ChipRow>
         <DateField isChip />

@@ -28,24 +28,27 @@ import RegisterScreen from '../RegisterScreen';
 const PurchaseRow = memo(function PurchaseRow({ purchase, jeweller }) {
   const { t } = useTranslation('gold');
   const openRecord = useOpenRecord();
+  const weight = t('grams', { grams: formatGrams(toMilligrams(purchase.grams)) });
   return (
     <ListRow
       leading={<IconDisc {...ENTITY_APPEARANCE.gold_purchase} />}
       title={purchase.item}
-      subtitle={joinDetails(formatShortDate(purchase.date), jeweller?.name)}
+      subtitle={joinDetails(weight, purchase.purity)}
       trailing={
         <>
           <AmountText paise={purchase.total_paise} />
           <AppText variant="caption" color="textSecondary">
-            {joinDetails(
-              t('grams', { grams: formatGrams(toMilligrams(purchase.grams)) }),
-              purchase.purity,
-            )}
+            {formatShortDate(purchase.date)}
           </AppText>
         </>
       }
       onPress={() => openRecord(purchase)}
     >
+      {jeweller && (
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          {jeweller.name}
+        </AppText>
+      )}
       <PendingBadge recordId={purchase.id} />
     </ListRow>
   );

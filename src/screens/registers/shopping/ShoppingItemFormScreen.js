@@ -1,13 +1,14 @@
 // Adds items to a shopping list, or edits one.
 
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../components/Button';
 import AmountField from '../../../components/forms/AmountField';
 import FormScreen from '../../../components/forms/FormScreen';
 import NumberField from '../../../components/forms/NumberField';
 import TextField from '../../../components/forms/TextField';
+import RowCard from '../../../components/RowCard';
+import SwitchRow from '../../../components/SwitchRow';
 import TileRow from '../../../components/TileRow';
 import { shoppingItemSchema } from '../../../domain/entities/shoppingItem';
 import { useRecordForm } from '../../../hooks/useRecordForm';
@@ -23,7 +24,7 @@ export default function ShoppingItemFormScreen({ record, params }) {
   const { t } = useTranslation('shopping');
   const navigation = useNavigation();
   const pendingAttachments = usePendingAttachments();
-  const isAddingAnotherRef = useRef(false);
+  const [isAddingSeveral, setIsAddingSeveral] = useState(false);
   const defaultValues = {
     list_id: params.listId,
     name: '',
@@ -42,7 +43,7 @@ export default function ShoppingItemFormScreen({ record, params }) {
   });
 
   function handleSaved(id, { assignee_id }) {
-    if (isAddingAnotherRef.current) {
+    if (isAddingSeveral) {
       pendingAttachments.clearFiles();
       form.setFocus('name');
       form.startNextRecord({ ...defaultValues, assignee_id });
@@ -51,15 +52,12 @@ export default function ShoppingItemFormScreen({ record, params }) {
     }
   }
 
-  async function handleSaveAndAdd() {
-    if (isAddingAnotherRef.current) return;
-    isAddingAnotherRef.current = true;
-    await form.handleSave();
-    isAddingAnotherRef.current = false;
-  }
-
   return (
-    <FormScreen form={form} title={t(record ? 'item.edit' : 'item.add')} saveLabel={t('item.save')}>
+    <FormScreen
+      form={form}
+      title={t(record ? 'item.edit' : 'item.add')}
+      saveLabel={t(isAddingSeveral ? 'gifts:saveAndNext' : 'item.save')}
+    >
       <TextField name="name" label={t('item.name')} autoFocus nextField="qty" />
       <TileRow minCellWidth={130}>
         <NumberField
@@ -73,12 +71,13 @@ export default function ShoppingItemFormScreen({ record, params }) {
       <PersonChipsField name="assignee_id" label={t('item.assignee')} />
       <AttachmentField pendingAttachments={pendingAttachments} />
       {!record && (
-        <Button
-          variant="tonal"
-          icon="plus"
-          label={t('item.saveAndAdd')}
-          onPress={handleSaveAndAdd}
-        />
+        <RowCard>
+          <SwitchRow
+            title={t('item.addSeveral')}
+            isOn={isAddingSeveral}
+            onChange={setIsAddingSeveral}
+          />
+        </RowCard>
       )}
     </FormScreen>
   );

@@ -3,7 +3,9 @@
 import pick from 'lodash/pick';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Banner from '../../../components/Banner';
+import Chip from '../../../components/Chip';
+import ChipRow from '../../../components/ChipRow';
+import FieldMessage from '../../../components/forms/FieldMessage';
 import FormScreen from '../../../components/forms/FormScreen';
 import HeroAmountField from '../../../components/forms/HeroAmountField';
 import { SPENDING_FIELD_NAMES } from '../../../domain/fieldSchemas';
@@ -46,11 +48,10 @@ export default function ShoppingPurchaseFormScreen({ record: item }) {
     successMessage: t('common:saved'),
     hasUnsavedInput: pendingAttachments.hasFiles,
   });
-  const hasCost = useWatch({ control: form.control, name: 'actual_paise' }) !== null;
-  const estimateAction = {
-    label: t('purchase.useEstimate', { amount: formatRupees(item.est_paise) }),
-    onPress: () => form.setValue('actual_paise', item.est_paise, { shouldDirty: true }),
-  };
+  const costPaise = useWatch({ control: form.control, name: 'actual_paise' });
+  const category = getRecordName(records, 'category', (expense ?? list).category_id);
+  const handleUseEstimate = () =>
+    form.setValue('actual_paise', item.est_paise, { shouldDirty: true, shouldValidate: true });
 
   return (
     <FormScreen
@@ -59,12 +60,18 @@ export default function ShoppingPurchaseFormScreen({ record: item }) {
       saveLabel={t(item.bought ? 'purchase.saveCost' : 'purchase.markBought')}
       hero={<HeroAmountField name="actual_paise" label={t('purchase.cost')} />}
     >
-      <Banner
-        message={t(hasCost ? 'purchase.withCost' : 'purchase.withoutCost', {
-          category: getRecordName(records, 'category', (expense ?? list).category_id),
-        })}
-        action={!hasCost && item.est_paise > 0 && estimateAction}
+      <FieldMessage
+        hint={t(costPaise === null ? 'purchase.withoutCost' : 'purchase.withCost', { category })}
       />
+      {item.est_paise > 0 && (
+        <ChipRow>
+          <Chip
+            label={t('purchase.useEstimate', { amount: formatRupees(item.est_paise) })}
+            isSelected={costPaise === item.est_paise}
+            onPress={handleUseEstimate}
+          />
+        </ChipRow>
+      )}
       <SpendingFields
         buildPreview={(values) => buildOperation(buildPurchaseChange(item, values))}
         pendingAttachments={pendingAttachments}

@@ -1,0 +1,129 @@
+// Shopping lists and their items, through the rendered app.
+
+import { screen } from '@testing-library/react-native';
+import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { readDashboardTotal } from '../support/moneyFlows';
+import {
+  pressButton,
+  pressControl,
+  pressRadio,
+  selectOption,
+  setSwitch,
+  typeText,
+} from '../support/phoneDriver';
+import { openRegister } from '../support/registerFlows';
+
+const BOUGHT = { bought: true, actual_paise: 16_000_00 };
+
+async function openListWithSuits(itemValues, options) {
+  const builder = createWeddingBuilder();
+  builder.createRecord('cash_entry', { amount_paise: 30_000_00 });
+  builder.createRecord(
+    'shopping_item',
+    { name: 'Silk suits', qty: 4, est_paise: 18_000_00, ...itemValues },
+    options,
+  );
+  await openRegister(builder, 'Shopping');
+  await pressButton('Trousseau');
+}
+
+function toggleSuits() {
+  return pressControl('checkbox', 'Silk suits');
+}
+
+test('a new list takes an item with its quantity, estimate and assignee', async () => {
+  await openRegister(createWeddingBuilder(), 'Shopping');
+  await pressButton('Add list');
+  await typeText('List name', 'Puja samagri');
+  await selectOption('Category', 'Rituals');
+  await pressButton('Save list');
+  await pressButton('Add item');
+  await typeText('Item', 'Coconuts');
+  await typeText('Quantity', '21');
+  await typeText('Estimated cost', '900');
+  await pressRadio('Rohan');
+  await pressButton('Save item');
+
+  expect(await screen.findByText('Qty 21 · Rohan')).toBeOnTheScreen();
+  expect(screen.getByText('Estimated ₹900')).toBeOnTheScreen();
+});
+
+test('several items can be added without leaving the form', async () => {
+  await openListWithSuits();
+  await pressButton('Add item');
+  await setSwitch('Add another after this', true);
+  for (const name of ['Juttis', 'Shawl']) {
+    await typeText('Item', name);
+    await pressButton('Save and next');
+  }
+  await pressButton('Close');
+
+  expect(await screen.findByText('0 of 3 bought')).toBeOnTheScreen();
+});
+
+test('ticking with a cost spends the line total', async () => {
+  await openListWithSuits();
+  await toggleSuits();
+  await typeText('Total cost', '16000');
+  await pressButton('Mark as bought');
+
+  expect(await screen.findByText('Qty 4 · ₹2,000 saved')).toBeOnTheScreen();
+  expect(await readDashboardTotal('Spent')).toBe('₹16,000');
+});
+
+test('ticking with no cost spends nothing', async () => {
+  await openListWithSuits();
+  await toggleSuits();
+  await pressButton('Mark as bought');
+
+  expect(await screen.findByText('No cost entered')).toBeOnTheScreen();
+  expect(await readDashboardTotal('Spent')).toBe('₹0');
+});
+
+test('an item bought in cash at its estimate takes that from cash in hand', async () => {
+  await openListWithSuits();
+  await toggleSuits();
+  await pressButton('As estimated: ₹18,000');
+  await selectOption('Mode', 'Cash');
+  await pressButton('Mark as bought');
+
+  expect(await readDashboardTotal('Cash in hand')).toBe('₹12,000');
+});
+
+test('unticking takes the expense out of spend', async () => {
+  await openListWithSuits(BOUGHT);
+  await toggleSuits();
+  await pressButton('Untick');
+
+  expect(await screen.findByText('0 of 1 bought')).toBeOnTheScreen();
+  expect(await readDashboardTotal('Spent')).toBe('₹0');
+});
+
+test('ticking again counts the cost once', async () => {
+  await openListWithSuits(BOUGHT);
+  await toggleSuits();
+  await pressButton('Untick');
+  await toggleSuits();
+  await pressButton('Mark as bought');
+
+  expect(await readDashboardTotal('Spent')).toBe('₹16,000');
+});
+
+test('changing the cost keeps the mode of the expense', async () => {
+  await openListWithSuits(BOUGHT, { spending: { date: '2025-01-15', mode: 'cash' } });
+  await pressButton('Silk suits');
+  await pressButton('Change cost');
+  await typeText('Total cost', '15000');
+  await pressButton('Save cost');
+
+  expect(await readDashboardTotal('Cash in hand')).toBe('₹15,000');
+});
+
+test('trashing a list keeps what was spent on it', async () => {
+  await openListWithSuits(BOUGHT);
+  await pressButton('Move to trash');
+  await pressButton('Move to trash');
+
+  expect(await screen.findByText('No lists yet — add your first')).toBeOnTheScreen();
+  expect(await readDashboardTotal('Spent')).toBe('₹16,000');
+});
