@@ -27,6 +27,10 @@ module.exports = {
       ...phoneProject,
       displayName: 'app',
       testMatch: ['<rootDir>/e2e/family/*.test.js'],
+      setupFilesAfterEnv: [
+        ...phoneProject.setupFilesAfterEnv,
+        '<rootDir>/e2e/family/support/appSetup.js',
+      ],
       moduleNameMapper: {
         ...phoneProject.moduleNameMapper,
         ...Object.fromEntries(
