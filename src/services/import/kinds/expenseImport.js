@@ -1,6 +1,6 @@
 // Turns the rows of an expense sheet or a bank statement into expenses.
 
-import { isUnreversed } from '../../../domain/ledgerEntries';
+import { findReversal, isUnreversed } from '../../../domain/ledgerEntries';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { buildCreateChange } from '../../../domain/operations';
 import { joinDetails } from '../../../utils/text';
@@ -44,13 +44,23 @@ function buildEntry(values, context) {
   return { entry, refundKey };
 }
 
-// A statement's debit may already be in the wedding as a vendor payment.
+// The amount that a vendor kept after a refund left the bank on the original payment's date.
+function getPaidDate(records, record) {
+  const original = records.getRecord('payment', record.retained_from_id);
+  return original ? getPaidDate(records, original) : record.date;
+}
+
+// A statement's debit may already be in the wedding as a vendor payment, even a refunded one.
 function listExisting(records) {
-  const payments = records.listAll('payment').filter((payment) => isUnreversed(records, payment));
+  const payments = records
+    .listAll('payment')
+    .filter(
+      (payment) => isUnreversed(records, payment) || findReversal(records, payment)?.refund_paise,
+    );
   return [...records.listActive('expense'), ...payments].map((record) => ({
     title: record.description ?? records.getRecord('vendor', record.vendor_id)?.name ?? '',
     amountPaise: record.amount_paise,
-    date: record.date,
+    date: getPaidDate(records, record),
   }));
 }
 
