@@ -1,6 +1,6 @@
 // The parts of the Firebase SDK that differ on a phone. The other suites run its Node build.
 
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { buildSync } from 'esbuild';
 import { createMemoryKeyValueStorage } from '../../../dev/memoryKeyValueStorage';
 import { MEDIA_CHUNK_BYTES } from '../../../src/domain/familyLimits';
