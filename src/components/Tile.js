@@ -16,7 +16,13 @@ export default function Tile({ icon, color = 'indigo', label, isSelected, ...tou
   return (
     <Card aria-label={label} style={[styles.tile, colorStyle]} {...touchableProps}>
       <IconDisc icon={icon} color={color} size={38} />
-      <AppText variant="label" align="center" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+      <AppText
+        variant="label"
+        align="center"
+        numberOfLines={label.includes(' ') ? 2 : 1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
         {label}
       </AppText>
     </Card>
