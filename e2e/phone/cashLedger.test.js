@@ -53,7 +53,7 @@ test('a spend that takes the balance below zero warns and still saves', async ()
   await openMoneySection(buildWeddingWithCash(), 'Cash');
   await enterSpend('35000');
 
-  expect(screen.getByText('Cash in hand will be −₹5,000')).toBeOnTheScreen();
+  expect(screen.getByText('Cash in hand will be ₹5,000 below zero')).toBeOnTheScreen();
 
   await pressButton('Save spend');
 

@@ -51,6 +51,13 @@ test('the form shows what the category will have left', async () => {
   expect(screen.getByText('Decor will have ₹4,00,000 left')).toBeOnTheScreen();
 });
 
+test('a cash expense above the cash in hand warns', async () => {
+  await enterExpense('5000');
+  await selectOption('Mode', 'Cash');
+
+  expect(await screen.findByText('Cash in hand will be ₹5,000 below zero')).toBeOnTheScreen();
+});
+
 test('a double tap on Save adds one expense', async () => {
   await enterExpense('18500');
   await pressButtonTwice('Save expense');

@@ -104,7 +104,7 @@ test('a cash payment above the cash in hand warns', async () => {
   await openPaymentForm(buildWeddingWithDues());
   await pressRadio('Cash');
 
-  expect(screen.getByText('Cash in hand will be −₹1,00,000')).toBeOnTheScreen();
+  expect(screen.getByText('Cash in hand will be ₹1,00,000 below zero')).toBeOnTheScreen();
 });
 
 test('a double tap on Save records one payment', async () => {

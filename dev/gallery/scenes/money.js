@@ -79,6 +79,19 @@ export default [
   },
   { name: 'expenses-detail', steps: ['Money', 'Tempo for guests'] },
   { name: 'expenses-trash', steps: ['Money', 'Tempo for guests', 'Move to trash'] },
+  {
+    name: 'expenses-trashed',
+    steps: [
+      ...CASH,
+      'Tempo for guests',
+      'Correct entry',
+      'Entered twice',
+      'Reverse entry',
+      'Not needed',
+      'Expense: Tempo',
+    ],
+  },
+  { name: 'expenses-of-gold', steps: ['Money', ...filterByVendor('Kanak'), 'Mangalsutra'] },
   { name: 'expenses-linked', steps: OPEN_LEHENGA },
   {
     name: 'expenses-linked-lowered',

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Badge from '../../../components/Badge';
 import HeadlineAmount from '../../../components/HeadlineAmount';
 import HeroTitle from '../../../components/layout/HeroTitle';
+import { SPACING } from '../../../constants/theme';
 import { formatDate } from '../../../utils/dateFormats';
 
 /** `summary` holds the `title`, `paise` and optional `badge` of `describeEntry`. */
@@ -25,6 +26,7 @@ const styles = StyleSheet.create({
   amountRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: SPACING.md,
     alignItems: 'center',
     justifyContent: 'space-between',
   },

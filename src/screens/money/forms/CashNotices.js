@@ -25,7 +25,7 @@ export default function CashNotices({ buildPreview }) {
       {deltaPaise < 0 && balancePaise < 0 && (
         <Banner
           tone="warning"
-          title={t('belowZero.title', { amount })}
+          title={t('belowZero.title', { amount: formatRupees(-balancePaise) })}
           message={t('belowZero.message')}
         />
       )}

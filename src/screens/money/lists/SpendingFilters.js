@@ -1,5 +1,7 @@
 // The filter chips above the Expenses or Payments list.
 
+import sortBy from 'lodash/sortBy';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChipRow from '../../../components/ChipRow';
 import FilterChip from '../../../components/FilterChip';
@@ -25,6 +27,8 @@ export default function SpendingFilters({
 }) {
   const { t } = useTranslation();
   const modeOptions = useModeOptions();
+  // An initial filter comes first, so that it is visible without scrolling.
+  const [fields] = useState(() => sortBy(FIELDS_BY_ENTITY[listEntity], (field) => !filters[field]));
 
   function listOptions(field) {
     const { entity, noneLabelKey } = FILTERS[field];
@@ -48,7 +52,7 @@ export default function SpendingFilters({
 
   return (
     <ChipRow isScrollable>
-      {FIELDS_BY_ENTITY[listEntity].map((field) => (
+      {fields.map((field) => (
         <FilterChip
           key={field}
           label={t(FILTERS[field].labelKey)}

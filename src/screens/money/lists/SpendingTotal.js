@@ -27,7 +27,7 @@ export default function SpendingTotal({ list }) {
   return (
     <GradientCard>
       <View>
-        <HeadlineAmount label={t('common:totals.total')} paise={list.totalPaise} variant="title" />
+        <HeadlineAmount label={t('common:totals.total')} paise={list.totalPaise} />
         {caption && (
           <AppText variant="caption" color="onGradient">
             {caption}
