@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
 });
