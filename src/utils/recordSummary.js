@@ -1,5 +1,6 @@
 // Describes a record of any entity in one row: a title, a subtitle and an amount.
 
+import { findCashSource } from '../domain/cashLedger';
 import { calculateGoldPayable } from '../domain/gold';
 import { findReversal } from '../domain/ledgerEntries';
 import i18n from '../i18n';
@@ -19,15 +20,6 @@ export function getLedgerState(records, entry) {
   return entry.retained_from_id ? 'retained' : null;
 }
 
-function findCashSource(records, entry) {
-  return (
-    records.getRecord('payment', entry.payment_id ?? entry.refund_id) ??
-    records.getRecord('expense', entry.expense_id) ??
-    records.getRecord('gift', entry.gift_id) ??
-    records.getRecord('cash_entry', entry.funds_entry_id)
-  );
-}
-
 function findTitle(records, record) {
   switch (record.entity) {
     case 'payment':
@@ -40,7 +32,7 @@ function findTitle(records, record) {
     }
     case 'reimbursement':
       return [record.payer_id, record.recipient_id]
-        .map((id) => getRecordName(records, 'person', id))
+        .map((id) => getRecordName(records, 'person', id) ?? i18n.t('entities.person'))
         .join(' → ');
     default:
       return (

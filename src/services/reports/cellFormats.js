@@ -1,5 +1,6 @@
 // The type and display text of a report's values.
 
+import isNil from 'lodash/isNil';
 import memoize from 'lodash/memoize';
 import { formatGrams } from '../../domain/gold';
 import { formatRupees } from '../../domain/money';
@@ -46,16 +47,21 @@ export function describeField(key) {
 
 /** Returns the display text of `value`, which is empty when `value` is null or undefined. */
 export function formatCell({ type }, value) {
-  return value === null || value === undefined ? '' : FORMATTERS_BY_TYPE[type](value);
+  return isNil(value) ? '' : FORMATTERS_BY_TYPE[type](value);
 }
 
-/** Returns the non-empty values of `columns` in `row` as text; a number follows its label. */
-export function listCellTexts(columns, row) {
+// A line may otherwise break between a minus sign and the rupee sign, which hides the minus.
+function preventLineBreaks(text) {
+  return text.replace(/ (?=\S+$)/, '\u00a0').replace('−', '−\u2060');
+}
+
+/** Returns the values of `columns` in `row` that do not repeat `title`; a number follows its label. */
+export function listCellTexts(columns, row, title) {
   return columns
-    .filter(({ key }) => row[key] || row[key] === 0)
+    .filter(({ key }) => !isNil(row[key]) && row[key] !== title)
     .map((column) => {
       const text = formatCell(column, row[column.key]);
-      return column.isNumeric ? `${column.label}\u00a0${text}` : text;
+      return column.isNumeric ? preventLineBreaks(`${column.label} ${text}`) : text;
     });
 }
 

@@ -1,5 +1,6 @@
 // Writes a report as an Excel workbook or as CSV.
 
+import isNil from 'lodash/isNil';
 import Papa from 'papaparse';
 // The library's documented slim build: it writes .xlsx, and omits the legacy formats and code pages.
 import { utils, write } from 'xlsx/dist/xlsx.mini.min';
@@ -10,30 +11,38 @@ const UNITS_PER_CELL_VALUE = { amount: 100, weight: 1000, count: 1 };
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const UNIX_EPOCH_SERIAL = 25569;
 const MAX_COLUMN_WIDTH = 48;
+const DATE_COLUMN_WIDTH = 13;
 // Leaves room for a header's filter button, and for the decimals that the display text omits.
-const COLUMN_PADDING = 5;
+const COLUMN_PADDING = 6;
+const HEADER_HEIGHT_POINTS = 26;
 const BYTE_ORDER_MARK = '\ufeff';
 // Papa Parse's default pattern misses a formula that contains a line break.
 const FORMULA_PREFIX = /^[=+\-@\t\r]/;
 
-const CRORE_FORMAT = '"₹"##\\,##\\,##\\,##0.00';
-const LAKH_FORMAT = '"₹"##\\,##\\,##0.00';
-const THOUSAND_FORMAT = '"₹"#,##0.00';
-const NUMBER_FORMATS = {
-  amount: `[>=10000000]${CRORE_FORMAT};[>=100000]${LAKH_FORMAT};${THOUSAND_FORMAT}`,
-  weight: '#,##0.000" g"',
-  count: '0',
-  date: 'dd mmm yyyy',
-};
+// The library writes no cell styles, so number formats align the cells: "* " fills a cell with
+// spaces, and "_W" leaves the width of a letter, which clears a header's filter button.
+const RIGHT_INDENT = '_W_i';
+const NUMERIC_HEADER_FORMAT = `* @${RIGHT_INDENT}`;
+const DATE_FORMAT = 'dd mmm yyyy';
+const QUANTITY_FORMATS = { weight: '#,##0.000" g"', count: '0' };
+// Each cell gets the format of its magnitude. The usual single format with conditions drops the
+// minus sign in LibreOffice.
+const AMOUNT_FORMATS = [
+  { minRupees: 1_00_00_000, format: '"₹"##\\,##\\,##\\,##0.00' },
+  { minRupees: 1_00_000, format: '"₹"##\\,##\\,##0.00' },
+  { minRupees: 0, format: '"₹"#,##0.00' },
+];
 
-// A number format holds two conditions at most, so a large negative amount gets a fixed format.
 function getNumberFormat(type, number) {
-  if (type !== 'amount' || number > -1_00_000) return NUMBER_FORMATS[type];
-  return number > -1_00_00_000 ? LAKH_FORMAT : CRORE_FORMAT;
+  if (type === 'date') return DATE_FORMAT;
+  const format =
+    QUANTITY_FORMATS[type] ??
+    AMOUNT_FORMATS.find(({ minRupees }) => Math.abs(number) >= minRupees).format;
+  return format + RIGHT_INDENT;
 }
 
 function toPlainValue(field, value) {
-  if (value === null || value === undefined) return null;
+  if (isNil(value)) return null;
   if (field.isNumeric) return value / UNITS_PER_CELL_VALUE[field.type];
   return field.type === 'date' ? value : formatCell(field, value);
 }
@@ -41,7 +50,7 @@ function toPlainValue(field, value) {
 // A date is written as its serial number, since the library would shift a Date by the time zone.
 function toWorkbookCell(field, value) {
   const plainValue = toPlainValue(field, value);
-  if (plainValue === null || !(field.type in NUMBER_FORMATS)) return plainValue;
+  if (plainValue === null || !(field.isNumeric || field.type === 'date')) return plainValue;
   const number = field.isNumeric ? plainValue : Date.parse(value) / MS_PER_DAY + UNIX_EPOCH_SERIAL;
   return { t: 'n', v: number, z: getNumberFormat(field.type, number) };
 }
@@ -61,12 +70,15 @@ function buildTableSheet(table) {
   const grid = buildGrid(table, toWorkbookCell);
   const encodeRange = (firstRow, firstColumn, lastColumn) =>
     utils.encode_range({ r: firstRow, c: firstColumn }, { r: rows.length, c: lastColumn });
-  columns.forEach(({ isSummed }, index) => {
-    if (totals && isSummed) grid.at(-1)[index].f = `SUBTOTAL(9,${encodeRange(1, index, index)})`;
+  columns.forEach(({ label, isNumeric, isSummed }, index) => {
+    if (isNumeric) grid[0][index] = { t: 's', v: label, z: NUMERIC_HEADER_FORMAT };
+    if (totals && isSummed) grid.at(-1)[index].f = `SUM(${encodeRange(1, index, index)})`;
   });
   const sheet = utils.aoa_to_sheet(grid, { dense: true });
   sheet['!autofilter'] = { ref: encodeRange(0, 0, columns.length - 1) };
+  sheet['!rows'] = [{ hpt: HEADER_HEIGHT_POINTS }];
   sheet['!cols'] = columns.map((column) => {
+    if (column.type === 'date') return { wch: DATE_COLUMN_WIDTH };
     const length = Math.max(column.label.length, measureColumnLength(table, column));
     return { wch: Math.min(length + COLUMN_PADDING, MAX_COLUMN_WIDTH) };
   });

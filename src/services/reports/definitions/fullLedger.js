@@ -13,18 +13,14 @@ import { defineCashReport } from './cashLedger';
 import { buildEntryRow, sortByDate } from './entryRows';
 import { defineReimbursementTable } from './whoPaid';
 
-function describePayment(records, payment) {
-  return records.getRecord('due', payment.due_id)?.label ?? translateKey('entities.payment');
-}
-
 function buildSpendingRow(records, entry) {
-  const isPayment = entry.entity === 'payment';
   // A linked expense is a bill: its money, mode and payer are those of the vendor's payments.
   const amounts = entry.payment_id
     ? { billPaise: entry.amount_paise, mode: null, payer: null }
     : { amountPaise: getListedPaise(entry) };
   return buildEntryRow(records, entry, {
-    description: isPayment ? describePayment(records, entry) : getRecordTitle(records, entry),
+    description: getRecordTitle(records, entry),
+    due: records.getRecord('due', entry.due_id)?.label,
     vendor: getRecordName(records, 'vendor', entry.vendor_id),
     category: getRecordName(records, 'category', getSpendingCategoryId(records, entry)),
     event: getRecordName(records, 'event', entry.event_id),
@@ -48,6 +44,7 @@ export function defineLedgerReport(records, { range }) {
       date: 'column',
       description: 'title',
       vendor: 'detail',
+      due: 'detail',
       category: 'detail',
       event: 'detail',
       mode: 'detail',

@@ -43,6 +43,7 @@ function defineVendorTable(accounts) {
       ...account,
       record: account.vendor,
       vendor: account.vendor.name,
+      committedPaise: account.committedPaise || null,
     })),
   };
 }

@@ -16,7 +16,7 @@ const COVER_TEXT_WIDTH = CONTENT_WIDTH - 44;
 
 function estimateCoverHeight({ weddingName, title, note }) {
   const estimateHeight = (text, fontSize, lineHeight) =>
-    estimateLineCount(text.length, fontSize, COVER_TEXT_WIDTH) * lineHeight;
+    estimateLineCount(text, fontSize, COVER_TEXT_WIDTH) * lineHeight;
   return (
     COVER_BASE_HEIGHT +
     estimateHeight(weddingName, 14, 22) +
@@ -54,6 +54,7 @@ function getFullBarValue({ rows }) {
 function renderTable({ table, columns, scale, lines, isContinued }) {
   const title = isContinued ? i18n.t('reports:continued', { title: table.title }) : table.title;
   const fullBarValue = getFullBarValue(table);
+  const legend = fullBarValue ? `<small>${escape(i18n.t('reports:notes.bars'))}</small>` : '';
   const classNames = columns.map(
     ({ type, isNumeric, isSummed }) => `${isNumeric ? 'number' : type}${isSummed ? ' summed' : ''}`,
   );
@@ -68,7 +69,7 @@ function renderTable({ table, columns, scale, lines, isContinued }) {
     });
     return `<tr class="${line.row === table.totals ? 'totals' : (line.row.status ?? '')}">${cells.join('')}</tr>`;
   });
-  return `<h2>${escape(title)}</h2><table style="font-size:${scale.toFixed(3)}em">
+  return `<h2>${escape(title)}${legend}</h2><table style="font-size:${scale.toFixed(3)}em">
 <thead><tr>${headers.join('')}</tr></thead><tbody>${rows.join('\n')}</tbody></table>
 ${rows.length === 0 ? `<p class="empty">${escape(i18n.t('reports:noEntries'))}</p>` : ''}`;
 }

@@ -34,6 +34,7 @@ h1 { font-size: 28px; line-height: 40px; }
   color: ${colors.textSecondary}; }
 .empty { padding: 28px; text-align: center; }
 h2 { padding: 18px 0 6px; font-size: 15px; line-height: 22px; }
+h2 small { float: right; font-size: 11px; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 tr { page-break-inside: avoid; }
 th, td { padding: ${CELL.paddingY}px ${CELL.paddingX / CELL.fontSize}em; text-align: left; vertical-align: top; }

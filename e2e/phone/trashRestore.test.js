@@ -1,0 +1,59 @@
+// Acceptance check 6, and the trash through the rendered app.
+
+import { screen } from '@testing-library/react-native';
+import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { launchApp, pressButton, pressTab } from '../support/phoneDriver';
+import { openRegister } from '../support/registerFlows';
+import { openAsMember } from '../support/reportFlows';
+
+function buildWeddingWithTrashedVendor() {
+  const builder = createWeddingBuilder();
+  const vendor = builder.createRecord('vendor');
+  builder.createRecord('due');
+  builder.trashRecord(vendor);
+  return builder;
+}
+
+test('Trash a task, then restore it as Admin. The task returns and the activity log shows the delete and the restore.', async () => {
+  const builder = createWeddingBuilder();
+  builder.createRecord('task', { title: 'Book the band' });
+  await launchApp({ builder });
+  await pressTab('Plan');
+  await pressTab('Tasks');
+  await pressButton('Book the band');
+  await pressButton('Move to trash');
+  await pressButton('Move to trash');
+  expect(screen.queryByText('Book the band')).toBeNull();
+
+  await pressTab('More');
+  await pressButton('Trash');
+  await pressButton('Restore Book the band');
+  await pressButton('Back');
+  await pressTab('Plan');
+  expect(screen.getByText('Book the band')).toBeOnTheScreen();
+
+  await pressTab('More');
+  await pressButton('Activity log');
+  expect(await screen.findByText('Rohan deleted the task Book the band')).toBeOnTheScreen();
+  expect(screen.getByText('Rohan restored the task Book the band')).toBeOnTheScreen();
+});
+
+test('a restored vendor brings its dues back', async () => {
+  await openRegister(buildWeddingWithTrashedVendor(), 'Trash');
+  expect(screen.getByText('Vendor · with 1 due')).toBeOnTheScreen();
+  await pressButton('Restore Sharma Caterers');
+  expect(screen.getByText('The trash is empty')).toBeOnTheScreen();
+  await pressButton('Back');
+  await pressTab('Vendors');
+  await pressButton('Sharma Caterers');
+
+  expect(screen.getByText('Instalment')).toBeOnTheScreen();
+});
+
+test('an Editor sees who deleted a record and when, but cannot restore it', async () => {
+  await openAsMember(buildWeddingWithTrashedVendor(), 'Trash', { role: 'editor' });
+
+  expect(screen.getByText('Deleted by Rohan')).toBeOnTheScreen();
+  expect(screen.getByText(/, \d+:\d\d [ap]m$/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Restore/ })).toBeNull();
+});
