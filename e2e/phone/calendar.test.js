@@ -3,9 +3,10 @@
 import { screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 import moment from 'moment';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { addDays, getToday, toCalendarDate } from '../../src/domain/dates';
-import { launchApp, pressButton, pressTab, typeText } from '../support/phoneDriver';
+import { launchApp, pressButton, pressTab, runAndSettle, typeText } from '../support/phoneDriver';
 
 const NEXT_MONTH_DAY = moment().add(1, 'month').date(12);
 const NEXT_MONTH_DATE = toCalendarDate(NEXT_MONTH_DAY);
@@ -68,6 +69,15 @@ test('a task added from the calendar is due on the selected day', async () => {
   await pressButton('Save task');
 
   expect(await screen.findByLabelText(/ 12 \w+, 1 task, selected$/)).toBeOnTheScreen();
+});
+
+test('swiping left shows the next month', async () => {
+  await openCalendar();
+  await runAndSettle(() =>
+    fireGestureHandler(getByGestureTestId('month-swipe'), [{ translationX: -80 }]),
+  );
+
+  expect(screen.getByText(NEXT_MONTH_DAY.format('MMMM YYYY'))).toBeOnTheScreen();
 });
 
 test('"Go to today" returns to the current month', async () => {

@@ -2,6 +2,7 @@
 
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
+import { prepareFamily } from '../../dev/gallery/familyServices';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { addDays, getToday } from '../../src/domain/dates';
 import { changeAppState } from '../support/appState';
@@ -129,6 +130,26 @@ describe('with permission', () => {
     await launchApp({ services });
 
     expect(await screen.findByLabelText('Left to pay: ₹10,000')).toBeOnTheScreen();
+  });
+
+  test('closing the app keeps the reminders', async () => {
+    await launchApp({ builder, services });
+    await screen.unmountAsync();
+
+    expect(reminders.scheduled).toMatchObject([{ id: due.id }]);
+  });
+
+  test("signing out cancels the family wedding's reminders", async () => {
+    await prepareFamily()(services, builder);
+    await launchApp({ services });
+    await pressTab('More');
+    await pressButton('Settings');
+    expect(reminders.scheduled).toHaveLength(1);
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+    await screen.findByText('Start on this device');
+
+    expect(reminders.scheduled).toEqual([]);
   });
 
   test('a scheduling failure is reported', async () => {

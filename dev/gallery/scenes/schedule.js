@@ -46,6 +46,12 @@ export default [
     steps: [...OPEN_TASKS, { role: 'button', name: 'Confirm the baraat band' }],
   },
   { name: 'plan-tasks-trash', steps: [...OPEN_TASTING, 'Move to trash'] },
+  {
+    name: 'plan-tasks-trashed',
+    prepareServices: ({ reminders }, builder) =>
+      reminders.tapNotification(builder.findByName('task', 'Ask about a drone permit')),
+    steps: [{ waitFor: 'This is in the trash' }],
+  },
   { name: 'plan-tasks-form', steps: [...OPEN_TASTING, 'Edit'] },
   { name: 'plan-tasks-form-errors', steps: [...OPEN_TASKS, 'Add task', 'Save task'] },
   { name: 'plan-events-list', steps: OPEN_EVENTS, height: 1080 },

@@ -38,6 +38,7 @@ const nativeModules = {
     requestPermissionsAsync: async () => ({ granted: true }),
   },
   ExpoNotificationChannelManager: { setNotificationChannelAsync: jest.fn() },
+  ExpoNotificationChannelGroupManager: {},
   ExpoNotificationsHandlerModule: {},
   ExpoPushTokenManager: { getDevicePushTokenAsync: jest.fn() },
   NotificationsServerRegistrationModule: {

@@ -80,7 +80,10 @@ export default function MonthCard({ records, today, selectedDate, onSelectDate }
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => changeMonth(translationX < 0 ? 1 : -1));
+    .withTestId('month-swipe')
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted) changeMonth(translationX < 0 ? 1 : -1);
+    });
 
   return (
     <Card style={styles.card}>
