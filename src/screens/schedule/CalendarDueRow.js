@@ -10,7 +10,7 @@ import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
-import { DUE_STATUS_APPEARANCE, ENTITY_APPEARANCE } from '../../constants/appearance';
+import { ENTITY_APPEARANCE } from '../../constants/appearance';
 import { SPACING } from '../../constants/theme';
 import { countDaysBetween } from '../../domain/dates';
 import { formatRupees } from '../../domain/money';
@@ -52,7 +52,7 @@ export default memo(function CalendarDueRow({
   const paidStatus = isPaid && (
     <>
       <AmountText paise={due.amount_paise} color="textSecondary" />
-      <Badge {...DUE_STATUS_APPEARANCE.paid} label={t('common:dueStatus.paid')} />
+      <Badge icon="check" tone="success" label={t('common:dueStatus.paid')} />
     </>
   );
   return (
