@@ -1,5 +1,6 @@
 // Replaces the native parts of the UI libraries with the mocks that those libraries document.
 
+import { Animated } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import './hermesTextDecoding';
 
@@ -37,3 +38,7 @@ setUpTests();
 // BarChart starts an animation when it mounts and never cancels it, so the environment outlives it.
 const CHART_ANIMATION_MS = 600;
 afterAll(() => new Promise((resolve) => setTimeout(resolve, CHART_ANIMATION_MS)));
+
+// On Android the toast's spring runs in JavaScript, where each frame would render outside act().
+const createSpring = Animated.spring;
+Animated.spring = (value, config) => createSpring(value, { ...config, useNativeDriver: true });

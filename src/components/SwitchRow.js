@@ -9,7 +9,13 @@ export default function SwitchRow({ title, isOn, isDisabled, onChange, ...rowPro
     <ListRow
       title={title}
       action={
-        <Switch aria-label={title} value={isOn} disabled={isDisabled} onValueChange={onChange} />
+        <Switch
+          accessible
+          aria-label={title}
+          value={isOn}
+          disabled={isDisabled}
+          onValueChange={onChange}
+        />
       }
       {...rowProps}
     />
