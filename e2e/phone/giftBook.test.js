@@ -15,6 +15,7 @@ import {
 } from '../support/phoneDriver';
 import { openRegister } from '../support/registerFlows';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const LARGE_CASH_NOTICE = /Income-tax law restricts cash receipts/;
 
 function buildGiftBook() {
@@ -68,6 +69,15 @@ describe('the queue', () => {
     await openQueue(builder);
 
     expect(screen.getByRole('button', { name: 'Event: Sangeet' })).toBeOnTheScreen();
+  });
+
+  test('moves on to the new date after midnight', async () => {
+    await openQueue();
+    const readRealTime = Date.now;
+    const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => readRealTime() + DAY_MS);
+    await saveEnvelope('Anita Rao', '₹501').finally(() => clockSpy.mockRestore());
+
+    expect(screen.getByRole('button', { name: 'Date: Today' })).toBeOnTheScreen();
   });
 
   test('saves one gift on a double tap', async () => {

@@ -101,7 +101,7 @@ test('a receipt is saved with its purchase', async () => {
   await pressButton('Save purchase');
   await pressButton('Mangalsutra');
 
-  expect(await screen.findByLabelText(receipt.name, { exact: false })).toBeOnTheScreen();
+  expect(await screen.findByText(receipt.name)).toBeOnTheScreen();
 });
 
 test('lowering a bill on account offers to correct the payments', async () => {

@@ -2,6 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AmountText from '../../components/AmountText';
 import Button from '../../components/Button';
 import IconDisc from '../../components/IconDisc';
@@ -34,7 +35,13 @@ function TransferRow({ payer, recipient, amountPaise }) {
         )
       }
     >
-      <AmountText paise={amountPaise} variant="captionStrong" color="textSecondary" />
+      <AmountText
+        paise={amountPaise}
+        variant="captionStrong"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.6}
+        style={styles.amount}
+      />
     </ListRow>
   );
 }
@@ -49,3 +56,7 @@ export default function TransferRows({ transfers }) {
     </RowCard>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { maxWidth: '100%' },
+});

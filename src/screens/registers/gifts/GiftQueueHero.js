@@ -31,7 +31,9 @@ export default function GiftQueueHero() {
 
   return (
     <View style={styles.row}>
-      <CashGiftTotal summary={summary} />
+      <View style={styles.total}>
+        <CashGiftTotal summary={summary} />
+      </View>
       <Button
         isCompact
         variant="onGradient"
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  total: { maxWidth: '100%' },
   eventButton: { flexDirection: 'row-reverse', maxWidth: '100%' },
 });

@@ -11,7 +11,6 @@ import Card from '../../../components/Card';
 import HeadlineAmount from '../../../components/HeadlineAmount';
 import IconDisc from '../../../components/IconDisc';
 import ListRow from '../../../components/ListRow';
-import TileRow from '../../../components/TileRow';
 import { ENTITY_APPEARANCE } from '../../../constants/appearance';
 import { SPACING } from '../../../constants/theme';
 import { formatGrams, toMilligrams } from '../../../domain/gold';
@@ -106,11 +105,11 @@ export default function GoldScreen() {
       onAdd={handleAdd}
       hero={<GoldTotals {...summary} />}
       header={
-        <TileRow minCellWidth={86}>
+        <View style={styles.purities}>
           {summary.purities.map(({ purity, milligrams }) => (
             <PurityCard key={purity} purity={purity} milligrams={milligrams} />
           ))}
-        </TileRow>
+        </View>
       }
       items={purchases}
       renderRow={(purchase) => (
@@ -131,5 +130,6 @@ export default function GoldScreen() {
 }
 
 const styles = StyleSheet.create({
-  purityCard: { flexGrow: 1, gap: 0, padding: SPACING.md },
+  purities: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  purityCard: { flexGrow: 1, minWidth: 84, gap: 0, padding: SPACING.md },
 });

@@ -23,7 +23,7 @@ function PurchaseButtons({ item }) {
       <Button icon="check" label={t('purchase.markBought')} onPress={() => setBought(item, true)} />
     );
   return (
-    <TileRow>
+    <TileRow minCellWidth={140}>
       <Button variant="tonal" label={t('untick.confirm')} onPress={() => setBought(item, false)} />
       <Button
         label={t(item.expense_id ? 'purchase.changeCost' : 'purchase.addCost')}

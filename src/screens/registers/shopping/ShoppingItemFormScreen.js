@@ -12,9 +12,11 @@ import SwitchRow from '../../../components/SwitchRow';
 import TileRow from '../../../components/TileRow';
 import { shoppingItemSchema } from '../../../domain/entities/shoppingItem';
 import { useRecordForm } from '../../../hooks/useRecordForm';
+import { useWorkspace } from '../../../hooks/useWorkspace';
 import AttachmentField from '../../attachments/AttachmentField';
 import { usePendingAttachments } from '../../attachments/usePendingAttachments';
 import PersonChipsField from '../../shared/PersonChipsField';
+import UnavailableScreen from '../../shared/UnavailableScreen';
 
 // The purchase is left out, so that saving never undoes a tick made while the form was open.
 const formSchema = shoppingItemSchema.omit({ bought: true, actual_paise: true });
@@ -23,6 +25,9 @@ const formSchema = shoppingItemSchema.omit({ bought: true, actual_paise: true })
 export default function ShoppingItemFormScreen({ record, params }) {
   const { t } = useTranslation('shopping');
   const navigation = useNavigation();
+  const list = useWorkspace(({ records }) =>
+    records.getRecord('shopping_list', record?.list_id ?? params.listId),
+  );
   const pendingAttachments = usePendingAttachments();
   const [isAddingSeveral, setIsAddingSeveral] = useState(false);
   const defaultValues = {
@@ -52,6 +57,7 @@ export default function ShoppingItemFormScreen({ record, params }) {
     }
   }
 
+  if (!list) return <UnavailableScreen reason="missingRecord" />;
   return (
     <FormScreen
       form={form}
