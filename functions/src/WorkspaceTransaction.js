@@ -1,13 +1,12 @@
 // One workspace inside a Firestore transaction, as seen by one user. Every change to its members or
-// records also writes the workspace document, so reading that document locks the whole workspace
-// and queries need no range lock of their own.
+// records also writes the workspace document, so reading that document detects every conflict
+// and queries run outside the transaction.
 
-import { FieldValue } from 'firebase-admin/firestore';
 import pick from 'lodash/pick';
 import { isPlanLapsed } from '../../src/domain/permissions';
 import { getLookupKey, getRecordKey, toRecord, toRecordDocument } from './recordDocuments';
 import { createRefusal } from './refusal';
-import { listData, readDocuments, runTransaction } from './transactions';
+import { listData, readDocuments, runTransaction, VERSION_INCREMENT } from './transactions';
 
 /** Returns the reference of the workspace document. */
 export function getWorkspaceReference(firestore, workspaceId) {
@@ -122,16 +121,12 @@ export class WorkspaceTransaction {
 
   saveMember(member) {
     this.transaction.set(this.getCollection('members').doc(member.id), member);
-    this.incrementMembersVersion();
+    this.transaction.update(this.reference, VERSION_INCREMENT);
   }
 
   deleteMember(member) {
     this.transaction.delete(this.getCollection('members').doc(member.id));
-    this.incrementMembersVersion();
-  }
-
-  incrementMembersVersion() {
-    this.transaction.update(this.reference, { members_version: FieldValue.increment(1) });
+    this.transaction.update(this.reference, VERSION_INCREMENT);
   }
 
   /** Stores `records` and `auditEntries`, each with the next `server_seq` of its collection. */

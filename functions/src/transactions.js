@@ -1,11 +1,47 @@
 // Firestore transactions and reads that return plain data.
 
-// Every write to a workspace contends on its counters, so ten members can need many attempts.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+
+// Every write to a workspace contends on its document, so ten members can need many attempts.
 const MAX_TRANSACTION_ATTEMPTS = 20;
+const BACKOFF_MS_PER_ATTEMPT = 100;
+const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS];
+
+/** The update that makes a transaction conflict with every other that has read the document. */
+export const VERSION_INCREMENT = { version: FieldValue.increment(1) };
 
 /** Runs `update(transaction)` in a transaction, and returns its result. */
 export function runTransaction(firestore, update) {
   return firestore.runTransaction(update, { maxAttempts: MAX_TRANSACTION_ATTEMPTS });
+}
+
+/**
+ * Like `runTransaction`, but takes no lock: the writes commit only if the existing document
+ * `reference` is unchanged. Transactions that read-lock one document and then write it deadlock
+ * until the server aborts them, whereas here one of them always commits at once.
+ */
+export async function runOptimisticTransaction(firestore, reference, update) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    const { updateTime } = await reference.get();
+    const batch = firestore
+      .batch()
+      .update(reference, VERSION_INCREMENT, { lastUpdateTime: updateTime });
+    const result = await update({
+      getAll: firestore.getAll.bind(firestore),
+      create: batch.create.bind(batch),
+      set: batch.set.bind(batch),
+      update: batch.update.bind(batch),
+    });
+    try {
+      await batch.commit();
+      return result;
+    } catch (error) {
+      if (!CONFLICT_CODES.includes(error.code) || attemptCount === MAX_TRANSACTION_ATTEMPTS)
+        throw error;
+      await sleep(Math.random() * attemptCount * BACKOFF_MS_PER_ATTEMPT);
+    }
+  }
 }
 
 /** Returns the data of each document in `references`, or null where there is none. */

@@ -34,6 +34,11 @@ test('a member can be removed after a lapse', async () => {
   expect((await callAs(family.editor, 'listMemberships')).memberships).toEqual([]);
 });
 
+test('removing a member again, as after a lost reply, succeeds', async () => {
+  await callOnMember(family.admin, 'removeMember', family.editor);
+  expect(await getOutcome(callOnMember(family.admin, 'removeMember', family.editor))).toBe('ok');
+});
+
 test('changing a role does not bring back a removed member', async () => {
   await callOnMember(family.admin, 'removeMember', family.editor);
   expect(await getOutcome(callOnMember(family.admin, 'changeRole', family.editor))).toBe(

@@ -7,16 +7,18 @@ import { RULES_BY_ENTITY } from '../../../src/domain/entities';
 import { MAX_BATCH_OPERATIONS } from '../../../src/domain/familyLimits';
 import { operationSchema } from '../../../src/domain/operationSchema';
 import { createRefusal } from '../refusal';
-import { getWorkspaceReference, runInWorkspace } from '../WorkspaceTransaction';
+import { runOptimisticTransaction } from '../transactions';
+import { getWorkspaceReference, WorkspaceTransaction } from '../WorkspaceTransaction';
 import { applyOperations, getFirstAuditId } from './applyOperations';
 import RecordCache from './RecordCache';
 
 const operationListSchema = z.array(z.unknown()).min(1).max(MAX_BATCH_OPERATIONS);
 
 // A batch is immutable, so it is read outside the transaction.
-async function readOperations({ firestore }, caller, { workspace_id, batch_id }) {
-  const batches = getWorkspaceReference(firestore, workspace_id).collection('operation_batches');
-  const batch = (await batches.doc(batch_id).get()).data();
+async function readOperations(workspaceReference, caller, batchId) {
+  const batch = (
+    await workspaceReference.collection('operation_batches').doc(batchId).get()
+  ).data();
   if (batch?.author_id !== caller.userId) throw createRefusal('batch_not_found');
   const { success, data } = operationListSchema.safeParse(
     attempt(JSON.parse, batch.operations_json),
@@ -85,13 +87,15 @@ async function processNextOperations(scope, batchId, operations) {
  * Applies the caller's batch and returns `{ results, last_server_seq }`. One transaction suffices
  * unless the writes exceed Firestore's limit; the stored result then records the progress.
  */
-export async function processOperationBatch(services, caller, input) {
-  const operations = await readOperations(services, caller, input);
+export async function processOperationBatch({ firestore }, caller, { workspace_id, batch_id }) {
+  const reference = getWorkspaceReference(firestore, workspace_id);
+  const operations = await readOperations(reference, caller, batch_id);
   let result;
   do {
-    result = await runInWorkspace(services, caller, input.workspace_id, (scope) =>
-      processNextOperations(scope, input.batch_id, operations),
-    );
+    result = await runOptimisticTransaction(firestore, reference, async (transaction) => {
+      const scope = await WorkspaceTransaction.open(transaction, reference, caller.userId);
+      return processNextOperations(scope, batch_id, operations);
+    });
   } while (result.results.length < operations.length);
   return { results: result.results, last_server_seq: result.last_server_seq };
 }

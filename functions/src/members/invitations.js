@@ -43,7 +43,8 @@ export async function inviteMember(services, caller, { language, ...invitation }
     scope.assertAdmin();
     scope.assertPlanActive();
     if (!scope.workspace.is_ready) throw createRefusal('workspace_not_ready');
-    const members = await scope.listMembers();
+    // The SDK repeats a transaction whose commit succeeded without an acknowledgement.
+    const members = (await scope.listMembers()).filter((member) => member.id !== id);
     assertCanInvite(
       members.filter(({ status }) => status !== 'removed'),
       email,

@@ -32,11 +32,11 @@ export function changeRole(services, caller, { workspace_id, member_id, role }) 
   });
 }
 
-/** Ends the access of an active member. Their entries and Person stay. */
+/** Ends a member's access; repeating the call is harmless. Their entries and Person stay. */
 export function removeMember(services, caller, { workspace_id, member_id }) {
   return runInWorkspace(services, caller, workspace_id, (scope) => {
     scope.assertAdmin();
-    return updateMember(scope, member_id, ['active'], { status: 'removed' });
+    return updateMember(scope, member_id, ['active', 'removed'], { status: 'removed' });
   });
 }
 

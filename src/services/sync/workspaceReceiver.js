@@ -26,6 +26,7 @@ function buildRecordsCommit({ values }, { items, cursor }) {
 export function startWorkspaceReceiver(cloud, replica, connection) {
   const { wedding } = replica.getState();
   const { reportLive, reportDisconnected } = connection.getState();
+  let stopRoleListener;
 
   // Reports are saved in order, and none after a failed save, so a cursor never skips a record.
   function createObserver(source, saveValue, onError) {
@@ -61,9 +62,16 @@ export function startWorkspaceReceiver(cloud, replica, connection) {
       signal,
     );
   }
-  const contentsLoop = createRetryLoop(watchContents, {
-    onFailure: () => reportDisconnected('records'),
-  });
+
+  // A removal denies these listeners, and the role listener's snapshot can stay undelivered behind
+  // those errors. A new role listener reads the member document again.
+  function handleContentsFailure(error) {
+    reportDisconnected('records');
+    if (error.code !== 'permission_denied') return;
+    roleLoop.requestRun();
+    stopRoleListener();
+  }
+  const contentsLoop = createRetryLoop(watchContents, { onFailure: handleContentsFailure });
 
   async function saveRole(role) {
     if (await saveValues({ role, is_removed: role === null })) contentsLoop.retryNow();
@@ -71,10 +79,10 @@ export function startWorkspaceReceiver(cloud, replica, connection) {
 
   // A user can always read their own member document, so this listener outlives a removal.
   function watchRole(signal) {
-    return subscribeUntilSettled(
-      (resolve, reject) => [cloud.watchRole(wedding, createObserver('role', saveRole, reject))],
-      signal,
-    );
+    return subscribeUntilSettled((resolve, reject) => {
+      stopRoleListener = resolve;
+      return [cloud.watchRole(wedding, createObserver('role', saveRole, reject))];
+    }, signal);
   }
   const roleLoop = createRetryLoop(watchRole, { onFailure: () => reportDisconnected('role') });
 
