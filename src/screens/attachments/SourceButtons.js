@@ -1,17 +1,13 @@
-// One button for each place that a file can come from.
+// One button for each source of files.
 
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
-import TileRow from '../../components/TileRow';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
-
-const MIN_BUTTON_WIDTH = 86;
 
 /** `sources` and `activeSource` come from `useFilePicker`. */
 export default function SourceButtons({ sources, activeSource, onPick }) {
-  const { fontScale } = useWindowDimensions();
   return (
-    <TileRow minCellWidth={MIN_BUTTON_WIDTH * fontScale}>
+    <View style={styles.row}>
       {sources.map(({ value, icon, label }) => (
         <Button
           key={value}
@@ -24,10 +20,16 @@ export default function SourceButtons({ sources, activeSource, onPick }) {
           style={styles.button}
         />
       ))}
-    </TileRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs, borderRadius: RADII.button },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.button,
+  },
 });

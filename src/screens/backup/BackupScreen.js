@@ -18,14 +18,13 @@ import LastBackup from './LastBackup';
 import TaskProgress from './TaskProgress';
 import { useBackup } from './useBackup';
 
-function BackupFooter({ task, omissions, makeBackup }) {
+function BackupFooter({ task, makeBackup }) {
   const { t } = useTranslation('backup');
   if (task.progress) return <TaskProgress task={task} />;
   const omitsAttachments = task.failure?.error.code === 'receipts_too_large';
   return (
     <>
       {task.failure && <Banner tone="error" {...describeFailure(task.failure)} />}
-      {Boolean(omissions) && <Banner tone="warning" message={omissions} />}
       <Button
         icon="export-variant"
         label={t(omitsAttachments ? 'backUpWithoutReceipts' : 'backUp')}
@@ -49,6 +48,7 @@ export default function BackupScreen() {
       hero={<LastBackup records={records} />}
       footer={<BackupFooter {...backup} />}
     >
+      {Boolean(backup.omissions) && <Banner tone="warning" message={backup.omissions} />}
       <Section title={t('contents.title')}>
         <RowCard>
           <ListRow

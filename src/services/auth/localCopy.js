@@ -1,6 +1,5 @@
 // Turns a family wedding into a local one, before its last member's account is deleted.
 
-import mapValues from 'lodash/mapValues';
 import { deriveId } from '../../domain/ids';
 import { CloudError } from '../firebase/cloudError';
 import { storeLocalWedding } from '../storage/localWedding';
