@@ -7,7 +7,7 @@ function searchFor(text) {
 export default [
   { name: 'search-empty', steps: ['Search'] },
   { name: 'search-results', steps: searchFor('papa'), height: 1300 },
-  { name: 'search-other-script', steps: searchFor('शर्मा') },
+  { name: 'search-other-script', steps: searchFor('sharma') },
   { name: 'search-filtered', steps: [...searchFor('papa'), { role: 'radio', name: 'Payments' }] },
   { name: 'search-no-match', steps: searchFor('zzz') },
 ];

@@ -15,13 +15,14 @@ function describeEntry(t, kind, { date, links, ...entry }) {
   const linkNames = Object.values(links).map((link) => link?.name);
   if (kind === 'gift')
     return joinDetails(entry.description, entry.relation, ...linkNames, formatDate(date));
-  if (kind === 'expense')
-    return joinDetails(
-      formatDate(date),
-      ...linkNames,
-      t(`common:modes.${entry.mode}`),
-      entry.isRefunded && t('preview.afterRefund'),
-    );
+  if (kind === 'expense') {
+    const { category, payer, vendor, event } = links;
+    const refundNote = entry.isRefunded && t('preview.afterRefund');
+    return [
+      joinDetails(formatDate(date), category.name, event?.name),
+      joinDetails(refundNote, t(`common:modes.${entry.mode}`), payer?.name, vendor?.name),
+    ].join('\n');
+  }
   const { advancePaise, due } = entry;
   return joinDetails(
     ...linkNames,

@@ -7,14 +7,14 @@ import ListRow from '../../components/ListRow';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import PendingBadge from '../family/PendingBadge';
 
-function SearchResultRow({ record, title, subtitle, amountPaise, icon, color }) {
+function SearchResultRow({ record, title, subtitle, amountPaise, isStruck, icon, color }) {
   const openRecord = useOpenRecord();
   return (
     <ListRow
       leading={<IconDisc icon={icon} color={color} />}
       title={title}
       subtitle={subtitle}
-      trailing={amountPaise !== null && <AmountText paise={amountPaise} />}
+      trailing={amountPaise !== null && <AmountText paise={amountPaise} isStruck={isStruck} />}
       onPress={() => openRecord(record)}
     >
       <PendingBadge recordId={record.id} />
@@ -22,5 +22,5 @@ function SearchResultRow({ record, title, subtitle, amountPaise, icon, color }) 
   );
 }
 
-/** Takes the spread summary and appearance of `record`, so that equal rows do not re-render. */
+/** Takes `record` and its spread `summarizeResult`, so that equal rows do not re-render. */
 export default memo(SearchResultRow);

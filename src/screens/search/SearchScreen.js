@@ -15,8 +15,7 @@ import SearchField from '../../components/SearchField';
 import { SPACING } from '../../constants/theme';
 import { useRecords } from '../../hooks/useWorkspace';
 import { searchRecords } from '../../services/search/searchRecords';
-import { getRecordAppearance } from '../../utils/recordOptions';
-import { summarizeRecord } from '../../utils/recordSummary';
+import { summarizeResult } from './resultSummary';
 import SearchResultRow from './SearchResultRow';
 import { useSearchIndex } from './useSearchIndex';
 
@@ -86,8 +85,7 @@ export default function SearchScreen() {
           onPress={() => setChosenEntity(item.entity)}
         />
       );
-    const appearance = getRecordAppearance(records, item);
-    return <SearchResultRow record={item} {...summarizeRecord(records, item)} {...appearance} />;
+    return <SearchResultRow record={item} {...summarizeResult(records, item)} />;
   }
 
   return (

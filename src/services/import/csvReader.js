@@ -15,6 +15,9 @@ import {
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_DIRECTIVE = /^"?sep=(.)"?[,;\t ]*\n/i;
 const DELIMITER_SAMPLE_LENGTH = 16 * 1024;
+const VALUE_CHARACTER = /[^\s,;|"]/;
+// Longer than any field allows, so a cell that is cut here is still refused.
+const MAX_CELL_LENGTH = 32 * 1024;
 const MARKUP = /^\s*(<[!?]?[a-z-][^>]*>\s*<|MIME-Version:)/i;
 // Exporters keep a cell as text by writing ="0012", or an apostrophe before a formula character.
 const TEXT_GUARD = /^="(.*)"$|^'(?=[=+\-@\d])/;
@@ -45,21 +48,31 @@ function findHeaderDelimiter(text) {
 export function readCsvRows(bytes, encoding) {
   const text = legacyHookDecode(bytes, encoding).replace(/\r\r\n|\r\n?/g, '\n');
   assertPlainText(text);
+  const body = text.replace(DELIMITER_DIRECTIVE, '').trimEnd();
   const rows = [];
   let rowNumber = 0;
 
-  function appendRow({ data, errors }) {
+  function appendRow({ data, errors, meta }, parser) {
     rowNumber += 1;
     if (errors.some(({ type }) => type === 'Quotes'))
       throw new ImportFileError('unmatchedQuote', { rowNumber });
     const lastValueIndex = findLastIndex(data, (cell) => cell.trim() !== '');
+    if (lastValueIndex < 0 && rowNumber > MAX_ROW_COUNT) {
+      // Excel can append a million empty rows, which are not worth parsing.
+      if (VALUE_CHARACTER.test(body.slice(meta.cursor))) throw new ImportFileError('tooManyRows');
+      parser.abort();
+    }
     if (lastValueIndex < 0) return;
     assertCellInRange(rowNumber, lastValueIndex + 1);
     while (rows.length < rowNumber - 1) rows.push([]);
-    rows.push(data.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim().replace(TEXT_GUARD, '$1')));
+    rows.push(
+      data
+        .slice(0, MAX_COLUMN_COUNT)
+        .map((cell) => cell.trim().slice(0, MAX_CELL_LENGTH).replace(TEXT_GUARD, '$1')),
+    );
   }
 
-  Papa.parse(text.replace(DELIMITER_DIRECTIVE, '').trimEnd(), {
+  Papa.parse(body, {
     delimiter: DELIMITER_DIRECTIVE.exec(text)?.[1] ?? findHeaderDelimiter(text),
     newline: '\n',
     step: appendRow,

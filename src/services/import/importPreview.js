@@ -10,6 +10,16 @@ import { addRowWarnings } from './rowWarnings';
 import { inferIsSpendingNegative } from './signConvention';
 import { parseTable } from './tableParser';
 
+const MISTAKE_CODES = [
+  'invalidAmount',
+  'amountTooLarge',
+  'invalidDate',
+  'dateTooOld',
+  'dateTooFar',
+  'tooLong',
+  'extraCells',
+];
+
 function resolveSignConvention(rows, headerCells, settings) {
   const inferredValue =
     settings.kind === 'expense' ? inferIsSpendingNegative(rows, headerCells) : null;
@@ -27,6 +37,7 @@ function listRowNotices({ rows, skippedRows, unmatchedNames }, { defaults }) {
   const [selfFundedEntries, sharedCashEntries] = partition(cashEntries, 'isSelfFunded');
   const describeNames = (names) => ({ count: names.size, names: [...names] });
   return [
+    { code: 'mistakes', count: sumBy(MISTAKE_CODES, countSkipped) },
     { code: 'noCategory', count: countSkipped('noCategory') },
     { code: 'noDate', count: countSkipped('noDate') },
     { code: 'datedToday', count: defaults.date ? 0 : undatedEntries.length },

@@ -3,6 +3,7 @@
 import memoize from 'lodash/memoize';
 import { RULES_BY_ENTITY } from '../../domain/entities';
 import { buildIndex } from '../../domain/RecordTable';
+import { listSpending } from '../../domain/spendingList';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { encodeAmount, encodeText } from './searchText';
 
@@ -72,7 +73,9 @@ async function buildGroup(records, entity, { encodeRecord, encodeName }) {
   const isUnchanged = ({ namedTable }, index) => namedTable === references[index].namedTable;
   if (cachedGroup?.references.every(isUnchanged)) return cachedGroup;
 
-  const group = { entity, references, records: sortNewestFirst(table.listActive()), texts: [] };
+  // As in the ledger, the part of a payment kept after a refund is not a row of its own.
+  const listedRecords = entity === 'payment' ? listSpending(records, entity) : table.listActive();
+  const group = { entity, references, records: sortNewestFirst(listedRecords), texts: [] };
   for (const record of group.records) {
     const parts = [encodeRecord(record)];
     for (const { field, namedTable } of references)

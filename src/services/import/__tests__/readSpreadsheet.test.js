@@ -145,6 +145,7 @@ describe('refusals', () => {
     ['tooLargeUnpacked', declareSheetSize(MAX_UNPACKED_BYTES)],
     ['tooManyRows', Buffer.from(`Amount${'\n1'.repeat(MAX_ROW_COUNT + 1)}`)],
     ['tooManyRows', buildWorkbookWithRow('<row r="1048576"><c r="A1048576"><v>1</v></c></row>')],
+    ['tooManyRows', Buffer.from(`Amount${'\n'.repeat(2 * MAX_ROW_COUNT)}1`)],
     ['tooManyColumns', buildWorkbookWithRow('<row r="2"><c r="XFD2"><v>1</v></c></row>')],
   ])('case %# is refused as %s', async (code, bytes) => {
     await expect(readRows(bytes)).rejects.toMatchObject({ code });
