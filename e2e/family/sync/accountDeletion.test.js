@@ -1,7 +1,7 @@
 // Deleting an account never loses a wedding.
 
 import { randomBytes } from 'node:crypto';
-import { buildSampleWedding } from '../../../dev/sampleWedding';
+import { createWeddingBuilder } from '../../../dev/weddingBuilder';
 import { LOCAL_USER_ID } from '../../../src/domain/ids';
 import { listStoredWeddings } from '../../../src/services/storage/weddingCatalog';
 import { createAccount } from '../support/accounts';
@@ -35,7 +35,11 @@ describe('a sole member', () => {
   let family, phone;
 
   beforeEach(async () => {
-    family = await createFamily({ wedding: buildSampleWedding(), roles: [] });
+    const wedding = createWeddingBuilder();
+    wedding.createRecord('gold_purchase', { mode: 'cash' });
+    wedding.refundPayment(wedding.createRecord('payment'), { amount_paise: 3_000_00 });
+    wedding.trashRecord(wedding.createRecord('expense', { mode: 'cash' }));
+    family = await createFamily({ wedding, roles: [] });
     phone = await startDevice(family, family.admin);
   });
 
