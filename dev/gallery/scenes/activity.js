@@ -31,7 +31,7 @@ function replaceStorageRead(multiGet) {
 const scenes = [
   { name: 'activity-log', steps: OPEN_LOG },
   { name: 'activity-diff', steps: [...OPEN_LOG, 'Record type:', 'Vendor', 'edited the vendor'] },
-  { name: 'activity-superseded', steps: [...OPEN_LOG, 'Record type:', 'Vendor', 'was not kept'] },
+  { name: 'activity-superseded', steps: ['Vendors', 'Annapurna Caterers', 'was not kept'] },
   {
     name: 'activity-values',
     steps: [...OPEN_LOG, 'Action:', 'Reversed or refunded', 'reversed a payment'],

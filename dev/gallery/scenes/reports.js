@@ -46,5 +46,9 @@ export default [
     prepareServices: prepareFamily({ role: 'viewer', planExpiresAt: getTimestampInDays(-3) }),
     steps: [...OPEN_REPORTS, 'Budget vs actual'],
   },
+  {
+    name: 'reports-statement-payments',
+    steps: ['Vendors', 'Annapurna Caterers', 'Statement', { scrollTo: 'NEFT 9042' }],
+  },
   { name: 'reports-statement', steps: ['Vendors', 'Annapurna Caterers', 'Statement'] },
 ];

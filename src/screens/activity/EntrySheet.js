@@ -57,11 +57,11 @@ function FieldDiff({ label, beforeText, afterText, isSuperseded }) {
 }
 
 /** Closes with true when the user asks to open the record. */
-export default function EntrySheet({ title, entry, records, canOpenRecord, onClose }) {
+export default function EntrySheet({ entry, records, canOpenRecord, onClose }) {
   const { t } = useTranslation('activity');
   const fields = describeFields(records, entry);
   return (
-    <SheetContent title={title} onClose={onClose}>
+    <SheetContent title={t(`common:entities.${entry.entity}`)} onClose={onClose}>
       <View>
         <EntrySentence entry={entry} records={records} />
         <AppText variant="caption" color="textSecondary">

@@ -1,6 +1,7 @@
 // One report: its date range, preview and exports.
 
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useClock';
 import { useRecords } from '../../hooks/useWorkspace';
 import { buildReport, REPORT_KINDS } from '../../services/reports/reportCatalog';
@@ -27,8 +28,10 @@ function RangedReport({ kind }) {
 
 /** `params.kind` is one of REPORT_KINDS; a URL with any other kind shows the list. */
 export default function ReportScreen({ params }) {
+  // A built report holds translated text, so a change of language builds it again.
+  const { language } = useTranslation().i18n;
   return REPORT_KINDS.includes(params.kind) ? (
-    <RangedReport kind={params.kind} />
+    <RangedReport key={language} kind={params.kind} />
   ) : (
     <ReportsScreen />
   );

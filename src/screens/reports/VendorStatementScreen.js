@@ -1,6 +1,5 @@
 // A vendor's statement, to show or send to that vendor.
 
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import HeroTitle from '../../components/layout/HeroTitle';
 import { useToday } from '../../hooks/useClock';
@@ -15,10 +14,7 @@ export default function VendorStatementScreen({ record }) {
   const { t } = useTranslation('reports');
   const records = useRecords();
   const today = useToday();
-  const report = useMemo(
-    () => buildVendorStatement(records, record, today),
-    [records, record, today],
-  );
+  const report = buildVendorStatement(records, record, today);
   return (
     <ReportPreview
       title={t('statement.title')}

@@ -11,7 +11,6 @@ const UNITS_PER_CELL_VALUE = { amount: 100, weight: 1000, count: 1 };
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const UNIX_EPOCH_SERIAL = 25569;
 const MAX_COLUMN_WIDTH = 48;
-const DATE_COLUMN_WIDTH = 13;
 // Leaves room for a header's filter button, and for the decimals that the display text omits.
 const COLUMN_PADDING = 6;
 const HEADER_HEIGHT_POINTS = 26;
@@ -23,7 +22,7 @@ const FORMULA_PREFIX = /^[=+\-@\t\r]/;
 // spaces, and "_W" leaves the width of a letter, which clears a header's filter button.
 const RIGHT_INDENT = '_W_i';
 const NUMERIC_HEADER_FORMAT = `* @${RIGHT_INDENT}`;
-const DATE_FORMAT = 'dd mmm yyyy';
+const DATE_FORMAT = 'dd mmm yyyy* ';
 const QUANTITY_FORMATS = { weight: '#,##0.000" g"', count: '0' };
 // Each cell gets the format of its magnitude. The usual single format with conditions drops the
 // minus sign in LibreOffice.
@@ -32,6 +31,18 @@ const AMOUNT_FORMATS = [
   { minRupees: 1_00_000, format: '"₹"##\\,##\\,##0.00' },
   { minRupees: 0, format: '"₹"#,##0.00' },
 ];
+
+// Unregistered formats get ids in the reserved range, where other readers miss that one is a date.
+const FIRST_CUSTOM_FORMAT_ID = 164;
+const CUSTOM_FORMATS = [
+  DATE_FORMAT,
+  NUMERIC_HEADER_FORMAT,
+  ...Object.values(QUANTITY_FORMATS).map((format) => format + RIGHT_INDENT),
+  ...AMOUNT_FORMATS.map(({ format }) => format + RIGHT_INDENT),
+];
+const FORMATS_BY_ID = Object.fromEntries(
+  CUSTOM_FORMATS.map((format, index) => [FIRST_CUSTOM_FORMAT_ID + index, format]),
+);
 
 function getNumberFormat(type, number) {
   if (type === 'date') return DATE_FORMAT;
@@ -78,7 +89,6 @@ function buildTableSheet(table) {
   sheet['!autofilter'] = { ref: encodeRange(0, 0, columns.length - 1) };
   sheet['!rows'] = [{ hpt: HEADER_HEIGHT_POINTS }];
   sheet['!cols'] = columns.map((column) => {
-    if (column.type === 'date') return { wch: DATE_COLUMN_WIDTH };
     const length = Math.max(column.label.length, measureColumnLength(table, column));
     return { wch: Math.min(length + COLUMN_PADDING, MAX_COLUMN_WIDTH) };
   });
@@ -103,7 +113,7 @@ function buildSummarySheet({ weddingName, title, subtitle, preparedOn, summary, 
 
 /** Returns the bytes of an .xlsx file with a sheet for each table, then one for the summary. */
 export function writeWorkbook(report) {
-  const workbook = utils.book_new();
+  const workbook = { ...utils.book_new(), SSF: { 0: 'General', ...FORMATS_BY_ID } };
   for (const table of report.tables)
     utils.book_append_sheet(workbook, buildTableSheet(table), table.title);
   utils.book_append_sheet(workbook, buildSummarySheet(report), i18n.t('reports:summary'));
