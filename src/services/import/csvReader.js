@@ -10,6 +10,7 @@ import {
   ImportFileError,
   MAX_COLUMN_COUNT,
   MAX_HEADER_SEARCH_ROW_COUNT,
+  MAX_ROW_COUNT,
 } from './importLimits';
 
 const DELIMITERS = [',', ';', '\t', '|'];

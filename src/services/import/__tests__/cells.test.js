@@ -1,6 +1,6 @@
 // The amount and date parsers.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import moment from 'moment';
 import { formatRupeeDigits } from '../../../domain/money';
 import { parseAmountCell } from '../amountCells';

@@ -1,6 +1,6 @@
 // Saving an import: duplicates, operation limits, and arbitrary tables.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import times from 'lodash/times';
 import { buildCsvFile, buildExpenseRows } from '../../../../dev/sampleSpreadsheets';
 import { FIELDS_BY_KIND, IMPORT_KINDS } from '../importFields';

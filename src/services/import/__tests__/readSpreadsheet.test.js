@@ -1,6 +1,6 @@
 // Reading files into sheets, and refusing the ones that cannot be read.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { toPickedFile } from '../../../../dev/fakes/pickedFile';
 import { buildExpenseRows, buildWorkbookFile } from '../../../../dev/sampleSpreadsheets';

@@ -1,6 +1,6 @@
 // Matching and ordering of search results.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createWeddingBuilder } from '../../../../dev/weddingBuilder';
 import { buildSearchIndex } from '../searchIndex';
 import { searchRecords } from '../searchRecords';
