@@ -1,10 +1,11 @@
 // The attachments of a record on its detail screen.
 
-import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import AppText from '../../components/AppText';
 import RowCard from '../../components/RowCard';
 import Section from '../../components/Section';
+import { listAttachments } from '../../domain/recordAttachments';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -19,9 +20,7 @@ export default function AttachmentSection({ record }) {
   const openRecord = useOpenRecord();
   const sourceProps = useAttachmentSources(record);
   const canAttach = usePermissions().canEdit && !record.deleted_at;
-  const attachments = useWorkspace(({ records }) =>
-    records.findRecords('attachment', 'owner_id', record.id),
-  ).filter(({ deleted_at, deleted_with_id }) => !deleted_at || deleted_with_id === record.id);
+  const attachments = useWorkspace(useShallow(({ records }) => listAttachments(records, record)));
 
   if (attachments.length === 0 && !canAttach) return null;
   return (
@@ -32,7 +31,7 @@ export default function AttachmentSection({ record }) {
         </AppText>
       )}
       <RowCard>
-        {sortBy(attachments, ['created_at', 'name', 'id']).map((attachment) => (
+        {attachments.map((attachment) => (
           <AttachmentRow
             key={attachment.id}
             file={attachment}

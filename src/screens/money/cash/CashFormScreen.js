@@ -46,7 +46,7 @@ export default function CashFormScreen({ params }) {
   const { t } = useTranslation('cash');
   const records = useRecords();
   const submitChanges = useSubmitChanges();
-  const pendingAttachments = usePendingAttachments();
+  const pendingAttachments = usePendingAttachments(records.getRecord('cash_entry', params.copyId));
   const { spendingDefaults, rememberSpending } = useSpendingDefaults();
 
   async function saveEntry(values, id) {

@@ -50,6 +50,7 @@ export default function ExpenseDetailScreen({ record: expense }) {
   return (
     <RecordDetailScreen
       record={expense}
+      attachmentOwner={expense.gold_purchase_id ? owner : expense}
       formRoute={expense.gold_purchase_id ? null : 'ExpenseForm'}
       trashConsequence={trashSentences.filter(Boolean).join(' ')}
       onTrashed={linkStatus === 'linked' ? () => closeWithPaymentReview(expense.vendor_id) : null}

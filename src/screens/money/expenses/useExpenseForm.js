@@ -40,7 +40,7 @@ export function useExpenseForm(records, expense, params) {
   const navigation = useNavigation();
   const submitChanges = useSubmitChanges();
   const closeWithPaymentReview = usePaymentReview();
-  const pendingAttachments = usePendingAttachments();
+  const pendingAttachments = usePendingAttachments(records.getRecord('expense', params.copyId));
   const { spendingDefaults, rememberSpending } = useSpendingDefaults();
   const sourceExpense = expense ?? records.getRecord('expense', params.copyId);
 

@@ -64,9 +64,9 @@ export function usePaymentForm(records, params) {
   const store = useWorkspaceStore();
   const submitChanges = useSubmitChanges();
   const confirmDuplicateAdvance = useDuplicateAdvancePrompt();
-  const pendingAttachments = usePendingAttachments();
   const { spendingDefaults, rememberSpending } = useSpendingDefaults();
   const copiedPayment = records.getRecord('payment', params.copyId);
+  const pendingAttachments = usePendingAttachments(copiedPayment);
 
   async function savePayment(values, id) {
     const duplicates = findDuplicateAdvances(records, values);
