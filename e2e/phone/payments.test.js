@@ -130,3 +130,12 @@ test('the mode filter totals the matching payments', async () => {
 
   expect(await screen.findByLabelText('Total: ₹7,000')).toBeOnTheScreen();
 });
+
+test('paying a due that a payment outside the schedule has covered shows the excess', async () => {
+  const builder = buildWeddingWithDues();
+  builder.createRecord('payment', { amount_paise: 1_60_000_00 });
+
+  await openPaymentForm(builder);
+
+  expect(screen.getByText(/₹60,000 over what was agreed/)).toBeOnTheScreen();
+});

@@ -84,6 +84,18 @@ test('a new due appears in the schedule as open', async () => {
   );
 });
 
+test('after an advance outside the schedule, a new due is an instalment of the unpaid rest', async () => {
+  const { builder } = buildWeddingWithCaterer();
+  builder.createRecord('payment', { amount_paise: 2_00_000_00, is_advance: true });
+  await openCaterer(builder);
+  await pressButton('Add due');
+  await pressButton('Use this amount');
+  await selectDate('Due date', builder.today);
+  await pressButton('Save due');
+
+  expect(await screen.findByRole('button', { name: 'Instalment' })).toHaveTextContent(/₹7,00,000/);
+});
+
 test('a partly paid due shows what is left', async () => {
   const { builder, vendor } = buildWeddingWithCaterer();
   const due = builder.createRecord('due', {

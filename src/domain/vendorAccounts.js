@@ -46,6 +46,19 @@ export function getVendorAccount(records, vendor) {
   };
 }
 
+/** Returns the part of the vendor's contract that is neither in a due nor paid outside the schedule. */
+export function calculateSchedulableAmount(records, vendor) {
+  const { dueBalances, unscheduledPaise } = getVendorAccount(records, vendor);
+  const scheduledPaise = sumBy(dueBalances, 'due.amount_paise');
+  return Math.max(0, vendor.contract_amount_paise - scheduledPaise - unscheduledPaise);
+}
+
+/** Returns by how much the vendor's payments plus `amountPaise` exceed a non-zero committed amount. */
+export function calculateOverpayment(records, vendor, amountPaise) {
+  const { committedPaise, paidPaise } = getVendorBalance(records, vendor);
+  return committedPaise > 0 ? Math.max(0, paidPaise + amountPaise - committedPaise) : 0;
+}
+
 /** Returns the account of every untrashed vendor. */
 export const listVendorAccounts = weakMapMemoize((records) =>
   records.listActive('vendor').map((vendor) => getVendorAccount(records, vendor)),

@@ -8,12 +8,14 @@ import FormScreen from '../../components/forms/FormScreen';
 import HeroAmountField from '../../components/forms/HeroAmountField';
 import TextField from '../../components/forms/TextField';
 import { useField } from '../../components/forms/useField';
-import { formatRupees, sumAmounts } from '../../domain/money';
-import { listVendorDues } from '../../domain/vendorCredit';
+import { formatRupees } from '../../domain/money';
+import { calculateSchedulableAmount } from '../../domain/vendorAccounts';
+import { listUnreversedPayments, listVendorDues } from '../../domain/vendorCredit';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useRecords } from '../../hooks/useWorkspace';
 import AttachmentField from '../attachments/AttachmentField';
 import { usePendingAttachments } from '../attachments/usePendingAttachments';
+import UnavailableScreen from '../shared/UnavailableScreen';
 
 const LABEL_KEYS = ['advance', 'instalment', 'final'];
 
@@ -31,11 +33,11 @@ function LabelSuggestions() {
   );
 }
 
-function UnscheduledAmount({ vendor, dues }) {
+function UnscheduledAmount({ records, vendor }) {
   const { t } = useTranslation('vendors');
   const { setValue } = useField('amount_paise');
-  const unscheduledPaise = vendor.contract_amount_paise - sumAmounts(dues);
-  if (unscheduledPaise <= 0) return null;
+  const unscheduledPaise = calculateSchedulableAmount(records, vendor);
+  if (unscheduledPaise === 0) return null;
   return (
     <Banner
       message={t('due.unscheduled', { amount: formatRupees(unscheduledPaise), name: vendor.name })}
@@ -49,8 +51,10 @@ export default function DueFormScreen({ record, params }) {
   const { t } = useTranslation('vendors');
   const records = useRecords();
   const newDueVendor = records.getRecord('vendor', params.vendorId);
-  const dues = listVendorDues(records, params.vendorId);
-  const label = t(dues.length === 0 ? 'due.labels.advance' : 'due.labels.instalment');
+  const isFirstInstalment =
+    listVendorDues(records, params.vendorId).length === 0 &&
+    listUnreversedPayments(records, params.vendorId).length === 0;
+  const label = t(isFirstInstalment ? 'due.labels.advance' : 'due.labels.instalment');
   const pendingAttachments = usePendingAttachments();
   const form = useRecordForm({
     entity: 'due',
@@ -59,6 +63,7 @@ export default function DueFormScreen({ record, params }) {
     buildExtraChanges: (values, id) => pendingAttachments.buildChanges('due', id),
     defaultValues: { vendor_id: params.vendorId, label, amount_paise: null, due_date: null },
   });
+  if (!record && !newDueVendor) return <UnavailableScreen reason="missingRecord" />;
   return (
     <FormScreen
       form={form}
@@ -69,7 +74,7 @@ export default function DueFormScreen({ record, params }) {
       <DateField name="due_date" label={t('due.date')} />
       <TextField name="label" label={t('due.label')} />
       <LabelSuggestions />
-      {newDueVendor && <UnscheduledAmount vendor={newDueVendor} dues={dues} />}
+      {newDueVendor && <UnscheduledAmount records={records} vendor={newDueVendor} />}
       <AttachmentField pendingAttachments={pendingAttachments} />
     </FormScreen>
   );

@@ -14,6 +14,7 @@ import AttachmentField from '../../attachments/AttachmentField';
 import RecordField from '../../shared/RecordField';
 import CashNotices from '../forms/CashNotices';
 import PayerFields from '../forms/PayerFields';
+import OverpaymentNotice from './OverpaymentNotice';
 import PaymentBillsField from './PaymentBillsField';
 import PaymentDueField from './PaymentDueField';
 import PaymentVendorField from './PaymentVendorField';
@@ -34,6 +35,7 @@ export default function PaymentFormScreen({ params }) {
     >
       <CashNotices buildPreview={buildPreview} />
       <PaymentVendorField records={records} onSelect={selectVendor} />
+      <OverpaymentNotice records={records} />
       <ModeField />
       <PaymentDueField records={records} onSelect={selectDue} />
       <RowCard>
