@@ -4,6 +4,7 @@ import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import { weakMapMemoize } from 'reselect';
 import { getCashEffect, isCountedExpense } from './ledgerSums';
+import { getListedPaise } from './spendingList';
 
 /** The contributor ids of money that belongs to no person. Every other contributor id is a person's. */
 export const UNATTRIBUTED_IDS = { giftCash: 'gift-cash', noPayer: 'no-payer' };
@@ -23,7 +24,9 @@ const ENTRY_BUILDERS = {
       ? [buildEntry(expense, expense.amount_paise)]
       : [],
   payment: (payment) =>
-    payment.mode === 'cash' ? [] : [buildEntry(payment, payment.amount_paise)],
+    payment.mode === 'cash' || payment.retained_from_id
+      ? []
+      : [buildEntry(payment, getListedPaise(payment))],
   cash_entry(cashEntry) {
     const payerId = cashEntry.gift_id ? UNATTRIBUTED_IDS.giftCash : cashEntry.payer_id;
     return isCashSpend(cashEntry) ? [] : [buildEntry(cashEntry, getCashEffect(cashEntry), payerId)];

@@ -28,9 +28,10 @@ export function sumListedPaise(entries) {
 
 function createPredicate(records, field, value) {
   const expectedValue = value === NONE_FILTER_VALUE ? null : value;
-  return field === 'category_id'
-    ? (record) => getSpendingCategoryId(records, record) === expectedValue
-    : (record) => record[field] === expectedValue;
+  if (field === 'category_id')
+    return (record) => getSpendingCategoryId(records, record) === expectedValue;
+  if (field === 'mode') return (record) => (record.refund_mode ?? record.mode) === expectedValue;
+  return (record) => record[field] === expectedValue;
 }
 
 /**

@@ -14,6 +14,10 @@ export function getRecordName(records, entity, id) {
 
 /** Returns reversal, refund, reversed, refunded or retained, or null for an ordinary entry. */
 export function getLedgerState(records, entry) {
+  if (entry.entity === 'cash_entry' && entry.payment_id) {
+    const [payment] = records.findRecords('payment', 'cash_entry_id', entry.id);
+    if (payment) return getLedgerState(records, payment);
+  }
   if (entry.reverses_id) return entry.refund_paise ? 'refund' : 'reversal';
   const reversal = findReversal(records, entry);
   if (reversal) return reversal.refund_paise ? 'refunded' : 'reversed';
@@ -77,6 +81,7 @@ function listDetails(records, record) {
 
 /** Returns the amount that stands for `record`, in paise, or null when it has none. */
 export function getRecordAmount(record) {
+  if (record.refund_paise) return -record.refund_paise;
   if (record.entity === 'gold_purchase')
     return calculateGoldPayable({ tax_paise: 0, exchange_paise: 0, ...record });
   const { amount_paise, actual_paise, est_paise, contract_amount_paise, budget_paise } = record;

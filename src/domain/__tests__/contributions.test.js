@@ -47,6 +47,14 @@ describe('a contribution', () => {
     expect(getPapaPaise()).toBe(0);
   });
 
+  test('lists a refund as one entry of the returned amount', () => {
+    builder.refundPayment(createForPapa('payment'), { amount_paise: 3_000_00 });
+
+    expect(listContributionEntries(builder.records, papa.id).map(({ paise }) => paise)).toEqual([
+      10_000_00, -3_000_00,
+    ]);
+  });
+
   test('counts a self-funded cash expense once', () => {
     createForPapa('expense', { mode: 'cash', is_self_funded: true, amount_paise: 1_200_00 });
 

@@ -60,3 +60,13 @@ test('a record must match every filter', () => {
     listSpending(builder.records, 'expense', { event_id, mode: 'card', vendor_id: null }),
   ).toEqual([expected]);
 });
+
+test('a refund is filtered by the mode in which it was returned', () => {
+  const builder = createWeddingBuilder();
+  const payment = builder.createRecord('payment', { mode: 'upi' });
+  builder.refundPayment(payment, { amount_paise: 3_000_00, mode: 'cash' });
+
+  expect(sumListedPaise(listSpending(builder.records, 'payment', { mode: 'cash' }))).toBe(
+    -3_000_00,
+  );
+});

@@ -1,10 +1,9 @@
 // The row of an expense, payment, cash entry or reimbursement, with the amount that it contributes.
 
 import { REVERSAL_APPEARANCE } from '../../constants/appearance';
-import { findReversal } from '../../domain/ledgerEntries';
 import i18n from '../../i18n';
 import { getRecordAppearance } from '../../utils/recordOptions';
-import { summarizeRecord } from '../../utils/recordSummary';
+import { getLedgerState, summarizeRecord } from '../../utils/recordSummary';
 import { joinDetails } from '../../utils/text';
 import LedgerRow from '../money/rows/LedgerRow';
 
@@ -20,7 +19,7 @@ export function renderEntryRow(records, { record, paise }) {
     title,
     subtitle: joinDetails(subtitle, cashKind),
     paise,
-    isStruck: record.entity !== 'expense' && findReversal(records, record) !== null,
+    isStruck: record.entity !== 'expense' && getLedgerState(records, record) === 'reversed',
   };
   return <LedgerRow entry={record} summary={summary} />;
 }

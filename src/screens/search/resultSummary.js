@@ -1,6 +1,5 @@
 // What a search result shows of its record.
 
-import { getListedPaise } from '../../domain/spendingList';
 import { getRecordAppearance } from '../../utils/recordOptions';
 import { getLedgerState, getRecordName, summarizeRecord } from '../../utils/recordSummary';
 import { joinDetails } from '../../utils/text';
@@ -8,14 +7,13 @@ import { joinDetails } from '../../utils/text';
 /** Returns the display props of SearchResultRow. A payment looks and counts as it does in the ledger. */
 export function summarizeResult(records, record) {
   const { title, subtitle, amountPaise } = summarizeRecord(records, record);
-  const isPayment = record.entity === 'payment';
   const payerName =
     record.entity !== 'reimbursement' && getRecordName(records, 'person', record.payer_id);
-  const vendor = isPayment && records.getRecord('vendor', record.vendor_id);
+  const vendor = record.entity === 'payment' && records.getRecord('vendor', record.vendor_id);
   return {
     title,
     subtitle: joinDetails(subtitle, payerName),
-    amountPaise: isPayment ? getListedPaise(record) : amountPaise,
+    amountPaise,
     isStruck: 'reverses_id' in record && getLedgerState(records, record) === 'reversed',
     ...getRecordAppearance(records, vendor || record),
   };

@@ -10,15 +10,15 @@ import { joinDetails } from '../../../utils/text';
  * still holds the record. Returns `{ title, subtitle, amountPaise, action, appearance }`.
  */
 export function summarizeOperation(records, { changes }) {
-  const [{ action, entity, id, fields }] = changes;
-  const record = { ...records.getRecord(entity, id), ...fields, entity, id };
+  const [{ action, entity, id, fields, refund }] = changes;
+  const record = { ...records.getRecord(entity, id), ...fields, ...refund, entity, id };
   const entityName = i18n.t(`entities.${entity}`);
   const isKnown = Boolean(fields ?? records.getRecord(entity, id));
   return {
     ...(isKnown ? summarizeRecord(records, record) : { title: entityName, amountPaise: null }),
     appearance: getRecordAppearance(records, record),
     action: joinDetails(
-      i18n.t(`sync:actions.${action}`, { entity: entityName }),
+      i18n.t(`sync:actions.${refund ? 'refund' : action}`, { entity: entityName }),
       changes.length > 1 && i18n.t('sync:moreChanges', { count: changes.length - 1 }),
     ),
   };
