@@ -127,3 +127,18 @@ test('trashing a list keeps what was spent on it', async () => {
   expect(await screen.findByText('No lists yet — add your first')).toBeOnTheScreen();
   expect(await readDashboardTotal('Spent')).toBe('₹16,000');
 });
+
+test("unticking an item billed to a vendor's account says that the payments stay", async () => {
+  const builder = createWeddingBuilder();
+  builder.createRecord('shopping_item', { name: 'Silk suits', ...BOUGHT });
+  const vendor_id = builder.createRecord('vendor').id;
+  builder.updateRecord(builder.findByName('expense', 'Silk suits'), {
+    vendor_id,
+    is_on_account: true,
+  });
+  await openRegister(builder, 'Shopping');
+  await pressButton('Trousseau');
+  await toggleSuits();
+
+  expect(screen.getByText(/The payments to the vendor stay as they are/)).toBeOnTheScreen();
+});

@@ -10,6 +10,11 @@ import { buildUpdateChange } from '../../../domain/operations';
 import { useNotices } from '../../../hooks/useNotices';
 import { useSubmitChanges } from '../../../hooks/useWorkspace';
 
+function getUntickMessageKey(expense) {
+  if (expense.payment_id) return 'untick.linkedMessage';
+  return expense.mode === 'cash' ? 'untick.cashMessage' : 'untick.message';
+}
+
 /**
  * Returns a stable `setBought(item, isBought)`. Ticking opens the form that asks for the cost;
  * unticking asks first when it trashes an expense.
@@ -35,7 +40,7 @@ export function useSetBought() {
           tone: 'error',
           icon: 'undo-variant',
           title: t('untick.title', { name }),
-          message: t(expense.mode === 'cash' ? 'untick.cashMessage' : 'untick.message', {
+          message: t(getUntickMessageKey(expense), {
             amount: formatRupees(expense.amount_paise),
           }),
           confirmLabel: t('untick.confirm'),
