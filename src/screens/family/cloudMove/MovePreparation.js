@@ -15,12 +15,14 @@ import { useMemberships } from '../../../hooks/useMemberships';
 import { describeCloudCode, describeCloudError } from '../../../utils/cloudErrorMessages';
 import PlanCard from '../plan/PlanCard';
 import PlanPurchase from '../plan/PlanPurchase';
+import { useOwnerNamePrompt } from './useOwnerNamePrompt';
 
 /** Buying is offered only once the server has said that the account holds no unused year. */
 export default function MovePreparation() {
   const { t } = useTranslation('family');
   const { planStore } = useStores();
   const { askConfirmation } = useSheets();
+  const ensureOwnerName = useOwnerNamePrompt();
   const { runAction, runningAction } = useCloudAction();
   const { createWorkspace, startMove, errorCode } = useCloudMove();
   const { memberships, isLoading, error, reloadMemberships } = useMemberships();
@@ -41,6 +43,7 @@ export default function MovePreparation() {
   );
 
   async function handleMove() {
+    if (!(await ensureOwnerName())) return;
     const prompt = { icon: 'cloud-upload-outline', ...t('move.prompt', { returnObjects: true }) };
     if (await askConfirmation(prompt)) await runAction('move', startMove);
   }
