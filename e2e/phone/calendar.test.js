@@ -33,7 +33,7 @@ test('a day of the month names the payments, functions and tasks on it', async (
   await openCalendar();
   await pressButton('Next month');
 
-  const expectedLabel = `${NEXT_MONTH_DAY.format('dddd D MMMM')}, 1 payment, 1 function, 1 task, selected`;
+  const expectedLabel = `${NEXT_MONTH_DAY.format('dddd D MMMM')}, 1 payment, 1 event, 1 task, selected`;
   expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 

@@ -159,7 +159,7 @@ export default [
   { name: 'payments-refund-list', steps: [...PAYMENTS, ...filterByVendor('Hotel')] },
   {
     name: 'payments-refund-detail',
-    steps: [...PAYMENTS, ...filterByVendor('Hotel'), 'Part refunded'],
+    steps: [...PAYMENTS, ...filterByVendor('Hotel'), 'Partly refunded'],
   },
 
   { name: 'cash-empty', buildWedding: createWeddingBuilder, steps: CASH },
