@@ -43,7 +43,8 @@ function createTheme({ dark, colors, shadows }) {
   return {
     ...DefaultTheme,
     dark,
-    fonts: configureFonts({ config: { fontFamily: 'System' } }),
+    // With any named family, even 'System', Android draws every weight below 700 as regular.
+    fonts: configureFonts({ config: { fontFamily: undefined } }),
     colors: {
       ...DefaultTheme.colors,
       ...SHARED_COLORS,
