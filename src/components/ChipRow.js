@@ -26,6 +26,12 @@ export default function ChipRow({ isScrollable, children, ...viewProps }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   wrapped: { flexWrap: 'wrap' },
-  line: { paddingHorizontal: SPACING.screen },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.screen },
+  // The vertical padding keeps the chips' hitSlop inside the scroll view, which clips touches.
+  line: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.xs },
+  scroller: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -SPACING.screen,
+    marginVertical: -SPACING.xs,
+  },
 });

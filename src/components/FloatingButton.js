@@ -1,6 +1,6 @@
 // The floating add button of a list.
 
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADII, SPACING } from '../constants/theme';
 import AppText from './AppText';
@@ -13,20 +13,24 @@ import Touchable from './Touchable';
 export default function FloatingButton({ label, description, onPress }) {
   const { shadows } = useTheme();
   const bottom = useBottomInset() + SPACING.lg;
+  // The shadow is on a wrapper, because the gradient's layer clips its own on iOS.
   return (
-    <Gradient style={[styles.container, { bottom, boxShadow: shadows.raised }]}>
-      <Touchable aria-label={description} onPress={onPress} style={styles.button}>
-        <Icon name="plus" size={24} color="onGradient" />
-        <AppText variant="bodyStrong" color="onGradient" maxFontSizeMultiplier={1.3}>
-          {label}
-        </AppText>
-      </Touchable>
-    </Gradient>
+    <View style={[styles.container, { bottom, boxShadow: shadows.raised }]}>
+      <Gradient style={styles.gradient}>
+        <Touchable aria-label={description} onPress={onPress} style={styles.button}>
+          <Icon name="plus" size={24} color="onGradient" />
+          <AppText variant="bodyStrong" color="onGradient" maxFontSizeMultiplier={1.3}>
+            {label}
+          </AppText>
+        </Touchable>
+      </Gradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', right: SPACING.screen, borderRadius: RADII.sheet },
+  gradient: { borderRadius: RADII.sheet },
   button: {
     minHeight: 56,
     flexDirection: 'row',

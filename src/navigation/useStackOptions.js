@@ -11,6 +11,7 @@ export function useStackOptions() {
       cardStyle: { flex: 1 },
       animation: isReducedMotion ? 'none' : 'default',
     },
-    formOptions: isReducedMotion ? {} : { animation: 'fade_from_bottom' },
+    // On iOS this transition's dismiss gesture is vertical, and would compete with the form's scrolling.
+    formOptions: isReducedMotion ? {} : { animation: 'fade_from_bottom', gestureEnabled: false },
   };
 }

@@ -49,6 +49,7 @@ export default function SheetModal({ label, isDialog, renderContent, onClosed })
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[
           styles.overlay,
           isDialog && styles.dialogOverlay,

@@ -43,7 +43,8 @@ export default function SheetProvider({ DatePicker, isDialog = false, children }
   return (
     <SheetContext value={sheets}>
       <View style={styles.stackingContext}>
-        <View aria-hidden={Boolean(Component)} style={styles.app}>
+        {/* If collapsable, each change of `aria-hidden` would reattach every native screen. */}
+        <View collapsable={false} aria-hidden={Boolean(Component)} style={styles.app}>
           {children}
         </View>
         {Component?.isSystemDialog && <Component key={key} {...props} onClose={resolve} />}
