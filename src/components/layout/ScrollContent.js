@@ -1,19 +1,23 @@
 // Padded, scrolling content that keeps the focused field above the keyboard.
 
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '../../constants/theme';
+import { FooterHeightContext } from './FooterHeightContext';
 import { useBottomInset } from './useBottomInset';
 
-// The height of a Footer, which rides on the keyboard, and of an error line under the field.
-const KEYBOARD_CLEARANCE = 120;
+// Kept visible under the caret: the field's error line, and the footer or a button after the field.
+const ERROR_LINE_CLEARANCE = 44;
+const MIN_ACTION_CLEARANCE = 76;
 
 /** `hero` is drawn edge to edge above the padded `children`. */
 export default function ScrollContent({ hero, children }) {
   const paddingBottom = useBottomInset() + SPACING.xl;
+  const actionClearance = Math.max(MIN_ACTION_CLEARANCE, useContext(FooterHeightContext));
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={ERROR_LINE_CLEARANCE + actionClearance}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >

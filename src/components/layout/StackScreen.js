@@ -1,9 +1,11 @@
 // A stacked screen: a top bar, content that does its own scrolling, and an optional footer.
 
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SPACING } from '../../constants/theme';
 import Footer from './Footer';
+import { FooterHeightContext } from './FooterHeightContext';
 import Screen from './Screen';
 import { useShell } from './ShellContext';
 import TopBar from './TopBar';
@@ -13,6 +15,7 @@ import { useBottomInset } from './useBottomInset';
 export default function StackScreen({ footer, children, ...topBarProps }) {
   const { banner } = useShell();
   const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen hasGradientTop={topBarProps.isGradient}>
       <TopBar {...topBarProps} />
@@ -22,10 +25,14 @@ export default function StackScreen({ footer, children, ...topBarProps }) {
           <View />
         </View>
       )}
-      {children}
+      <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <Footer>{footer}</Footer>
+          <Footer
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottomInset)}
+          >
+            {footer}
+          </Footer>
         </KeyboardStickyView>
       )}
     </Screen>
