@@ -1,9 +1,16 @@
 // What every form does, through the vendor form of the rendered app.
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { addDays, getToday } from '../../src/domain/dates';
-import { launchApp, pressButton, pressTab, selectDate, typeText } from '../support/phoneDriver';
+import {
+  launchApp,
+  pressButton,
+  pressTab,
+  runAndSettle,
+  selectDate,
+  typeText,
+} from '../support/phoneDriver';
 
 beforeEach(async () => {
   await launchApp({ builder: createWeddingBuilder() });
@@ -37,6 +44,17 @@ test('an amount is spelled out under its field', async () => {
   await typeText('Contract amount', '1.5 lakh');
 
   expect(screen.getByText('One lakh fifty thousand rupees')).toBeOnTheScreen();
+});
+
+test('two keystrokes that arrive before a render are regrouped as typing', async () => {
+  await typeText('Contract amount', '1500');
+  const input = screen.getByLabelText('Contract amount');
+  await runAndSettle(() => {
+    fireEvent.changeText(input, '₹1,5000');
+    fireEvent.changeText(input, '₹1,50000');
+  });
+
+  expect(input).toHaveDisplayValue('₹1,50,000');
 });
 
 test('an amount over the limit is refused with the limit', async () => {

@@ -1,6 +1,6 @@
 // The text state of an amount field whose form value is integer paise.
 
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { formatRupees } from '../../domain/money';
 import { readAmountText, regroupAmountText } from '../../utils/amountText';
 
@@ -10,9 +10,15 @@ export function useAmountInput(paise, onChange) {
   const formattedText = Number.isInteger(paise) ? formatRupees(paise) : '';
   // The typed text stands until the form is given another value, by an amount chip for example.
   const text = Object.is(readAmountText(typedText), paise) ? typedText : formattedText;
+  // Two keystrokes can arrive before a render; compared with `text`, they would look like a paste.
+  const latestTextRef = useRef(text);
+  useLayoutEffect(() => {
+    latestTextRef.current = text;
+  });
 
   function handleChangeText(nextText) {
-    const regroupedText = regroupAmountText(text, nextText);
+    const regroupedText = regroupAmountText(latestTextRef.current, nextText);
+    latestTextRef.current = nextText;
     setTypedText(regroupedText);
     onChange(readAmountText(regroupedText));
   }
