@@ -3,7 +3,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { prepareCacheDirectory } from './cacheDirectory';
 
 const MAX_PHOTOS_PER_PICK = 10;
 
@@ -19,8 +18,6 @@ function readRange(file, offset, length) {
 
 /** Resolves to `{ name, mime, uri, sizeBytes, readBytes, readRange }`, or null when cancelled. */
 export async function pickDocument({ mimeTypes }) {
-  // expo-document-picker copies each picked file to this directory and never deletes it.
-  prepareCacheDirectory('DocumentPicker');
   const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
   if (canceled) return null;
   const [{ name, mimeType, uri }] = assets;

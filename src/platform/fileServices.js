@@ -1,6 +1,7 @@
 // The phone's files, pickers, camera, PDF view and share sheet.
 
 import { Camera, CameraView } from 'expo-camera';
+import { deleteStaleCacheFiles } from './cacheDirectory';
 import { pickDocument, pickPhotos } from './filePickers';
 import { shareFile, shareStream } from './fileSharing';
 import { fileStore } from './fileStore';
@@ -16,6 +17,7 @@ export function createFileServices() {
     compressImage,
     shareFile,
     shareStream,
+    deleteStaleCacheFiles,
     requestCameraPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
     CameraView,
     PdfView: NativePdfView,

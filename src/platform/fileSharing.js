@@ -3,7 +3,7 @@
 import { File, FileMode } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { toSafeFileName } from '../utils/fileName';
-import { prepareCacheDirectory } from './cacheDirectory';
+import { prepareExportDirectory } from './cacheDirectory';
 
 async function fillFile(file, writeContents) {
   const handle = file.open(FileMode.WriteOnly);
@@ -19,7 +19,7 @@ async function fillFile(file, writeContents) {
  * Resolves when the sheet closes; neither platform reports whether the user chose a destination.
  */
 export async function shareStream({ name, mime, writeContents }) {
-  const file = new File(prepareCacheDirectory('exports'), toSafeFileName(name));
+  const file = new File(prepareExportDirectory(), toSafeFileName(name));
   file.create({ overwrite: true });
   try {
     await fillFile(file, writeContents);

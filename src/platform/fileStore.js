@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
+import { TEMPORARY_EXTENSION } from './cacheDirectory';
 
 function getFile(path) {
   return new File(Paths.document, path);
@@ -32,7 +33,7 @@ export const fileStore = {
   async writeBytes(path, bytes) {
     const file = getFile(path);
     await createPrivateDirectory(file.parentDirectory);
-    const temporaryFile = new File(Paths.cache, `${randomUUID()}.tmp`);
+    const temporaryFile = new File(Paths.cache, randomUUID() + TEMPORARY_EXTENSION);
     try {
       temporaryFile.create();
       temporaryFile.write(bytes);
@@ -46,6 +47,8 @@ export const fileStore = {
   /** Resolves to the paths of the files in `directoryPath`. */
   async listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
-    return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
+    // `list()` would create a native object and parse a URL for each file, during the launch.
+    const names = directory.exists ? directory.info().files : [];
+    return names.map((name) => `${directoryPath}/${name}`);
   },
 };

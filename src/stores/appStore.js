@@ -12,6 +12,7 @@ import {
   readWorkspaceRecord,
   removeStoredWedding,
 } from '../services/storage/weddingCatalog';
+import { startFileCleanup } from './fileCleanup';
 import { createWorkspacePool } from './workspacePool';
 
 function isLocalWedding({ userId }) {
@@ -141,10 +142,15 @@ export function createAppStore(services, { settingsStore }) {
       /** Loads the settings and the last open wedding. A failure sets the `unreadable` status. */
       startApp: () =>
         mutex.runExclusive(async () => {
+          const finishCleanup = get().status === 'loading' ? startFileCleanup(services) : null;
           await loadSettings().then(showActiveWedding).catch(showLoadError);
           set({ isRunning: true });
           await deleteDiscardedWeddings().catch(() => {});
+          await finishCleanup?.(get());
         }),
+
+      /** Resolves when the launch, with its file clean-up, and every earlier action have finished. */
+      waitUntilIdle: () => mutex.waitForUnlock(),
 
       /** Switches to `wedding` (`{ userId, workspaceId }`). On failure, the open wedding stays open. */
       openWedding: (wedding) =>

@@ -30,6 +30,8 @@ export function useRestore() {
 
   async function restoreSelection(options) {
     const { backup, workspaceId } = selection;
+    // The restore reuses identical files, which the launch's clean-up may be about to delete.
+    await appStore.getState().waitUntilIdle();
     const wedding = await restoreBackup(services, backup, { workspaceId, ...options });
     // The wedding is stored by now; without this date it only gets an early reminder.
     await settingsStore

@@ -2,13 +2,11 @@
 
 import partition from 'lodash/partition';
 import { getToday } from '../../domain/dates';
-import { LOCAL_USER_ID } from '../../domain/ids';
+import { extractIds, LOCAL_USER_ID } from '../../domain/ids';
 import { parseWeddingKey } from '../storage/storageFormat';
 import { ZIP_MIME } from './backupFormat';
 import { startStage } from './progress';
 import { createZipWriter } from './zipWriter';
-
-const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 // One key at a time, so that a value that cannot be read does not hide the others.
 async function readWeddingItems(keyValueStorage) {
@@ -24,7 +22,7 @@ async function readWeddingItems(keyValueStorage) {
 }
 
 function collectIds(items) {
-  return new Set(items.flatMap(({ value }) => value?.match(UUID_PATTERN) ?? []));
+  return new Set(items.flatMap(({ value }) => extractIds(value ?? '')));
 }
 
 // A file that no value names is kept: its record may be in the part that cannot be read.
@@ -32,7 +30,7 @@ function excludeOtherFiles(paths, ownItems, otherItems) {
   if (otherItems.length === 0) return paths;
   const [ownIds, otherIds] = [ownItems, otherItems].map(collectIds);
   return paths.filter((path) => {
-    const id = path.match(UUID_PATTERN)?.[0];
+    const id = extractIds(path)[0];
     return ownIds.has(id) || !otherIds.has(id);
   });
 }
