@@ -21,10 +21,15 @@ export async function openMoneySection(builder, section) {
   return services;
 }
 
-/** Returns to the dashboard and resolves to the amount of its total `label`. */
-export async function readDashboardTotal(label) {
+/** Closes every stacked screen and opens the Home tab. */
+export async function openDashboard() {
   while (screen.queryByRole('button', { name: 'Back' })) await pressButton('Back');
   await pressTab('Home');
+}
+
+/** Returns to the dashboard and resolves to the amount of its total `label`. */
+export async function readDashboardTotal(label) {
+  await openDashboard();
   const { props } = await screen.findByLabelText(new RegExp(`^${label}: `));
   return (props['aria-label'] ?? props.accessibilityLabel).split(': ')[1];
 }
