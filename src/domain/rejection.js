@@ -1,13 +1,10 @@
 // The error that aborts an operation. `applyOperation` converts it to a result.
 
+import CodedError from './CodedError';
+
 /** A refused operation. `code` is a key in the `rejections` namespace. */
-export class OperationRejection extends Error {
-  constructor(code, details = {}) {
-    super(`Operation rejected with code ${code}: ${JSON.stringify(details)}`);
-    this.name = 'OperationRejection';
-    this.code = code;
-    this.details = details;
-  }
+export class OperationRejection extends CodedError {
+  name = 'OperationRejection';
 }
 
 /** Returns `value` parsed by the zod `schema`, or rejects with `invalid_input`. */

@@ -1,6 +1,7 @@
 // Copies a picked photo or PDF into the attachments directory, and deletes copies never saved.
 
 import { strFromU8 } from 'fflate';
+import CodedError from '../../domain/CodedError';
 import { getAttachmentPath } from '../../domain/entities/attachment';
 import { MAX_ATTACHMENT_BYTES, MAX_NAME_LENGTH } from '../../domain/limits';
 import { buildCreateChange } from '../../domain/operations';
@@ -13,13 +14,8 @@ const PDF_HEADER_BYTES = 1024;
 const KNOWN_EXTENSION = /\.(pdf|jpe?g|png|hei[cf]|webp|gif|bmp|avif|tiff?)$/i;
 
 /** A refused file. `code` is `too_large`, `unsupported` or `storage_failed`. */
-export class AttachmentError extends Error {
-  constructor(code, details, options) {
-    super(`File refused with code ${code}: ${JSON.stringify(details)}`, options);
-    this.name = 'AttachmentError';
-    this.code = code;
-    this.details = details;
-  }
+export class AttachmentError extends CodedError {
+  name = 'AttachmentError';
 }
 
 /** Returns `fileName` within the name limit, ending in the extension of `mime`. */

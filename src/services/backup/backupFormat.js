@@ -1,6 +1,7 @@
 // The entry names, manifest and limits of a backup file. See docs/backup-format.md.
 
 import { z } from 'zod';
+import CodedError from '../../domain/CodedError';
 import { idSchema, nameSchema, timestampSchema } from '../../domain/fieldSchemas';
 
 export const BACKUP_FORMAT_VERSION = 1;
@@ -23,13 +24,8 @@ export const manifestSchema = z.object({
 });
 
 /** A backup that cannot be written or restored. `code` is a key under `backup:errors`. */
-export class BackupError extends Error {
-  constructor(code, details = {}, options) {
-    super(`Backup refused with code ${code}: ${JSON.stringify(details)}`, options);
-    this.name = 'BackupError';
-    this.code = code;
-    this.details = details;
-  }
+export class BackupError extends CodedError {
+  name = 'BackupError';
 }
 
 /** Throws a BackupError with `code` and `details` unless `isValid`. */

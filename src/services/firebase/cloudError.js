@@ -1,15 +1,12 @@
 // The one error type that the cloud gateway rejects with.
 
+import CodedError from '../../domain/CodedError';
+
 const RETRYABLE_CODES = ['unreachable', 'unauthenticated'];
 
 /** A failed cloud call. `code` is a refusal code of the server, or `unreachable`. */
-export class CloudError extends Error {
-  constructor(code, details = {}, options) {
-    super(`Cloud call failed with code ${code}: ${JSON.stringify(details)}`, options);
-    this.name = 'CloudError';
-    this.code = code;
-    this.details = details;
-  }
+export class CloudError extends CodedError {
+  name = 'CloudError';
 }
 
 /** Converts an error of the Firebase SDK to a CloudError. */
