@@ -3,8 +3,9 @@
 // and queries run outside the transaction.
 
 import pick from 'lodash/pick';
+import { getRecordKey } from '../../src/domain/ids';
 import { isPlanLapsed } from '../../src/domain/permissions';
-import { getLookupKey, getRecordKey, toRecord, toRecordDocument } from './recordDocuments';
+import { getLookupKey, toRecord, toRecordDocument } from './recordDocuments';
 import { createRefusal } from './refusal';
 import { listData, readDocuments, runTransaction, VERSION_INCREMENT } from './transactions';
 

@@ -1,11 +1,6 @@
-// Converts between records and their documents in the `records` collection.
+// Converts between records and their documents in the `records` collection, keyed by `getRecordKey`.
 
 const LOOKUP_FIELD_PATTERN = /_(id|key)$/;
-
-/** Returns the document id of a record. Record ids are unique only within their entity. */
-export function getRecordKey({ entity, id }) {
-  return `${entity}_${id}`;
-}
 
 /** Returns the key that finds the records of `entity` whose `field` equals `value`. */
 export function getLookupKey(entity, field, value) {

@@ -1,6 +1,6 @@
 // The working state of one operation: the records it has written, over the records it reads.
 
-import { deriveId } from './ids';
+import { deriveId, getRecordKey } from './ids';
 import { OperationRejection } from './rejection';
 
 export default class Draft {
@@ -19,7 +19,10 @@ export default class Draft {
   }
 
   getRecord(entity, id) {
-    return this.writesByKey.get(`${entity}/${id}`)?.after ?? this.records.getRecord(entity, id);
+    return (
+      this.writesByKey.get(getRecordKey({ entity, id }))?.after ??
+      this.records.getRecord(entity, id)
+    );
   }
 
   /** Like `getRecord`, but rejects with `not_found`. */
@@ -32,7 +35,7 @@ export default class Draft {
   findRecords(entity, field, value) {
     const unchanged = this.records
       .findRecords(entity, field, value)
-      .filter((record) => !this.writesByKey.has(`${entity}/${record.id}`));
+      .filter((record) => !this.writesByKey.has(getRecordKey(record)));
     const written = this.listWrites()
       .map(({ after }) => after)
       .filter((record) => record.entity === entity && record[field] === value);
@@ -103,6 +106,6 @@ export default class Draft {
 
   writeRecord(record) {
     const before = this.records.getRecord(record.entity, record.id);
-    this.writesByKey.set(`${record.entity}/${record.id}`, { before, after: record });
+    this.writesByKey.set(getRecordKey(record), { before, after: record });
   }
 }

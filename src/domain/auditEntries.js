@@ -1,6 +1,6 @@
 // Builds the audit entries of an operation: one for each record that it wrote.
 
-import { deriveId } from './ids';
+import { deriveId, getRecordKey } from './ids';
 
 export const AUDIT_ACTIONS = ['create', 'update', 'delete', 'restore', 'reverse'];
 
@@ -18,7 +18,7 @@ function getAuditAction(before, after) {
  * later one: its `after` is the losing version, which was never stored as the record.
  */
 export function buildAuditEntries(writes, changes, context) {
-  const editedKeys = new Set(changes.map(({ entity, id }) => `${entity}/${id}`));
+  const editedKeys = new Set(changes.map(getRecordKey));
   return writes.map(({ before, after, isSuperseded = false }, index) => {
     const entityId = after.reverses_id ?? after.id;
     return {
@@ -32,7 +32,7 @@ export function buildAuditEntries(writes, changes, context) {
       before,
       after,
       at: context.at,
-      is_derived: !editedKeys.has(`${after.entity}/${entityId}`),
+      is_derived: !editedKeys.has(getRecordKey({ entity: after.entity, id: entityId })),
       is_superseded: isSuperseded,
     };
   });

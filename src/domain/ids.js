@@ -16,3 +16,8 @@ export function extractIds(text) {
 export function deriveId(parentId, label) {
   return createNameBasedUuid(label, parentId);
 }
+
+/** Returns a key that is unique across entities; a record's id is unique only within its own. */
+export function getRecordKey({ entity, id }) {
+  return `${entity}_${id}`;
+}

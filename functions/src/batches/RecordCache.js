@@ -1,8 +1,9 @@
 // A synchronous view of the records loaded so far, which notes every read that it cannot answer.
 
 import chunk from 'lodash/chunk';
+import { getRecordKey } from '../../../src/domain/ids';
 import { getReferencedEntities, listReferences } from '../../../src/domain/integrity/references';
-import { getLookupKey, getRecordKey, listLookupKeys } from '../recordDocuments';
+import { getLookupKey, listLookupKeys } from '../recordDocuments';
 
 // Firestore's limit for `array-contains-any`.
 const MAX_KEYS_PER_QUERY = 30;

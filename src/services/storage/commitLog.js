@@ -2,6 +2,7 @@
 
 import { Mutex } from 'async-mutex';
 import uniqBy from 'lodash/uniqBy';
+import { getRecordKey } from '../../domain/ids';
 import { listLogParts, replayParts } from './logReplay';
 import { formatLogKey, serializeLists } from './storageFormat';
 
@@ -32,7 +33,7 @@ function selectPartsToMerge(parts) {
 }
 
 function serializeSegments({ records, auditEntries, state }) {
-  const latestRecords = new Map(records.map((record) => [`${record.entity}/${record.id}`, record]));
+  const latestRecords = new Map(records.map((record) => [getRecordKey(record), record]));
   const listsByKind = {
     records: { records: [...latestRecords.values()] },
     audit: { audit_entries: uniqBy(auditEntries, 'id') },

@@ -4,10 +4,7 @@
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 import { shallow } from 'zustand/vanilla/shallow';
-
-function getRecordKey({ entity, id }) {
-  return `${entity}/${id}`;
-}
+import { getRecordKey } from '../../domain/ids';
 
 /** Returns the view that shows the RecordSet `records`, which includes `pendingRecords`. */
 export function createView(records, pendingRecords) {
