@@ -3,7 +3,7 @@
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import { weakMapMemoize } from 'reselect';
-import { getCashEffect, isCountedExpense } from './ledgerSums';
+import { getCashEffect, getCashKind, isCountedExpense } from './ledgerSums';
 import { getListedPaise } from './spendingList';
 
 /** The contributor ids of money that belongs to no person. Every other contributor id is a person's. */
@@ -14,7 +14,7 @@ function buildEntry(record, paise, payerId = record.payer_id) {
 }
 
 function isCashSpend(cashEntry) {
-  return (cashEntry.reversed_kind ?? cashEntry.kind) === 'spend';
+  return getCashKind(cashEntry) === 'spend';
 }
 
 // Spending the shared cash credits nobody, since its withdrawal already did.
@@ -84,7 +84,7 @@ export function getContribution(records, contributorId) {
 }
 
 function getEntryKind({ record, contributorId }) {
-  if (record.entity === 'cash_entry') return record.reversed_kind ?? record.kind;
+  if (record.entity === 'cash_entry') return getCashKind(record);
   if (record.entity !== 'reimbursement') return 'spending';
   return record.payer_id === contributorId ? 'reimbursementPaid' : 'reimbursementReceived';
 }

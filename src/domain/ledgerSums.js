@@ -2,14 +2,24 @@
 
 const CASH_SIGN_BY_KIND = { withdrawal: 1, deposit: -1, spend: -1 };
 
+/** Returns the kind of `cashEntry`; for a reversal, that of the entry that it reverses. */
+export function getCashKind(cashEntry) {
+  return cashEntry.reversed_kind ?? cashEntry.kind;
+}
+
 /** Returns the signed change that `cashEntry` makes to the cash balance. */
 export function getCashEffect(cashEntry) {
-  return CASH_SIGN_BY_KIND[cashEntry.reversed_kind ?? cashEntry.kind] * cashEntry.amount_paise;
+  return CASH_SIGN_BY_KIND[getCashKind(cashEntry)] * cashEntry.amount_paise;
 }
 
 /** Returns whether `expense` adds to actual spend: it is untrashed and not linked to a payment. */
 export function isCountedExpense(expense) {
   return !expense.deleted_at && !expense.payment_id;
+}
+
+/** Returns whether `expense` has an unreversed entry in the cash ledger. */
+export function isCountedCashExpense(expense) {
+  return expense.mode === 'cash' && isCountedExpense(expense);
 }
 
 /** Returns a mutable copy of `sums`, or empty sums when `sums` is omitted. */

@@ -3,6 +3,7 @@
 import { findCashSource } from '../domain/cashLedger';
 import { calculateGoldPayable } from '../domain/gold';
 import { findReversal } from '../domain/ledgerEntries';
+import { getCashKind } from '../domain/ledgerSums';
 import i18n from '../i18n';
 import { formatShortDate } from './dateFormats';
 import { joinDetails } from './text';
@@ -32,7 +33,7 @@ function findTitle(records, record) {
     case 'cash_entry': {
       const source = findCashSource(records, record);
       if (source) return findTitle(records, source);
-      return record.note ?? i18n.t(`cash:kinds.${record.reversed_kind ?? record.kind}`);
+      return record.note ?? i18n.t(`cash:kinds.${getCashKind(record)}`);
     }
     case 'reimbursement':
       return [record.payer_id, record.recipient_id]

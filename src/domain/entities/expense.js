@@ -10,7 +10,7 @@ import {
   SPENDING_REFERENCES,
   spendingFields,
 } from '../fieldSchemas';
-import { isCountedExpense } from '../ledgerSums';
+import { isCountedCashExpense } from '../ledgerSums';
 import { resolvePaymentId } from './expenseLink';
 import { buildSpendFields, reconcileLinkedCashEntry } from './linkedCash';
 import { reconcileShoppingItem } from './shoppingItem';
@@ -30,12 +30,11 @@ function reconcileExpense(draft, savedExpense, previous, options) {
   const expense = draft.setDerivedFields(savedExpense, { payment_id: paymentId });
 
   if (expense.mode === 'cash' || previous?.mode === 'cash') {
-    const spendsCash = expense.mode === 'cash' && isCountedExpense(expense);
     reconcileLinkedCashEntry(
       draft,
       'expense_id',
       expense.id,
-      spendsCash ? buildSpendFields(expense) : null,
+      isCountedCashExpense(expense) ? buildSpendFields(expense) : null,
     );
   }
   if (expense.shopping_item_id) reconcileShoppingItem(draft, expense);

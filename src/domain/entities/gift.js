@@ -34,7 +34,8 @@ export const giftSchema = z
     path: ['description'],
   });
 
-function isInCashLedger(gift) {
+/** Returns whether `gift` has an unreversed entry in the cash ledger. */
+export function isInCashLedger(gift) {
   return gift.type === 'cash' && gift.is_added_to_cash && !gift.deleted_at;
 }
 

@@ -3,9 +3,10 @@
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import { ENTITY_NAMES, RULES_BY_ENTITY } from '../entities';
+import { isInCashLedger } from '../entities/gift';
 import { calculateGoldPayable, calculateGoldTotal } from '../gold';
 import { findReversal, isUnreversed } from '../ledgerEntries';
-import { isCountedExpense } from '../ledgerSums';
+import { isCountedCashExpense } from '../ledgerSums';
 import { listReferences } from './references';
 import { assertField } from './storedRecord';
 
@@ -65,12 +66,10 @@ const ASSERTIONS_BY_ENTITY = {
     assertLinkedCash(records, entry, 'funds_entry_id', isFunded);
   },
   expense(records, expense) {
-    const spendsCash = expense.mode === 'cash' && isCountedExpense(expense);
-    assertLinkedCash(records, expense, 'expense_id', spendsCash);
+    assertLinkedCash(records, expense, 'expense_id', isCountedCashExpense(expense));
   },
   gift(records, gift) {
-    const addsCash = gift.type === 'cash' && gift.is_added_to_cash && !gift.deleted_at;
-    assertLinkedCash(records, gift, 'gift_id', addsCash);
+    assertLinkedCash(records, gift, 'gift_id', isInCashLedger(gift));
   },
   gold_purchase(records, purchase) {
     assertField(purchase.total_paise === calculateGoldTotal(purchase), purchase, 'total_paise');

@@ -2,6 +2,7 @@
 
 import { listEntryFields } from '../../domain/auditLog';
 import { RULES_BY_ENTITY } from '../../domain/entities';
+import { getCashKind } from '../../domain/ledgerSums';
 import { formatRupees } from '../../domain/money';
 import i18n from '../../i18n';
 import { formatDate, formatTime } from '../../utils/dateFormats';
@@ -13,7 +14,7 @@ const FORMATTERS_BY_FIELD = {
   appearance: (appearance) => i18n.t(`categories:names.${appearance}`),
   deadline_time: formatTime,
   grams: (grams) => i18n.t('gold:grams', { grams }),
-  kind: (kind, version) => i18n.t(`cash:kinds.${version.reversed_kind ?? kind}`),
+  kind: (kind, version) => i18n.t(`cash:kinds.${getCashKind(version)}`),
   mode: formatMode,
   refund_mode: formatMode,
   sort: (index) => String(index + 1),

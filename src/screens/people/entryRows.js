@@ -1,6 +1,7 @@
 // The row of an expense, payment, cash entry or reimbursement, with the amount that it contributes.
 
 import { REVERSAL_APPEARANCE } from '../../constants/appearance';
+import { getCashKind } from '../../domain/ledgerSums';
 import i18n from '../../i18n';
 import { getRecordAppearance } from '../../utils/recordOptions';
 import { getLedgerState, summarizeRecord } from '../../utils/recordSummary';
@@ -11,7 +12,7 @@ import LedgerRow from '../money/rows/LedgerRow';
 export function renderEntryRow(records, { record, paise }) {
   const { title, subtitle } = summarizeRecord(records, record);
   const vendor = record.entity === 'payment' && records.getRecord('vendor', record.vendor_id);
-  const cashKind = record.kind && i18n.t(`people:terms.${record.reversed_kind ?? record.kind}`);
+  const cashKind = record.kind && i18n.t(`people:terms.${getCashKind(record)}`);
   const summary = {
     appearance: record.reverses_id
       ? REVERSAL_APPEARANCE

@@ -6,6 +6,7 @@ import Button from '../../../components/Button';
 import DetailCard from '../../../components/DetailCard';
 import { findCashSource } from '../../../domain/cashLedger';
 import { findReversal, isUnreversed } from '../../../domain/ledgerEntries';
+import { getCashKind } from '../../../domain/ledgerSums';
 import { formatRupees } from '../../../domain/money';
 import { joinDetails } from '../../../utils/text';
 import RecordDetailScreen from '../../shared/RecordDetailScreen';
@@ -28,7 +29,7 @@ export default function CashEntryDetailScreen({ record: entry }) {
     (entry.is_self_funded || entry.funds_entry_id) && t('ownPocket'),
     entry.kind === 'spend' && !source && t('notInBudget'),
   );
-  const isDeposit = (entry.reversed_kind ?? entry.kind) === 'deposit';
+  const isDeposit = getCashKind(entry) === 'deposit';
 
   return (
     <RecordDetailScreen

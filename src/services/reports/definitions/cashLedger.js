@@ -3,14 +3,14 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { isInRange } from '../../../domain/dateRanges';
-import { getCashEffect } from '../../../domain/ledgerSums';
+import { getCashEffect, getCashKind } from '../../../domain/ledgerSums';
 import { getRecordTitle } from '../../../utils/recordSummary';
 import { translateKey } from '../cellFormats';
 import { buildEntryRow } from './entryRows';
 
 // A reversal is a negative amount in its original's column, so each column's total is net.
 function buildCashRow(records, entry, balancePaise) {
-  const kind = entry.reversed_kind ?? entry.kind;
+  const kind = getCashKind(entry);
   const description = getRecordTitle(records, entry);
   const type = translateKey(entry.gift_id ? 'entities.gift' : `cash:kinds.${kind}`);
   return buildEntryRow(records, entry, {
