@@ -1,7 +1,8 @@
 // A category or event with its spending against its budget.
 
+import { isOverBudget } from '../domain/totals';
 import IconDisc from './IconDisc';
-import OverBudgetBadge, { isOverBudget } from './OverBudgetBadge';
+import OverBudgetBadge from './OverBudgetBadge';
 import ProgressRow from './ProgressRow';
 import { useBudgetProgress } from './useBudgetProgress';
 

@@ -2,12 +2,8 @@
 
 import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../domain/money';
+import { isOverBudget } from '../domain/totals';
 import Badge from './Badge';
-
-/** Returns whether a budget is set and `spentPaise` exceeds it. */
-export function isOverBudget(spentPaise, budgetPaise) {
-  return budgetPaise > 0 && spentPaise > budgetPaise;
-}
 
 /** Renders nothing within the budget. */
 export default function OverBudgetBadge({ spentPaise, budgetPaise }) {

@@ -20,6 +20,11 @@ export function getDueBalance(records, due) {
   };
 }
 
+/** Returns the `status` of a due's balance, or `overdue` when it is unpaid after its date. */
+export function getDatedDueStatus({ due, status }, today) {
+  return status !== 'paid' && due.due_date < today ? 'overdue' : status;
+}
+
 /** Returns `{ committedPaise, paidPaise, outstandingPaise }`; committed is the larger of contract and dues. */
 export function getVendorBalance(records, vendor) {
   const dues = records.findRecords('due', 'vendor_id', vendor.id);

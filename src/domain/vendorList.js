@@ -1,6 +1,7 @@
 // Filters and sort orders over the rows of `listVendorAccounts`.
 
 import sortBy from 'lodash/sortBy';
+import { getDatedDueStatus } from './vendorAccounts';
 
 /** Returns whether the vendor is still owed money and its next due's date is before `today`. */
 export function isVendorOverdue({ outstandingPaise, nextDueBalance }, today) {
@@ -17,7 +18,7 @@ export function listOverdueDues(accounts, today) {
   const overdueDues = accounts
     .filter((account) => isVendorOverdue(account, today))
     .flatMap(({ vendor, dueBalances }) => dueBalances.map((balance) => ({ ...balance, vendor })))
-    .filter(({ due, openPaise }) => openPaise > 0 && due.due_date < today);
+    .filter((balance) => getDatedDueStatus(balance, today) === 'overdue');
   return sortBy(overdueDues, 'due.due_date');
 }
 

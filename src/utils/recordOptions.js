@@ -2,11 +2,13 @@
 
 import sortBy from 'lodash/sortBy';
 import { CATEGORY_APPEARANCE, ENTITY_APPEARANCE } from '../constants/appearance';
+import { CATEGORY_SORT_KEYS } from '../domain/entities/category';
+import { EVENT_SORT_KEYS } from '../domain/entities/event';
 import { normalizeText } from './text';
 
 const SORT_KEYS = {
-  category: ['sort', 'created_at'],
-  event: ['date', 'created_at', 'name'],
+  category: CATEGORY_SORT_KEYS,
+  event: EVENT_SORT_KEYS,
   person: ['created_at', 'name'],
   vendor: [(vendor) => normalizeText(vendor.name)],
 };

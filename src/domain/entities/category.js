@@ -22,6 +22,8 @@ export const CATEGORY_APPEARANCES = [
   'other',
 ];
 
+export const CATEGORY_SORT_KEYS = ['sort', 'created_at'];
+
 export const categorySchema = z.object({
   name: nameSchema,
   budget_paise: nonNegativePaiseSchema,

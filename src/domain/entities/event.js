@@ -3,6 +3,8 @@
 import { z } from 'zod';
 import { allowNull, dateSchema, nameSchema, nonNegativePaiseSchema } from '../fieldSchemas';
 
+export const EVENT_SORT_KEYS = ['date', 'created_at', 'name'];
+
 export const eventSchema = z.object({
   name: nameSchema,
   date: allowNull(dateSchema),

@@ -1,7 +1,6 @@
 // Every category with its budget and spending.
 
 import { useNavigation } from '@react-navigation/native';
-import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import BudgetRow from '../../components/BudgetRow';
@@ -13,7 +12,7 @@ import StackScreen from '../../components/layout/StackScreen';
 import RecordList from '../../components/RecordList';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import { formatRupees } from '../../domain/money';
-import { listCategoryTotals } from '../../domain/totals';
+import { listCategoryTotals, sumCategoryBudgets } from '../../domain/totals';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useRecords } from '../../hooks/useWorkspace';
@@ -23,7 +22,7 @@ const ALLOCATION_KEY_BY_SIGN = { '-1': 'overAllocated', 0: 'fullyAllocated', 1: 
 function AllocationCard({ records }) {
   const { t } = useTranslation('categories');
   const budgetPaise = records.getWorkspace().budget_paise;
-  const allocatedPaise = sumBy(records.listActive('category'), 'budget_paise');
+  const allocatedPaise = sumCategoryBudgets(records);
   const unallocatedPaise = budgetPaise - allocatedPaise;
   const amounts = {
     amount: formatRupees(Math.abs(unallocatedPaise)),

@@ -8,11 +8,11 @@ import { BarChart } from 'react-native-gifted-charts';
 import { useTheme } from 'react-native-paper';
 import AppText from '../../components/AppText';
 import IconDisc from '../../components/IconDisc';
-import { isOverBudget } from '../../components/OverBudgetBadge';
 import Touchable from '../../components/Touchable';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
 import { MIN_TOUCH_SIZE, RADII, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { formatCompactRupees, formatRupees } from '../../domain/money';
+import { isOverBudget } from '../../domain/totals';
 import { getAxisStepPaise } from '../../utils/chartScale';
 
 const SECTION_COUNT = 2;

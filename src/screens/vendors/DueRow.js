@@ -7,6 +7,7 @@ import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
 import { DUE_STATUS_APPEARANCE } from '../../constants/statusAppearance';
 import { formatRupees } from '../../domain/money';
+import { getDatedDueStatus } from '../../domain/vendorAccounts';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { formatShortDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
@@ -16,7 +17,7 @@ export default function DueRow({ dueBalance, today }) {
   const { t } = useTranslation('vendors');
   const openRecord = useOpenRecord();
   const { due, openPaise, status } = dueBalance;
-  const shownStatus = status !== 'paid' && due.due_date < today ? 'overdue' : status;
+  const shownStatus = getDatedDueStatus(dueBalance, today);
   const { icon, tone } = DUE_STATUS_APPEARANCE[shownStatus];
   return (
     <ListRow

@@ -1,9 +1,14 @@
 // Budget vs actual, by category and by event.
 
-import sumBy from 'lodash/sumBy';
 import { restrictToRange } from '../../../domain/dateRanges';
 import { formatRupees } from '../../../domain/money';
-import { calculateTotals, listCategoryTotals, listEventTotals } from '../../../domain/totals';
+import {
+  calculateTotals,
+  isOverBudget,
+  listCategoryTotals,
+  listEventTotals,
+  sumCategoryBudgets,
+} from '../../../domain/totals';
 import i18n from '../../../i18n';
 import { getRecordAppearance } from '../../../utils/recordOptions';
 
@@ -23,7 +28,7 @@ function listBudgetRows(records, rangedRecords, entity) {
     .map((record) => {
       const budgetPaise = record && !record.deleted_at ? record.budget_paise : 0;
       const spentPaise = spendByRecord.get(record) ?? 0;
-      const isOverBudget = budgetPaise > 0 && spentPaise > budgetPaise;
+      const isOver = isOverBudget(spentPaise, budgetPaise);
       const color = record ? getRecordAppearance(records, record).color : 'neutral';
       return {
         record,
@@ -32,8 +37,8 @@ function listBudgetRows(records, rangedRecords, entity) {
         rangeSpentPaise: rangedSpendByRecord.get(record) ?? 0,
         spentPaise,
         remainingPaise: budgetPaise - spentPaise,
-        status: isOverBudget ? 'overBudget' : null,
-        bar: { value: spentPaise, total: budgetPaise, color: isOverBudget ? 'error' : color },
+        status: isOver ? 'overBudget' : null,
+        bar: { value: spentPaise, total: budgetPaise, color: isOver ? 'error' : color },
       };
     })
     .filter((row) => row.record || row.spentPaise !== 0 || row.rangeSpentPaise !== 0);
@@ -53,7 +58,7 @@ export function defineBudgetReport(records, { range }) {
     summedKeys: Object.keys(amountColumns),
     rows: listBudgetRows(records, rangedRecords, entity),
   }));
-  const allocatedPaise = sumBy(records.listActive('category'), 'budget_paise');
+  const allocatedPaise = sumCategoryBudgets(records);
   return {
     summary: {
       ...(range && { rangeSpentPaise: calculateTotals(rangedRecords).actualSpendPaise }),

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { isInRange } from '../../../domain/dateRanges';
 import { calculateTotals } from '../../../domain/totals';
-import { listVendorAccounts } from '../../../domain/vendorAccounts';
+import { getDatedDueStatus, listVendorAccounts } from '../../../domain/vendorAccounts';
 import { VENDOR_SORT_KEYS } from '../../../domain/vendorList';
 import i18n from '../../../i18n';
 
@@ -25,7 +25,7 @@ export function listDueRows({ vendor, dueBalances }, today) {
     amountPaise: due.amount_paise,
     paidPaise,
     openPaise,
-    status: status !== 'paid' && due.due_date < today ? 'overdue' : status,
+    status: getDatedDueStatus({ due, status }, today),
   }));
 }
 
