@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 import chunk from 'lodash/chunk';
+import { findUserPerson } from '../../src/domain/entities/person';
 import { MAX_UPLOAD_CHUNK_ITEMS } from '../../src/domain/familyLimits';
 import { LOCAL_USER_ID } from '../../src/domain/ids';
 import { calculateTotals } from '../../src/domain/totals';
@@ -50,7 +51,7 @@ export async function uploadWedding(admin, workspaceId, wedding) {
 
 /** Moves `wedding` into a new, paid workspace of the account `admin`, and returns its id. */
 export async function seedWorkspace(admin, wedding) {
-  const [owner] = wedding.records.findRecords('person', 'user_id', LOCAL_USER_ID);
+  const owner = findUserPerson(wedding.records, LOCAL_USER_ID);
   const workspaceId = await createPaidWorkspace(admin, owner.name);
   await uploadWedding(admin, workspaceId, wedding);
   return workspaceId;

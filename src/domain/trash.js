@@ -2,6 +2,8 @@
 
 import { OperationRejection } from './rejection';
 
+export const UNTRASHED_FIELDS = { deleted_at: null, deleted_by: null, deleted_with_id: null };
+
 const CHILD_RELATIONS = [
   { parentEntity: 'vendor', childEntity: 'due', field: 'vendor_id' },
   { parentEntity: 'shopping_list', childEntity: 'shopping_item', field: 'list_id' },
@@ -44,11 +46,7 @@ export function restoreRecord(draft, record) {
   if (!record.deleted_at) return;
   if (findParent(draft, record)?.deleted_at) throw new OperationRejection('parent_in_trash');
   // Children are restored before the parent's `afterSave` runs, so that it finds them in place.
-  const restored = draft.setDerivedFields(record, {
-    deleted_at: null,
-    deleted_by: null,
-    deleted_with_id: null,
-  });
+  const restored = draft.setDerivedFields(record, UNTRASHED_FIELDS);
   for (const child of listChildren(draft, record)) {
     if (child.deleted_with_id === record.id) restoreRecord(draft, child);
   }

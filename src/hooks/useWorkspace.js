@@ -4,6 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspaceStore } from '../contexts/WorkspaceContext';
+import { findUserPerson } from '../domain/entities/person';
 import { buildOperation } from '../domain/operations';
 
 /** Returns `selector(state)` of the open wedding's store. */
@@ -28,9 +29,7 @@ export function useRecords() {
 
 /** Returns the Person of the user who is using the app. */
 export function useCurrentPerson() {
-  return useWorkspace(
-    ({ records, access }) => records.findRecords('person', 'user_id', access.userId)[0] ?? null,
-  );
+  return useWorkspace(({ records, access }) => findUserPerson(records, access.userId));
 }
 
 /** Returns `submitChanges(...changes)`, which saves them as one operation. */

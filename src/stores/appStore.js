@@ -7,6 +7,7 @@ import { createStore } from 'zustand/vanilla';
 import { LOCAL_USER_ID } from '../domain/ids';
 import { buildWeddingOperation } from '../domain/weddingSetup';
 import {
+  isLocalWedding,
   isSameWedding,
   listStoredWeddings,
   readWorkspaceRecord,
@@ -14,10 +15,6 @@ import {
 } from '../services/storage/weddingCatalog';
 import { startFileCleanup } from './fileCleanup';
 import { createWorkspacePool } from './workspacePool';
-
-function isLocalWedding({ userId }) {
-  return userId === LOCAL_USER_ID;
-}
 
 function getStatus(workspaceStore) {
   if (!workspaceStore) return 'welcome';

@@ -3,6 +3,7 @@
 
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { findUserPerson } from '../domain/entities/person';
 import { LOCAL_USER_ID } from '../domain/ids';
 import { findMoveTarget } from '../domain/members';
 import { finishUpload, uploadChunks } from '../services/cloudMove/weddingUpload';
@@ -93,7 +94,7 @@ export function createCloudMoveStore(services, { appStore, sessionStore }) {
     if (unfinished) return unfinished;
 
     const { records } = getOpenStore().getState();
-    const [owner] = records.findRecords('person', 'user_id', LOCAL_USER_ID);
+    const owner = findUserPerson(records, LOCAL_USER_ID);
     const { membership } = await cloud.callFunction('createWorkspace', {
       workspace_id: createId(),
       name: records.getWorkspace().name,

@@ -1,8 +1,8 @@
 // The open workspace stores. A wedding's log allows one writer, so its users share one store.
 
 import { Mutex } from 'async-mutex';
-import { LOCAL_USER_ID } from '../domain/ids';
 import { getWeddingPrefix } from '../services/storage/storageFormat';
+import { isLocalWedding } from '../services/storage/weddingCatalog';
 import { openFamilyWorkspaceStore } from './familyWorkspaceStore';
 import { openLocalWorkspaceStore } from './localWorkspaceStore';
 
@@ -22,8 +22,9 @@ export function createWorkspacePool(services) {
       mutex.runExclusive(async () => {
         const prefix = getWeddingPrefix(wedding);
         if (!entriesByPrefix.has(prefix)) {
-          const isLocal = wedding.userId === LOCAL_USER_ID;
-          const openStore = isLocal ? openLocalWorkspaceStore : openFamilyWorkspaceStore;
+          const openStore = isLocalWedding(wedding)
+            ? openLocalWorkspaceStore
+            : openFamilyWorkspaceStore;
           const store = await openStore(services, wedding);
           entriesByPrefix.set(prefix, { store, referenceCount: 0 });
         }

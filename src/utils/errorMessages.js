@@ -1,11 +1,12 @@
 // Turns errors into sentences for the user.
 
+import { findUserPerson } from '../domain/entities/person';
 import { OperationRejection } from '../domain/rejection';
 import i18n from '../i18n';
 
 /** Returns the name of the person whose account is `userId`, or "Former member". */
 export function getActorName(records, userId) {
-  return records?.findRecords('person', 'user_id', userId)[0]?.name ?? i18n.t('formerMember');
+  return findUserPerson(records, userId)?.name ?? i18n.t('formerMember');
 }
 
 /** Describes a rejection (`{ code, details }`); `records` supplies the names that it mentions. */
@@ -13,7 +14,7 @@ export function describeRejection({ code, details }, records) {
   if (code === 'invalid_input')
     return i18n.t([`validation:${details?.message}`, 'rejections:invalid_input']);
   return i18n.t([`rejections:${code}`, 'rejections:unknown'], {
-    name: getActorName(records, details?.actor_id),
+    name: details?.actor_id && getActorName(records, details.actor_id),
   });
 }
 

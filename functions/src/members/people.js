@@ -3,8 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildAuditEntries } from '../../../src/domain/auditEntries';
 import { personSchema } from '../../../src/domain/entities/person';
-
-const UNTRASHED_FIELDS = { deleted_at: null, deleted_by: null, deleted_with_id: null };
+import { UNTRASHED_FIELDS } from '../../../src/domain/trash';
 
 /** Returns the Person records that are linked to the user of `scope`. */
 export function listLinkedPeople(scope) {

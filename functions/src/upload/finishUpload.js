@@ -1,5 +1,6 @@
 // Checks an uploaded wedding as a whole and closes the upload for good.
 
+import { findUserPerson } from '../../../src/domain/entities/person';
 import { assertWeddingIntegrity } from '../../../src/domain/integrity/weddingIntegrity';
 import RecordSet from '../../../src/domain/RecordSet';
 import { calculateTotals } from '../../../src/domain/totals';
@@ -56,7 +57,7 @@ export async function finishUpload(services, caller, input) {
 
   // A whole wedding is too large to lock, so it is read between two transactions.
   const records = await readVerifiedRecords(services, input);
-  const [ownPerson] = records.findRecords('person', 'user_id', caller.userId);
+  const ownPerson = findUserPerson(records, caller.userId);
 
   return runInWorkspace(services, caller, workspace_id, async (scope) => {
     const current = getCurrentOutput(scope, upload_id);

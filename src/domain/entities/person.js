@@ -18,3 +18,8 @@ export const personRules = {
   schema: personSchema,
   derivedDefaults: { user_id: null },
 };
+
+/** Returns the Person who is linked to the account `userId`, or null. */
+export function findUserPerson(records, userId) {
+  return records.findRecords('person', 'user_id', userId)[0] ?? null;
+}

@@ -1,9 +1,15 @@
 // Finds and removes the weddings on this device. The keys are the catalogue; there is no index.
 
 import uniqBy from 'lodash/uniqBy';
+import { LOCAL_USER_ID } from '../../domain/ids';
 import { openCommitLog } from './commitLog';
 import { classifyLogKeys } from './logReplay';
 import { getWeddingPrefix, parseWeddingKey } from './storageFormat';
+
+/** Returns whether a `{ userId, workspaceId }` descriptor names a wedding with no account. */
+export function isLocalWedding({ userId }) {
+  return userId === LOCAL_USER_ID;
+}
 
 /** Returns whether two `{ userId, workspaceId }` descriptors name the same stored wedding. */
 export function isSameWedding(first, second) {
