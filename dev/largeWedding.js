@@ -1,5 +1,6 @@
 // A seeded wedding of any size with a realistic mix of entities, built through real operations.
 
+import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import { addDays } from '../src/domain/dates';
 import { ENTITY_NAMES } from '../src/domain/entities';
@@ -163,7 +164,7 @@ function createActions(builder, random) {
 }
 
 function countRecords(records) {
-  return ENTITY_NAMES.reduce((count, entity) => count + records.getTable(entity).size, 0);
+  return sumBy(ENTITY_NAMES, (entity) => records.getTable(entity).size);
 }
 
 function createReferencedRecords(builder, actions, weddingDate) {

@@ -1,5 +1,7 @@
 // Converts between text and integer paise without floating-point arithmetic.
 
+import sumBy from 'lodash/sumBy';
+
 const DEVANAGARI_ZERO_CODE_POINT = 0x0966;
 const PAISE_DIGIT_COUNT = 2;
 const MAX_AMOUNT_TEXT_LENGTH = 64;
@@ -92,5 +94,5 @@ export function formatCompactRupees(paise) {
 
 /** Returns the sum of `amount_paise` over `records`. */
 export function sumAmounts(records) {
-  return records.reduce((totalPaise, record) => totalPaise + record.amount_paise, 0);
+  return sumBy(records, 'amount_paise');
 }

@@ -1,5 +1,6 @@
 // The defaults offered for a new wedding, and the operation that creates it.
 
+import sum from 'lodash/sum';
 import { deriveId } from './ids';
 import { buildCreateChange, buildOperation } from './operations';
 
@@ -33,7 +34,7 @@ export function suggestCategoryBudgets(budgetPaise) {
   const budgets = DEFAULT_CATEGORIES.slice(0, -1).map(
     ({ percent }) => Math.floor((budgetPaise * percent) / 10_000) * 100,
   );
-  return [...budgets, budgetPaise - budgets.reduce((totalPaise, paise) => totalPaise + paise, 0)];
+  return [...budgets, budgetPaise - sum(budgets)];
 }
 
 /** Builds the first operation of a wedding: its details, its owner, its categories and its events. */

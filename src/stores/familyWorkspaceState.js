@@ -1,5 +1,6 @@
 // Derives the state that screens read from a replica and its connection.
 
+import mapValues from 'lodash/mapValues';
 import { shallow } from 'zustand/vanilla/shallow';
 import { isLive, isOffline } from '../services/sync/connectionStore';
 import { getAccess } from '../services/sync/replica';
@@ -38,11 +39,7 @@ export function deriveWorkspaceState(previous, { replicaState, connectionState, 
     rejectedOperations: syncOps.filter(({ state }) => state === 'rejected'),
     failedUploadIds: uploadState.failedUploadIds,
   };
-  const entries = Object.entries(fields).map(([name, value]) => [
-    name,
-    keepIfEqual(previous[name], value),
-  ]);
-  return { records, ...Object.fromEntries(entries) };
+  return { records, ...mapValues(fields, (value, name) => keepIfEqual(previous[name], value)) };
 }
 
 /** Returns the `notice` that summarises a batch's `notices`; a rejection outranks a lost edit. */

@@ -8,6 +8,7 @@ import { SPACING } from '../../constants/theme';
 import { useServices } from '../../contexts/AppContext';
 import { useNotices } from '../../hooks/useNotices';
 import { shareReport } from '../../services/reports/shareReport';
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 
 const ICONS_BY_FORMAT = {
   pdf: 'file-document-outline',
@@ -29,7 +30,7 @@ export default function ExportButtons({ report, formats }) {
     isExportingRef.current = true;
     setBusyFormat(format);
     // Writing a large report blocks the thread, so the busy state renders first.
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToEventLoop();
     await shareReport(services, report, format).catch(() => showFailure(t('exportFailed')));
     isExportingRef.current = false;
     setBusyFormat(null);

@@ -1,5 +1,7 @@
 // Progress and cancellation for long work on the JavaScript thread.
 
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+
 const YIELD_INTERVAL_MS = 100;
 
 /**
@@ -14,7 +16,7 @@ export function startStage({ onProgress, signal }, stage, total) {
     completed += count;
     if (performance.now() - lastYieldMs >= YIELD_INTERVAL_MS) {
       onProgress?.({ stage, completed, total });
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
       lastYieldMs = performance.now();
     }
     if (signal?.aborted) throw new Error(`The stage ${stage} was aborted`);

@@ -93,11 +93,10 @@ export function listNewLinks(entries) {
   return [...links].filter((link) => link && !link.id);
 }
 
-/** Returns the count and totals of `entries`. Only cash gifts add to `totalPaise`. */
+/** Returns the totals of `entries`. Only cash gifts add to `totalPaise`. */
 export function summarizeEntries(entries) {
   const [moneyEntries, itemEntries] = partition(entries, ({ type = 'cash' }) => type === 'cash');
   return {
-    count: entries.length,
     itemCount: itemEntries.length,
     totalPaise: sumBy(moneyEntries, 'amountPaise'),
     advancePaise: sumBy(entries, (entry) => entry.advancePaise ?? 0),

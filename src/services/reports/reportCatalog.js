@@ -1,5 +1,6 @@
 // Builds a report from its one definition. The preview and every file format render the result.
 
+import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import i18n from '../../i18n';
 import { formatDate } from '../../utils/dateFormats';
@@ -43,7 +44,7 @@ function buildTable({ name, columns: rolesByKey, rows, summedKeys = [], totals }
     isSummed: summedKeys.includes(key),
   }));
   const titleKey = columns.find(({ role }) => role === 'title').key;
-  const sums = summedKeys.map((key) => [key, rows.reduce((sum, row) => sum + (row[key] ?? 0), 0)]);
+  const sums = summedKeys.map((key) => [key, sumBy(rows, (row) => row[key] ?? 0)]);
   const totalsRow = { [titleKey]: i18n.t('totals.total'), ...Object.fromEntries(sums), ...totals };
   return {
     name,

@@ -13,7 +13,7 @@ import MenuRow from '../../../components/MenuRow';
 import RecordList from '../../../components/RecordList';
 import RowCard from '../../../components/RowCard';
 import { DETAIL_ROUTE_BY_ENTITY } from '../../../constants/recordRoutes';
-import { RULES_BY_ENTITY } from '../../../domain/entities';
+import { ENTITY_NAMES } from '../../../domain/entities';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { useRecords, useWorkspace } from '../../../hooks/useWorkspace';
 import { getRecordAppearance } from '../../../utils/recordOptions';
@@ -24,9 +24,8 @@ import NotSavedRow from './NotSavedRow';
 import { useSyncStatus } from './useSyncStatus';
 
 function listRecordsById(records, ids) {
-  const entities = Object.keys(RULES_BY_ENTITY);
   return [...ids].flatMap((id) =>
-    entities.flatMap((entity) => records.getRecord(entity, id) ?? []),
+    ENTITY_NAMES.flatMap((entity) => records.getRecord(entity, id) ?? []),
   );
 }
 
