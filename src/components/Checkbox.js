@@ -3,7 +3,7 @@
 import IconButton from './IconButton';
 
 /** Calls `onChange` with the new state. */
-export default function Checkbox({ label, isChecked, isDisabled = false, onChange }) {
+export default function Checkbox({ label, isChecked, onChange }) {
   return (
     <IconButton
       role="checkbox"
@@ -11,7 +11,7 @@ export default function Checkbox({ label, isChecked, isDisabled = false, onChang
       label={label}
       icon={isChecked ? 'check-circle' : 'checkbox-blank-circle-outline'}
       color={isChecked ? 'primary' : 'textSecondary'}
-      disabled={isDisabled}
+
       onPress={() => onChange(!isChecked)}
     />
   );

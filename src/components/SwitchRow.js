@@ -4,7 +4,7 @@ import { Switch } from 'react-native-paper';
 import ListRow from './ListRow';
 
 /** Calls `onChange` with the new state. */
-export default function SwitchRow({ title, isOn, isDisabled, onChange, ...rowProps }) {
+export default function SwitchRow({ title, isOn, onChange, ...rowProps }) {
   return (
     <ListRow
       title={title}
@@ -13,7 +13,7 @@ export default function SwitchRow({ title, isOn, isDisabled, onChange, ...rowPro
           accessible
           aria-label={title}
           value={isOn}
-          disabled={isDisabled}
+
           onValueChange={onChange}
         />
       }

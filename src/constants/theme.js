@@ -24,7 +24,6 @@ export const BRAND_COLORS = {
   marigold: '#FF9A1F',
   turmeric: '#FFC83D',
   leaf: '#4CB872',
-  ink: '#5A4FC0',
 };
 
 const SHARED_COLORS = {

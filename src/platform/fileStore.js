@@ -10,8 +10,7 @@ function getFile(path) {
   return new File(Paths.document, path);
 }
 
-/** Deletes an expo-file-system `file`, unless it does not exist. */
-export function deleteIfExists(file) {
+function deleteIfExists(file) {
   if (file.exists) file.delete();
 }
 

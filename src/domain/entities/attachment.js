@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { allowNull, idSchema, nameSchema } from '../fieldSchemas';
 import { MAX_ATTACHMENT_BYTES } from '../limits';
 
-export const ATTACHMENT_MIME_TYPES = ['image/jpeg', 'application/pdf'];
+const ATTACHMENT_MIME_TYPES = ['image/jpeg', 'application/pdf'];
 
 const OWNER_ENTITIES = [
   'person',
@@ -23,7 +23,7 @@ const OWNER_ENTITIES = [
   'task',
 ];
 
-export const attachmentSchema = z.object({
+const attachmentSchema = z.object({
   owner_type: z.enum(OWNER_ENTITIES),
   owner_id: idSchema,
   name: nameSchema,

@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, nameSchema, positivePaiseSchema } from '../fieldSchemas';
 
-export const dueSchema = z.object({
+const dueSchema = z.object({
   vendor_id: idSchema,
   label: nameSchema,
   amount_paise: positivePaiseSchema,

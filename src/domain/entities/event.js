@@ -5,7 +5,7 @@ import { allowNull, dateSchema, nameSchema, nonNegativePaiseSchema } from '../fi
 
 export const EVENT_SORT_KEYS = ['date', 'created_at', 'name'];
 
-export const eventSchema = z.object({
+const eventSchema = z.object({
   name: nameSchema,
   date: allowNull(dateSchema),
   venue: allowNull(nameSchema),

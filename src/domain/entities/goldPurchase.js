@@ -17,7 +17,7 @@ import { calculateGoldPayable, calculateGoldTotal, GOLD_PURITIES, toMilligrams }
 import { MAX_AMOUNT_PAISE } from '../limits';
 import { trashRecord } from '../trash';
 
-export const goldPurchaseSchema = z
+const goldPurchaseSchema = z
   .object({
     item: nameSchema,
     grams: z

@@ -4,7 +4,7 @@ import pick from 'lodash/pick';
 import { z } from 'zod';
 import { allowNull, dateSchema, idSchema, noteSchema, positivePaiseSchema } from '../fieldSchemas';
 
-export const reimbursementSchema = z
+const reimbursementSchema = z
   .object({
     payer_id: idSchema,
     recipient_id: idSchema,

@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { idSchema, nameSchema } from '../fieldSchemas';
 
-export const shoppingListSchema = z.object({ name: nameSchema, category_id: idSchema });
+const shoppingListSchema = z.object({ name: nameSchema, category_id: idSchema });
 
 // An expense that a user has moved to another category stays there.
 function moveExpensesToCategory(draft, list, previous) {

@@ -5,7 +5,7 @@ import { allowNull, dateSchema, idSchema, nameSchema, noteSchema } from '../fiel
 
 export const TASK_STATUSES = ['todo', 'doing', 'done'];
 
-export const taskSchema = z
+const taskSchema = z
   .object({
     title: nameSchema,
     assignee_id: allowNull(idSchema),

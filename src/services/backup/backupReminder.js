@@ -4,7 +4,7 @@ import { weakMapMemoize } from 'reselect';
 import { countDaysBetween, toCalendarDate } from '../../domain/dates';
 import { ENTITY_NAMES } from '../../domain/entities';
 
-export const REMINDER_INTERVAL_DAYS = 14;
+const REMINDER_INTERVAL_DAYS = 14;
 
 // New records are last in a table, so the search usually ends at once.
 const hasTableChanged = weakMapMemoize(

@@ -33,8 +33,7 @@ export function isStatementMapping(mapping) {
   return 'credit' in mapping || 'direction' in mapping;
 }
 
-/** Returns the index of the sheet whose name and headers best fit `kind`. */
-export function suggestSheetIndex(kind, sheets) {
+function suggestSheetIndex(kind, sheets) {
   function scoreSheet(sheet) {
     const { score } = findHeaderRow(kind, sheet);
     return score > 0 && findKindInName(sheet.name) === kind ? score + SHEET_NAME_SCORE : score;

@@ -12,7 +12,7 @@ import { addDays, toCalendarDate, toLocalDate } from '../../domain/dates';
 const REMINDER_HOUR = 9;
 
 // iOS keeps at most 64 scheduled notifications per app.
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 function getTriggerMs(calendarDate, leadDays) {
   const triggerDate = toLocalDate(calendarDate);
