@@ -3,11 +3,10 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import Icon from '../../components/Icon';
 import IconDisc from '../../components/IconDisc';
 import ScrollScreen from '../../components/layout/ScrollScreen';
-import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
+import SelectableRow from '../../components/SelectableRow';
 import { ENTITY_APPEARANCE } from '../../constants/appearance';
 import { IMPORT_KINDS } from '../../services/import/importFields';
 import ExampleSheet from './ExampleSheet';
@@ -19,18 +18,15 @@ const LEGACY_ENCODING = 'windows-1252';
 
 function KindRow({ kind, isSelected, onPress }) {
   const { t } = useTranslation('import');
-  const radioProps = isSelected
-    ? { name: 'radiobox-marked', color: 'primary' }
-    : { name: 'radiobox-blank', color: 'textSecondary' };
   return (
-    <ListRow
+    <SelectableRow
       role="radio"
-      aria-checked={isSelected}
+      isChecked={isSelected}
       aria-label={t(`kinds.${kind}.name`)}
       leading={<IconDisc {...ENTITY_APPEARANCE[kind]} />}
       title={t(`kinds.${kind}.name`)}
       subtitle={t(`kinds.${kind}.hint`)}
-      trailing={<Icon size={24} {...radioProps} />}
+
       onPress={onPress}
     />
   );

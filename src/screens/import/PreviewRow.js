@@ -1,11 +1,10 @@
-// A row of the file as it will be saved, with its tick.
+// A row of the file as it will be saved, with its checkbox.
 
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AmountText from '../../components/AmountText';
 import Badge from '../../components/Badge';
-import Icon from '../../components/Icon';
-import ListRow from '../../components/ListRow';
+import SelectableRow from '../../components/SelectableRow';
 import { formatRupees } from '../../domain/money';
 import { formatDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
@@ -42,14 +41,11 @@ function describeWarning(t, { code, title = '', paise = 0, rowNumber }) {
 function PreviewRow({ row, kind, isSelected, onChange }) {
   const { t } = useTranslation('import');
   const { entry, warning } = row;
-  const tickProps = isSelected
-    ? { name: 'check-circle', color: 'primary' }
-    : { name: 'checkbox-blank-circle-outline', color: 'textSecondary' };
   return (
-    <ListRow
+    <SelectableRow
       role="checkbox"
-      aria-checked={isSelected}
-      leading={<Icon size={24} {...tickProps} />}
+      isChecked={isSelected}
+
       title={entry.title}
       subtitle={describeEntry(t, kind, entry)}
       trailing={
@@ -60,7 +56,7 @@ function PreviewRow({ row, kind, isSelected, onChange }) {
       onPress={() => onChange([row], !isSelected)}
     >
       {warning && <Badge tone="warning" icon="alert-outline" label={describeWarning(t, warning)} />}
-    </ListRow>
+    </SelectableRow>
   );
 }
 

@@ -5,28 +5,19 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import FieldGroup from '../../components/forms/FieldGroup';
 import { useField } from '../../components/forms/useField';
-import Icon from '../../components/Icon';
-import ListRow from '../../components/ListRow';
 import RowCard from '../../components/RowCard';
+import SelectableRow from '../../components/SelectableRow';
 import { formatRupees } from '../../domain/money';
 import { getLinkStatus, hasVendorAccount, isLinkedAmountLowered } from '../../domain/vendorBills';
 import { calculateShortfall } from '../../domain/vendorCredit';
 import { useRecords } from '../../hooks/useWorkspace';
 
-function AnswerRow({ title, isSelected, ...rowProps }) {
+function AnswerRow(rowProps) {
   return (
-    <ListRow
+    <SelectableRow
       role="radio"
-      aria-label={title}
-      aria-checked={isSelected}
+      aria-label={rowProps.title}
       accessibilityHint={rowProps.subtitle}
-      leading={
-        <Icon
-          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-          color={isSelected ? 'primary' : 'textSecondary'}
-        />
-      }
-      title={title}
       {...rowProps}
     />
   );
@@ -74,13 +65,13 @@ export default function VendorAccountField({ amountPaise, expense = null }) {
         <AnswerRow
           title={t('account.onAccount')}
           subtitle={describeShortfall(records, bill, expense, t)}
-          isSelected={value === true}
+          isChecked={value === true}
           onPress={() => setValue(true)}
         />
         <AnswerRow
           title={t('account.extra')}
           subtitle={t('account.extraHint')}
-          isSelected={value === false}
+          isChecked={value === false}
           onPress={() => setValue(false)}
         />
       </RowCard>

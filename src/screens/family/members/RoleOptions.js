@@ -3,9 +3,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import ListRow from '../../../components/ListRow';
 import RowCard from '../../../components/RowCard';
+import SelectableRow from '../../../components/SelectableRow';
 import { ROLES } from '../../../domain/permissions';
 
 /** A radio group whose `value` is a role. */
@@ -15,19 +14,12 @@ export default function RoleOptions({ value, onChange }) {
     <View role="radiogroup" aria-label={t('members.role')}>
       <RowCard>
         {ROLES.map((role) => (
-          <ListRow
+          <SelectableRow
             key={role}
             role="radio"
-            aria-checked={role === value}
+            isChecked={role === value}
             aria-label={t(`roles.${role}.label`)}
             accessibilityHint={t(`roles.${role}.description`)}
-            leading={
-              role === value ? (
-                <Icon name="radiobox-marked" size={24} color="primary" />
-              ) : (
-                <Icon name="radiobox-blank" size={24} color="textSecondary" />
-              )
-            }
             title={t(`roles.${role}.label`)}
             titleColor={role === value ? 'primary' : 'text'}
             onPress={() => onChange(role)}
@@ -35,7 +27,7 @@ export default function RoleOptions({ value, onChange }) {
             <AppText variant="caption" color="textSecondary">
               {t(`roles.${role}.description`)}
             </AppText>
-          </ListRow>
+          </SelectableRow>
         ))}
       </RowCard>
     </View>

@@ -9,34 +9,14 @@ import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import FieldGroup from '../../../components/forms/FieldGroup';
 import { useField } from '../../../components/forms/useField';
-import Icon from '../../../components/Icon';
-import ListRow from '../../../components/ListRow';
 import RowCard from '../../../components/RowCard';
+import SelectableRow from '../../../components/SelectableRow';
 import { formatRupees, sumAmounts } from '../../../domain/money';
 import { listLinkableExpenses } from '../../../domain/vendorBills';
 import { calculateVendorCredit } from '../../../domain/vendorCredit';
 import { formatShortDate } from '../../../utils/dateFormats';
 
 const PAGE_SIZE = 5;
-
-function BillRow({ expense, isChecked, onPress }) {
-  return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isChecked}
-      leading={
-        <Icon
-          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          color={isChecked ? 'primary' : 'textSecondary'}
-        />
-      }
-      title={expense.description}
-      subtitle={formatShortDate(expense.date)}
-      trailing={<AmountText paise={expense.amount_paise} />}
-      onPress={onPress}
-    />
-  );
-}
 
 /** Calls `onSelect(previousExpenses, nextExpenses)` when the checked bills change. */
 export default function PaymentBillsField({ records, onSelect }) {
@@ -57,9 +37,12 @@ export default function PaymentBillsField({ records, onSelect }) {
     <FieldGroup label={t('form.bills')} hint={t('form.billsHint')}>
       <RowCard>
         {visibleExpenses.map((expense) => (
-          <BillRow
+          <SelectableRow
             key={expense.id}
-            expense={expense}
+            role="checkbox"
+            title={expense.description}
+            subtitle={formatShortDate(expense.date)}
+            trailing={<AmountText paise={expense.amount_paise} />}
             isChecked={checkedExpenses.includes(expense)}
             onPress={() => onSelect(checkedExpenses, xor(checkedExpenses, [expense]))}
           />
