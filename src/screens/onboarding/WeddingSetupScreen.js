@@ -2,7 +2,6 @@
 
 import xor from 'lodash/xor';
 import { useTranslation } from 'react-i18next';
-import Chip from '../../components/Chip';
 import ChipRow from '../../components/ChipRow';
 import DateField from '../../components/forms/DateField';
 import FieldGroup from '../../components/forms/FieldGroup';
@@ -11,6 +10,7 @@ import FormScreen from '../../components/forms/FormScreen';
 import HeroAmountField from '../../components/forms/HeroAmountField';
 import TextField from '../../components/forms/TextField';
 import { useField } from '../../components/forms/useField';
+import ToggleChip from '../../components/ToggleChip';
 import { COMMON_EVENTS } from '../../domain/weddingSetup';
 import SetupCategories from './SetupCategories';
 import { useWeddingSetupForm } from './useWeddingSetupForm';
@@ -21,20 +21,14 @@ function EventChoices() {
   return (
     <FieldGroup label={t('eventsLabel')} hint={t('eventsHint')}>
       <ChipRow>
-        {COMMON_EVENTS.map(({ key }) => {
-          const isSelected = eventKeys.includes(key);
-          return (
-            <Chip
-              key={key}
-              role="checkbox"
-              aria-checked={isSelected}
-              icon={isSelected ? 'check' : 'plus'}
-              label={t(`events.${key}`)}
-              isSelected={isSelected}
-              onPress={() => setValue(xor(eventKeys, [key]))}
-            />
-          );
-        })}
+        {COMMON_EVENTS.map(({ key }) => (
+          <ToggleChip
+            key={key}
+            label={t(`events.${key}`)}
+            isOn={eventKeys.includes(key)}
+            onToggle={() => setValue(xor(eventKeys, [key]))}
+          />
+        ))}
       </ChipRow>
     </FieldGroup>
   );

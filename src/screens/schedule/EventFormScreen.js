@@ -1,12 +1,11 @@
 // Adds or edits a function.
 
 import { useTranslation } from 'react-i18next';
-import ChoiceChips from '../../components/ChoiceChips';
 import AmountField from '../../components/forms/AmountField';
 import DateField from '../../components/forms/DateField';
 import FormScreen from '../../components/forms/FormScreen';
+import SuggestionChips from '../../components/forms/SuggestionChips';
 import TextField from '../../components/forms/TextField';
-import { useField } from '../../components/forms/useField';
 import { COMMON_EVENTS } from '../../domain/weddingSetup';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -16,20 +15,17 @@ import { usePendingAttachments } from '../attachments/usePendingAttachments';
 
 function NameSuggestions() {
   const { t } = useTranslation('schedule');
-  const { value, setValue } = useField('name');
   const events = useWorkspace(({ records }) => records.listActive('event'));
   const usedNames = events.map(({ name }) => normalizeText(name));
-  const options = COMMON_EVENTS.map(({ key }) => t(`onboarding:events.${key}`))
-    .filter((name) => !usedNames.includes(normalizeText(name)))
-    .map((name) => ({ value: name, label: name }));
-  if (options.length === 0) return null;
+  const unusedNames = COMMON_EVENTS.map(({ key }) => t(`onboarding:events.${key}`)).filter(
+    (name) => !usedNames.includes(normalizeText(name)),
+  );
   return (
-    <ChoiceChips
+    <SuggestionChips
       isScrollable
+      name="name"
       label={t('events.suggestions')}
-      options={options}
-      value={value}
-      onChange={setValue}
+      values={unusedNames}
     />
   );
 }

@@ -2,10 +2,10 @@
 
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
-import ChoiceChips from '../../components/ChoiceChips';
 import DateField from '../../components/forms/DateField';
 import FormScreen from '../../components/forms/FormScreen';
 import HeroAmountField from '../../components/forms/HeroAmountField';
+import SuggestionChips from '../../components/forms/SuggestionChips';
 import TextField from '../../components/forms/TextField';
 import { useField } from '../../components/forms/useField';
 import { formatRupees } from '../../domain/money';
@@ -18,20 +18,6 @@ import { usePendingAttachments } from '../attachments/usePendingAttachments';
 import UnavailableScreen from '../shared/UnavailableScreen';
 
 const LABEL_KEYS = ['advance', 'instalment', 'final'];
-
-function LabelSuggestions() {
-  const { t } = useTranslation('vendors');
-  const { value, setValue } = useField('label');
-  const labels = LABEL_KEYS.map((key) => t(`due.labels.${key}`));
-  return (
-    <ChoiceChips
-      label={t('due.suggestions')}
-      options={labels.map((label) => ({ value: label, label }))}
-      value={value}
-      onChange={setValue}
-    />
-  );
-}
 
 function UnscheduledAmount({ records, vendor }) {
   const { t } = useTranslation('vendors');
@@ -73,7 +59,11 @@ export default function DueFormScreen({ record, params }) {
     >
       <DateField name="due_date" label={t('due.date')} />
       <TextField name="label" label={t('due.label')} />
-      <LabelSuggestions />
+      <SuggestionChips
+        name="label"
+        label={t('due.suggestions')}
+        values={LABEL_KEYS.map((key) => t(`due.labels.${key}`))}
+      />
       {newDueVendor && <UnscheduledAmount records={records} vendor={newDueVendor} />}
       <AttachmentField pendingAttachments={pendingAttachments} />
     </FormScreen>

@@ -4,13 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
-import ChoiceChips from '../../../components/ChoiceChips';
 import AmountField from '../../../components/forms/AmountField';
 import FieldMessage from '../../../components/forms/FieldMessage';
 import SegmentField from '../../../components/forms/SegmentField';
+import SuggestionChips from '../../../components/forms/SuggestionChips';
 import TextField from '../../../components/forms/TextField';
 import { useAmountWords } from '../../../components/forms/useAmountWords';
-import { useField } from '../../../components/forms/useField';
 import TileRow from '../../../components/TileRow';
 import { formatRupees } from '../../../domain/money';
 import { useGiftTypeOptions } from './giftTypes';
@@ -19,24 +18,6 @@ import GuestNotices from './GuestNotices';
 const CUSTOMARY_AMOUNTS_PAISE = [
   501_00, 1_100_00, 2_100_00, 5_100_00, 11_000_00, 21_000_00, 51_000_00,
 ];
-
-function AmountChips() {
-  const { t } = useTranslation('gifts');
-  const { value, setValue } = useField('amount_paise');
-  const options = CUSTOMARY_AMOUNTS_PAISE.map((paise) => ({
-    value: paise,
-    label: formatRupees(paise),
-  }));
-  return (
-    <ChoiceChips
-      isScrollable
-      label={t('usualAmounts')}
-      options={options}
-      value={value}
-      onChange={setValue}
-    />
-  );
-}
 
 /** `giftId` is the id of the gift being entered, which its own hints leave out. */
 export default function GiftFields({ giftId }) {
@@ -71,7 +52,13 @@ export default function GiftFields({ giftId }) {
         />
       </TileRow>
       {isCash ? (
-        <AmountChips />
+        <SuggestionChips
+          isScrollable
+          name="amount_paise"
+          label={t('usualAmounts')}
+          values={CUSTOMARY_AMOUNTS_PAISE}
+          formatValue={formatRupees}
+        />
       ) : (
         <TextField
           name="description"

@@ -3,10 +3,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
 import AmountField from '../../../components/forms/AmountField';
 import TileRow from '../../../components/TileRow';
+import ToggleChip from '../../../components/ToggleChip';
 import { calculateGoldGst, GOLD_GST_PERCENT } from '../../../domain/gold';
 
 function useOptionalAmount(name, initialPaise) {
@@ -19,19 +19,6 @@ function useOptionalAmount(name, initialPaise) {
   }
 
   return { isOn, onToggle: handleToggle };
-}
-
-function ToggleChip({ label, isOn, onToggle }) {
-  return (
-    <Chip
-      role="checkbox"
-      aria-checked={isOn}
-      icon={isOn ? 'check' : 'plus'}
-      label={label}
-      isSelected={isOn}
-      onPress={onToggle}
-    />
-  );
 }
 
 /** The prefilled GST follows `totalPaise` until the user types another amount. */
