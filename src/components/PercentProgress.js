@@ -5,7 +5,7 @@ import LabeledProgress from './LabeledProgress';
 
 /** `progress` runs from 0 to 1. */
 export default function PercentProgress({ label, progress }) {
-  const percent = Math.round(progress * 100);
+  const percent = Math.floor(progress * 100);
   return (
     <View
       accessible

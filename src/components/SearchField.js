@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { MIN_TOUCH_SIZE, RADII, SPACING, TYPOGRAPHY } from '../constants/theme';
+import { MIN_TOUCH_SIZE, NO_OUTLINE, RADII, SPACING, TYPOGRAPHY } from '../constants/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import { useFocusState } from './useFocusState';
@@ -64,7 +64,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     fontSize: TYPOGRAPHY.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...NO_OUTLINE,
   },
 });

@@ -7,6 +7,9 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24 };
 export const RADII = { field: 12, button: 14, card: 16, sheet: 28, pill: 999 };
 export const MIN_TOUCH_SIZE = 48;
 
+// For a text input whose frame shows the focus.
+export const NO_OUTLINE = { outlineStyle: 'solid', outlineWidth: 0 };
+
 export const TYPOGRAPHY = {
   display: { fontSize: 48, lineHeight: 58, fontWeight: '700', letterSpacing: -1 },
   headline: { fontSize: 38, lineHeight: 46, fontWeight: '700', letterSpacing: -0.8 },

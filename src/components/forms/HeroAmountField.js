@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { TYPOGRAPHY } from '../../constants/theme';
+import { NO_OUTLINE, TYPOGRAPHY } from '../../constants/theme';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import { useFittedFont } from '../useFittedFont';
@@ -60,7 +60,6 @@ const styles = StyleSheet.create({
     padding: 0,
     textAlign: 'center',
     fontWeight: TYPOGRAPHY.display.fontWeight,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...NO_OUTLINE,
   },
 });

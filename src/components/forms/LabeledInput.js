@@ -3,7 +3,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import { Pressable, StyleSheet, TextInput } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { NO_OUTLINE, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import AppText from '../AppText';
 import { useFocusState } from '../useFocusState';
 import FieldFrame from './FieldFrame';
@@ -49,15 +49,13 @@ const styles = StyleSheet.create({
   content: {
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm - 2,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...NO_OUTLINE,
   },
   input: {
     minHeight: 24,
     padding: 0,
     fontSize: TYPOGRAPHY.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...NO_OUTLINE,
   },
   filled: { fontWeight: TYPOGRAPHY.bodyStrong.fontWeight },
   multiline: { minHeight: 56, textAlignVertical: 'top' },

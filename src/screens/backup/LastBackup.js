@@ -2,8 +2,8 @@
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
+import HeroFigure from '../../components/HeroFigure';
 import { SPACING } from '../../constants/theme';
 import { toCalendarDate } from '../../domain/dates';
 import { usePermissions } from '../../hooks/usePermissions';
@@ -31,14 +31,7 @@ export default function LastBackup({ records }) {
   const date = lastBackupAt ? formatDate(toCalendarDate(lastBackupAt)) : t('never');
   return (
     <View style={styles.container}>
-      <View accessible role="group" aria-label={`${t('lastBackup')}: ${date}`}>
-        <AppText variant="caption" color="onGradient">
-          {t('lastBackup')}
-        </AppText>
-        <AppText variant="headline" color="onGradient">
-          {date}
-        </AppText>
-      </View>
+      <HeroFigure label={t('lastBackup')} text={date} variant="headline" />
       <Badge {...BADGES[status]} label={t(`status.${status}`)} />
     </View>
   );

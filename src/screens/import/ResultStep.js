@@ -9,14 +9,14 @@ import Card from '../../components/Card';
 import DetailCard from '../../components/DetailCard';
 import EmptyState from '../../components/EmptyState';
 import GradientCard from '../../components/GradientCard';
-import LabeledProgress from '../../components/LabeledProgress';
 import ScrollScreen from '../../components/layout/ScrollScreen';
+import PercentProgress from '../../components/PercentProgress';
 import { listNewLinks } from '../../services/import/importPreview';
 import ImportTotals from './ImportTotals';
 
 function ImportProgress({ run: { status, entries, savedCount, errorMessage } }) {
   const { t } = useTranslation('import');
-  const valueLabel = t('result.progress', { savedCount, rowCount: entries.length });
+  const label = t('result.progress', { savedCount, rowCount: entries.length });
   return (
     <>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
@@ -25,21 +25,8 @@ function ImportProgress({ run: { status, entries, savedCount, errorMessage } }) 
         title={t(`result.${status}.title`)}
         message={t(`result.${status}.message`)}
       />
-      <Card
-        accessible
-        role="progressbar"
-        aria-label={valueLabel}
-        aria-valuemin={0}
-        aria-valuemax={entries.length}
-        aria-valuenow={savedCount}
-      >
-        <LabeledProgress
-          color="primary"
-          value={savedCount}
-          total={entries.length}
-          valueLabel={valueLabel}
-          totalLabel={`${Math.floor((100 * savedCount) / entries.length)}%`}
-        />
+      <Card>
+        <PercentProgress label={label} progress={savedCount / entries.length} />
       </Card>
     </>
   );

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
 import HeadlineAmount from '../../components/HeadlineAmount';
+import HeroFigure from '../../components/HeroFigure';
 import Hero from '../../components/layout/Hero';
 import StackScreen from '../../components/layout/StackScreen';
 import ListSectionHeader from '../../components/ListSectionHeader';
@@ -19,20 +20,6 @@ function buildSection(table) {
   const rows = table.totals ? table.rows.concat(table.totals) : table.rows;
   const items = rows.map((row, index) => ({ id: `${table.name}/${index}`, table, row }));
   return { key: table.name, table, items };
-}
-
-function SummaryFigure({ figure }) {
-  const text = formatCell(figure, figure.value);
-  return (
-    <View accessible role="group" aria-label={`${figure.label}: ${text}`} style={styles.figure}>
-      <AppText variant="caption" color="onGradient">
-        {figure.label}
-      </AppText>
-      <AppText variant="bodyStrong" color="onGradient">
-        {text}
-      </AppText>
-    </View>
-  );
 }
 
 /** `formats` are those of `shareReport`; `children` go between the summary and the tables. */
@@ -60,7 +47,12 @@ export default function ReportPreview({ title, heroTitle, report, formats, child
             {figures.length > 0 && (
               <View style={styles.figures}>
                 {figures.map((figure) => (
-                  <SummaryFigure key={figure.key} figure={figure} />
+                  <HeroFigure
+                    key={figure.key}
+                    label={figure.label}
+                    text={formatCell(figure, figure.value)}
+                    style={styles.figure}
+                  />
                 ))}
               </View>
             )}
