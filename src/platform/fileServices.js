@@ -8,6 +8,12 @@ import { fileStore } from './fileStore';
 import { compressImage } from './imageCompression';
 import NativePdfView from './NativePdfView';
 
+// On Android a request pauses the activity even when already granted, which engages the app lock.
+async function requestCameraPermission() {
+  const { granted } = await Camera.getCameraPermissionsAsync();
+  return granted || (await Camera.requestCameraPermissionsAsync()).granted;
+}
+
 /** Returns the services of attachments, exports and backups. */
 export function createFileServices() {
   return {
@@ -18,7 +24,7 @@ export function createFileServices() {
     shareFile,
     shareStream,
     deleteStaleCacheFiles,
-    requestCameraPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+    requestCameraPermission,
     CameraView,
     PdfView: NativePdfView,
   };
