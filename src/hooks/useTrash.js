@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSheets } from '../components/sheets/SheetContext';
 import { buildDeleteChange, buildRestoreChange } from '../domain/operations';
+import { joinSentences } from '../utils/text';
 import { useNotices } from './useNotices';
 import { useSubmitChanges } from './useWorkspace';
 
@@ -19,7 +20,7 @@ export function useTrash() {
       tone: 'error',
       icon: 'trash-can-outline',
       title: t('trash.title'),
-      message: [consequence, t('trash.message')].filter(Boolean).join(' '),
+      message: joinSentences(consequence, t('trash.message')),
       confirmLabel: t('actions.trash'),
     });
     return isConfirmed && runSave(() => submitChanges(buildDeleteChange(record)), t('trash.done'));

@@ -5,6 +5,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the truthy `sentences` of a message. */
+export function joinSentences(...sentences) {
+  return sentences.filter(Boolean).join(' ');
+}
+
 /** Returns `text` without case, Latin accents or the Devanagari nukta, for comparing and searching. */
 export function normalizeText(text) {
   return text

@@ -8,14 +8,14 @@ import { useWorkspaceStore } from '../../contexts/WorkspaceContext';
 import { useNotices } from '../../hooks/useNotices';
 import { useWorkspacePreference } from '../../hooks/useSettings';
 import { shareBackup } from '../../services/backup/backupWriter';
+import { joinSentences } from '../../utils/text';
 import { useBackupTask } from './useBackupTask';
 
 function describeOmissions({ omittedAttachments, isHistoryComplete }, t) {
-  const sentences = [
+  return joinSentences(
     omittedAttachments.length > 0 && t('omitted.files', { count: omittedAttachments.length }),
     !isHistoryComplete && t('omitted.history'),
-  ];
-  return sentences.filter(Boolean).join(' ');
+  );
 }
 
 /** Returns `makeBackup({ omitsAttachments })`, its `task`, and the last file's `omissions` as text. */

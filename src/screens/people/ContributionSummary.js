@@ -10,6 +10,7 @@ import { SPACING } from '../../constants/theme';
 import { calculateContributions } from '../../domain/contributions';
 import { formatRupees } from '../../domain/money';
 import { calculateTotals } from '../../domain/totals';
+import { joinSentences } from '../../utils/text';
 import { getPersonColor, UNATTRIBUTED_APPEARANCE } from './peopleAppearance';
 
 function describeReconciliation(records, t) {
@@ -17,12 +18,11 @@ function describeReconciliation(records, t) {
   const { unbudgetedCashPaise } = calculateContributions(records);
   const describeTerm = (key, paise) =>
     t(`summary.${key}`, { amount: formatRupees(Math.abs(paise)) });
-  const terms = [
+  return joinSentences(
     describeTerm('spent', actualSpendPaise),
     unbudgetedCashPaise > 0 && describeTerm('unbudgetedCash', unbudgetedCashPaise),
     describeTerm(cashBalancePaise < 0 ? 'cashShort' : 'cashInHand', cashBalancePaise),
-  ];
-  return terms.filter(Boolean).join(' ');
+  );
 }
 
 /** The line under the bar adds up to the headline. */

@@ -15,6 +15,7 @@ import { sumEntriesByKind } from '../../domain/contributions';
 import { formatRupees } from '../../domain/money';
 import { calculateSettlement } from '../../domain/settlement';
 import { useRecords } from '../../hooks/useWorkspace';
+import { joinSentences } from '../../utils/text';
 import RecordDetailScreen from '../shared/RecordDetailScreen';
 import { renderEntryRow } from './entryRows';
 import TransferRows from './TransferRows';
@@ -67,16 +68,16 @@ export default function PersonDetailScreen({ record: person }) {
     label: t(`terms.${kind}`),
     value: paise !== 0 && formatRupees(paise),
   }));
-  const consequences = [
+  const trashConsequence = joinSentences(
     entries.length > 0 && t('trash.entries'),
     person.share_weight > 0 && t('trash.share'),
-  ];
+  );
 
   return (
     <RecordDetailScreen
       record={person}
       formRoute="PersonForm"
-      trashConsequence={consequences.filter(Boolean).join(' ')}
+      trashConsequence={trashConsequence}
       hero={
         <>
           <HeroTitle title={person.name} />

@@ -10,7 +10,7 @@ import { formatRupees } from '../../domain/money';
 import { getVendorAccount } from '../../domain/vendorAccounts';
 import { useRecords } from '../../hooks/useWorkspace';
 import { formatDate } from '../../utils/dateFormats';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, joinSentences } from '../../utils/text';
 import SpendingSections from '../money/SpendingSections';
 import RecordDetailScreen from '../shared/RecordDetailScreen';
 import PaymentSchedule from './PaymentSchedule';
@@ -20,12 +20,11 @@ import VendorContract from './VendorContract';
 
 function describeTrashConsequence({ dueBalances, outstandingPaise, paidPaise }, t) {
   const unpaidCount = dueBalances.filter(({ status }) => status !== 'paid').length;
-  const sentences = [
+  return joinSentences(
     unpaidCount > 0 && t('trash.dues', { count: unpaidCount }),
     outstandingPaise > 0 && t('trash.owed', { amount: formatRupees(outstandingPaise) }),
     paidPaise > 0 && t('trash.payments'),
-  ];
-  return sentences.filter(Boolean).join(' ');
+  );
 }
 
 /** `record` is the vendor. */

@@ -5,7 +5,6 @@ import Banner from '../../../components/Banner';
 import DetailCard from '../../../components/DetailCard';
 import { ENTITY_APPEARANCE } from '../../../constants/appearance';
 import { findLinkedCashEntry } from '../../../domain/entities/linkedCash';
-import { formatRupees } from '../../../domain/money';
 import { getLinkStatus } from '../../../domain/vendorBills';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { useRecords } from '../../../hooks/useWorkspace';
@@ -15,7 +14,7 @@ import LinkedEntries from '../details/LinkedEntries';
 import { useDetailRows } from '../details/useDetailRows';
 import { describeEntry } from '../rows/entrySummary';
 import ExpensePaymentLink from './ExpensePaymentLink';
-import { usePaymentReview } from './usePaymentReview';
+import { useExpenseTrashProps } from './useExpenseTrashProps';
 
 function OwnerBanner({ owner }) {
   const { t } = useTranslation('expenses');
@@ -34,26 +33,19 @@ export default function ExpenseDetailScreen({ record: expense }) {
   const { t } = useTranslation('expenses');
   const records = useRecords();
   const { buildLinkRow, buildPayerRows } = useDetailRows(records);
-  const closeWithPaymentReview = usePaymentReview();
   const linkStatus = getLinkStatus(records, expense);
   const cashEntry = findLinkedCashEntry(records, 'expense_id', expense.id);
   const owner =
     records.getRecord('gold_purchase', expense.gold_purchase_id) ??
     records.getRecord('shopping_item', expense.shopping_item_id);
-  const trashSentences = [
-    linkStatus === 'unlinked' && t('trash.spent', { amount: formatRupees(expense.amount_paise) }),
-    linkStatus === 'linked' && t('account.paymentsStay'),
-    cashEntry && t('trash.cash'),
-    expense.shopping_item_id && t('trash.shopping'),
-  ];
+  const trashProps = useExpenseTrashProps(records, expense, cashEntry);
 
   return (
     <RecordDetailScreen
       record={expense}
       attachmentOwner={expense.gold_purchase_id ? owner : expense}
       formRoute={expense.gold_purchase_id ? null : 'ExpenseForm'}
-      trashConsequence={trashSentences.filter(Boolean).join(' ')}
-      onTrashed={linkStatus === 'linked' ? () => closeWithPaymentReview(expense.vendor_id) : null}
+      {...trashProps}
       hero={<EntryHero summary={describeEntry(records, expense)} date={expense.date} />}
     >
       {owner && <OwnerBanner owner={owner} />}

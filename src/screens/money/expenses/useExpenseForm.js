@@ -1,10 +1,8 @@
 // The state and saving of the expense form.
 
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { buildExpenseChange, expenseFormSchema } from '../../../domain/expenseOperation';
 import { buildOperation, pickEditableFields } from '../../../domain/operations';
-import { isLinkedAmountLowered } from '../../../domain/vendorBills';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { useSubmitChanges } from '../../../hooks/useWorkspace';
@@ -37,9 +35,8 @@ function buildNewValues(records, { categoryId, eventId, vendorId }) {
 /** Returns the `form`, its `pendingAttachments` and the `buildPreview` of CashNotices. */
 export function useExpenseForm(records, expense, params) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const submitChanges = useSubmitChanges();
-  const closeWithPaymentReview = usePaymentReview();
+  const { closeBillForm } = usePaymentReview();
   const pendingAttachments = usePendingAttachments(records.getRecord('expense', params.copyId));
   const { spendingDefaults, rememberSpending } = useSpendingDefaults();
   const sourceExpense = expense ?? records.getRecord('expense', params.copyId);
@@ -50,20 +47,13 @@ export function useExpenseForm(records, expense, params) {
     if (!expense) rememberSpending(values);
   }
 
-  async function closeForm(id, values) {
-    if (!navigation.isFocused()) return;
-    if (expense && isLinkedAmountLowered(records, expense, values))
-      await closeWithPaymentReview(expense.vendor_id);
-    else navigation.goBack();
-  }
-
   const form = useSaveForm({
     schema: expenseFormSchema,
     defaultValues: sourceExpense
       ? copyExpenseValues(records, sourceExpense)
       : { ...spendingDefaults, ...buildNewValues(records, params) },
     onSave: saveExpense,
-    onSaved: closeForm,
+    onSaved: (id, values) => closeBillForm(records, expense, values),
     successMessage: t('saved'),
     hasUnsavedInput: pendingAttachments.hasFiles,
   });

@@ -6,9 +6,13 @@ import { useSheets } from '../../../components/sheets/SheetContext';
 import { useWorkspaceStore } from '../../../contexts/WorkspaceContext';
 import { formatRupees } from '../../../domain/money';
 import { getVendorBalance } from '../../../domain/vendorAccounts';
+import { isLinkedAmountLowered } from '../../../domain/vendorBills';
 import { listPaymentOptions } from '../payments/paymentOptions';
 
-/** Returns `closeWithPaymentReview(vendorId)`: it closes the screen, or replaces it with the chosen payment. */
+/**
+ * `closeWithPaymentReview(vendorId)` closes the screen, or replaces it with the chosen payment.
+ * `closeBillForm(records, expense, bill)` makes that offer only when `bill` lowers the stored `expense`.
+ */
 export function usePaymentReview() {
   const { t } = useTranslation('expenses');
   const navigation = useNavigation();
@@ -31,9 +35,18 @@ export function usePaymentReview() {
     return options.length > 1 ? chooseOption({ title: t('review.choose'), options }) : options[0];
   }
 
-  return async function closeWithPaymentReview(vendorId) {
+  async function closeWithPaymentReview(vendorId) {
     const choice = await choosePayment(vendorId);
     if (choice) navigation.replace('PaymentDetail', { id: choice.value });
     else navigation.goBack();
-  };
+  }
+
+  async function closeBillForm(records, expense, bill) {
+    if (!navigation.isFocused()) return;
+    if (expense && isLinkedAmountLowered(records, expense, bill))
+      await closeWithPaymentReview(expense.vendor_id);
+    else navigation.goBack();
+  }
+
+  return { closeWithPaymentReview, closeBillForm };
 }

@@ -6,7 +6,6 @@ import DetailCard from '../../../components/DetailCard';
 import HeroTitle from '../../../components/layout/HeroTitle';
 import { findLinkedCashEntry } from '../../../domain/entities/linkedCash';
 import { formatGrams, toMilligrams } from '../../../domain/gold';
-import { formatRupees } from '../../../domain/money';
 import { getLinkStatus } from '../../../domain/vendorBills';
 import { useRecords } from '../../../hooks/useWorkspace';
 import { formatDate } from '../../../utils/dateFormats';
@@ -14,7 +13,7 @@ import { joinDetails } from '../../../utils/text';
 import LinkedEntries from '../../money/details/LinkedEntries';
 import { useDetailRows } from '../../money/details/useDetailRows';
 import ExpensePaymentLink from '../../money/expenses/ExpensePaymentLink';
-import { usePaymentReview } from '../../money/expenses/usePaymentReview';
+import { useExpenseTrashProps } from '../../money/expenses/useExpenseTrashProps';
 import RecordDetailScreen from '../../shared/RecordDetailScreen';
 import GoldBill, { GoldBillHeadline } from './GoldBill';
 
@@ -23,24 +22,18 @@ export default function GoldDetailScreen({ record: purchase }) {
   const { t } = useTranslation('gold');
   const records = useRecords();
   const { buildLinkRow, buildPayerRows } = useDetailRows(records);
-  const closeWithPaymentReview = usePaymentReview();
   const expense = records.getRecord('expense', purchase.expense_id);
   const linkStatus = expense && getLinkStatus(records, expense);
   const isUnlinked = linkStatus === 'unlinked';
   const cashEntry = findLinkedCashEntry(records, 'expense_id', purchase.expense_id);
   const weight = t('grams', { grams: formatGrams(toMilligrams(purchase.grams)) });
-  const trashSentences = [
-    isUnlinked && t('expenses:trash.spent', { amount: formatRupees(expense.amount_paise) }),
-    linkStatus === 'linked' && t('expenses:account.paymentsStay'),
-    cashEntry && t('expenses:trash.cash'),
-  ];
+  const trashProps = useExpenseTrashProps(records, expense, cashEntry);
 
   return (
     <RecordDetailScreen
       record={purchase}
       formRoute="GoldForm"
-      trashConsequence={trashSentences.filter(Boolean).join(' ')}
-      onTrashed={linkStatus === 'linked' ? () => closeWithPaymentReview(purchase.vendor_id) : null}
+      {...trashProps}
       hero={
         <>
           <HeroTitle

@@ -1,9 +1,7 @@
 // The state and saving of the gold form.
 
-import { useNavigation } from '@react-navigation/native';
 import { calculateGoldPayable } from '../../../domain/gold';
 import { buildCreateChange, buildOperation, buildUpdateChange } from '../../../domain/operations';
-import { isLinkedAmountLowered } from '../../../domain/vendorBills';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { listSortedRecords } from '../../../utils/recordOptions';
@@ -24,8 +22,7 @@ const BLANK_PURCHASE = {
 
 /** Returns the `form`, the stored `expense` of `purchase`, and the props of SpendingFields. */
 export function useGoldForm(records, purchase) {
-  const navigation = useNavigation();
-  const closeWithPaymentReview = usePaymentReview();
+  const { closeBillForm } = usePaymentReview();
   const pendingAttachments = usePendingAttachments();
   const { spendingDefaults, rememberSpending } = useSpendingDefaults();
   const expense = records.getRecord('expense', purchase?.expense_id);
@@ -35,11 +32,8 @@ export function useGoldForm(records, purchase) {
 
   async function handleSaved(id, values) {
     if (!purchase) rememberSpending(values);
-    if (!navigation.isFocused()) return;
     const bill = { ...values, amount_paise: calculateGoldPayable(values) };
-    if (expense && isLinkedAmountLowered(records, expense, bill))
-      await closeWithPaymentReview(expense.vendor_id);
-    else navigation.goBack();
+    await closeBillForm(records, expense, bill);
   }
 
   const form = useRecordForm({
