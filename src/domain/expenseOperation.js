@@ -2,7 +2,7 @@
 
 import { expenseSchema } from './entities/expense';
 import { allowNull, noteSchema } from './fieldSchemas';
-import { buildCreateChange, buildUpdateChange } from './operations';
+import { buildSaveChange } from './operations';
 
 export const expenseFormSchema = expenseSchema.extend({ description: allowNull(noteSchema) });
 
@@ -10,6 +10,5 @@ export const expenseFormSchema = expenseSchema.extend({ description: allowNull(n
 export function buildExpenseChange(records, id, values, expense = null) {
   const description =
     values.description?.trim() || records.getRecord('category', values.category_id)?.name;
-  const fields = { ...values, description };
-  return expense ? buildUpdateChange(expense, fields) : buildCreateChange('expense', id, fields);
+  return buildSaveChange('expense', id, { ...values, description }, expense);
 }

@@ -26,6 +26,11 @@ export function buildUpdateChange(record, values, options = {}) {
   };
 }
 
+/** Builds the change that updates `record`, or when it is null creates the record `id`. */
+export function buildSaveChange(entity, id, values, record) {
+  return record ? buildUpdateChange(record, values) : buildCreateChange(entity, id, values);
+}
+
 /** Builds the change that moves `record` to the trash. */
 export function buildDeleteChange({ entity, id }) {
   return { action: 'delete', entity, id };

@@ -2,30 +2,28 @@
 
 import { useTranslation } from 'react-i18next';
 import { RULES_BY_ENTITY } from '../domain/entities';
-import { buildCreateChange, buildUpdateChange, pickEditableFields } from '../domain/operations';
+import { buildSaveChange, pickEditableFields } from '../domain/operations';
 import { useSaveForm } from './useSaveForm';
 import { useSubmitChanges } from './useWorkspace';
 
 /**
  * Edits `record`, or when it is null creates an `entity` starting from `defaultValues`.
- * `buildExtraChanges(values, recordId)` returns changes to save in the same operation.
+ * The files of `pendingAttachments` are saved in the same operation.
  * Other options are those of `useSaveForm`.
  */
 export function useRecordForm({
   entity,
   record,
   defaultValues,
-  buildExtraChanges,
+  pendingAttachments,
   ...formOptions
 }) {
   const { t } = useTranslation();
   const submitChanges = useSubmitChanges();
 
   async function saveRecord(values, newId) {
-    const change = record
-      ? buildUpdateChange(record, values)
-      : buildCreateChange(entity, newId, values);
-    await submitChanges(change, ...(buildExtraChanges?.(values, change.id) ?? []));
+    const change = buildSaveChange(entity, newId, values, record);
+    await submitChanges(change, ...(pendingAttachments?.buildChanges(entity, change.id) ?? []));
   }
 
   return useSaveForm({
@@ -33,6 +31,7 @@ export function useRecordForm({
     defaultValues: record ? pickEditableFields(entity, record) : defaultValues,
     onSave: saveRecord,
     successMessage: t('saved'),
+    hasUnsavedInput: pendingAttachments?.hasFiles,
     ...formOptions,
   });
 }

@@ -31,8 +31,7 @@ export default function ReimbursementFormScreen({ params }) {
       date: getToday(),
       note: '',
     },
-    hasUnsavedInput: pendingAttachments.hasFiles,
-    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('reimbursement', id),
+    pendingAttachments,
   });
   return (
     <FormScreen

@@ -38,8 +38,7 @@ export default function EventFormScreen({ record }) {
     entity: 'event',
     record,
     defaultValues: { name: '', date: null, venue: '', budget_paise: null },
-    hasUnsavedInput: pendingAttachments.hasFiles,
-    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('event', id),
+    pendingAttachments,
   });
   return (
     <FormScreen

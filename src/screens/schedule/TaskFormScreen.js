@@ -50,8 +50,7 @@ export default function TaskFormScreen({ record, params }) {
       event_id: params.eventId ?? null,
       note: '',
     },
-    hasUnsavedInput: pendingAttachments.hasFiles,
-    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('task', id),
+    pendingAttachments,
   });
   return (
     <FormScreen

@@ -45,8 +45,7 @@ export default function DueFormScreen({ record, params }) {
   const form = useRecordForm({
     entity: 'due',
     record,
-    hasUnsavedInput: pendingAttachments.hasFiles,
-    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('due', id),
+    pendingAttachments,
     defaultValues: { vendor_id: params.vendorId, label, amount_paise: null, due_date: null },
   });
   if (!record && !newDueVendor) return <UnavailableScreen reason="missingRecord" />;

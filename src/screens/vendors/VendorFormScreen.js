@@ -30,8 +30,7 @@ export default function VendorFormScreen({ record }) {
   const form = useRecordForm({
     entity: 'vendor',
     record,
-    hasUnsavedInput: pendingAttachments.hasFiles,
-    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('vendor', id),
+    pendingAttachments,
     defaultValues: DEFAULT_VALUES,
     onSaved: record ? undefined : (id) => navigation.replace('VendorDetail', { id }),
   });

@@ -54,8 +54,7 @@ export function useGiftForm(gift, eventId) {
     record: gift,
     schema: formSchema,
     defaultValues,
-    hasUnsavedInput: pendingAttachments.hasFiles,
-    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('gift', id),
+    pendingAttachments,
     successMessage: t('saved'),
     onSaved: gift ? undefined : startNextGift,
   });

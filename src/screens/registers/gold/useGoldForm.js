@@ -1,7 +1,7 @@
 // The state and saving of the gold form.
 
 import { calculateGoldPayable } from '../../../domain/gold';
-import { buildCreateChange, buildOperation, buildUpdateChange } from '../../../domain/operations';
+import { buildOperation, buildSaveChange } from '../../../domain/operations';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { listSortedRecords } from '../../../utils/recordOptions';
@@ -40,15 +40,10 @@ export function useGoldForm(records, purchase) {
     entity: 'gold_purchase',
     record: purchase,
     defaultValues: { ...BLANK_PURCHASE, ...spendingDefaults, category_id: category?.id ?? null },
-    hasUnsavedInput: pendingAttachments.hasFiles,
-    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('gold_purchase', id),
+    pendingAttachments,
     onSaved: handleSaved,
   });
   const buildPreview = (values) =>
-    buildOperation(
-      purchase
-        ? buildUpdateChange(purchase, values)
-        : buildCreateChange('gold_purchase', form.recordId, values),
-    );
+    buildOperation(buildSaveChange('gold_purchase', form.recordId, values, purchase));
   return { form, expense, spendingProps: { pendingAttachments, buildPreview } };
 }

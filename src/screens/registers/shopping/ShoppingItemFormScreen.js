@@ -42,8 +42,7 @@ export default function ShoppingItemFormScreen({ record, params }) {
     record,
     schema: formSchema,
     defaultValues,
-    hasUnsavedInput: pendingAttachments.hasFiles,
-    buildExtraChanges: (values, id) => pendingAttachments.buildChanges('shopping_item', id),
+    pendingAttachments,
     onSaved: handleSaved,
   });
 
