@@ -1,9 +1,9 @@
-// Runs the actions that need the server, one at a time, and words their failures.
+// Runs the actions that need the server, one at a time, and reports their failures.
 
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspaceStore } from '../contexts/WorkspaceContext';
 import { describeCloudError } from '../utils/cloudErrorMessages';
+import { useExclusiveAction } from './useExclusiveAction';
 import { useNotices } from './useNotices';
 
 /**
@@ -12,24 +12,15 @@ import { useNotices } from './useNotices';
  */
 export function useCloudAction(onFailure) {
   const { showFailure } = useNotices();
-  const [runningAction, setRunningAction] = useState(null);
-  // A ref, because the second tap of a double tap arrives before the next render.
-  const isRunningRef = useRef(false);
+  const { runAction, runningAction } = useExclusiveAction();
 
-  async function runAction(name, runTask) {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setRunningAction(name);
-    try {
-      await runTask();
-    } catch (error) {
-      (onFailure ?? showFailure)(describeCloudError(error));
-    }
-    isRunningRef.current = false;
-    setRunningAction(null);
+  async function runCloudAction(name, runTask) {
+    await runAction(name, runTask).catch((error) =>
+      (onFailure ?? showFailure)(describeCloudError(error)),
+    );
   }
 
-  return { runAction, runningAction };
+  return { runAction: runCloudAction, runningAction };
 }
 
 /** Returns `requireOnline(handler)`: a handler that gives the reason instead of running while sync is offline. */

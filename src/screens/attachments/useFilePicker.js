@@ -1,11 +1,11 @@
 // Gets files from the camera, the photo library or the file picker, and stores them.
 
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheets } from '../../components/sheets/SheetContext';
 import { useServices } from '../../contexts/AppContext';
 import { getToday } from '../../domain/dates';
 import { MAX_ATTACHMENT_BYTES } from '../../domain/limits';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useNotices } from '../../hooks/useNotices';
 import {
   AttachmentError,
@@ -42,9 +42,7 @@ export function useFilePicker() {
   const services = useServices();
   const { openSheet } = useSheets();
   const { showFailure } = useNotices();
-  const [activeSource, setActiveSource] = useState(null);
-  // A ref, because the second tap of a double tap arrives before the next render.
-  const isPickingRef = useRef(false);
+  const { runAction, runningAction: activeSource } = useExclusiveAction();
 
   async function pickFromFiles() {
     const pickedFile = await services.pickDocument({ mimeTypes: PICKABLE_MIME_TYPES });
@@ -72,20 +70,18 @@ export function useFilePicker() {
     showFailure(describePickError(error, t));
   }
 
-  async function pickFiles(source) {
-    if (isPickingRef.current) return [];
-    isPickingRef.current = true;
-    setActiveSource(source);
+  async function pickAndStoreFiles(source) {
     const files = [];
     for (const pickedFile of (await pickersBySource[source]().catch(reportError)) ?? []) {
       const name = pickedFile.name || t('photoName', { date: formatDate(getToday()) });
       const file = await storePickedFile(services, { ...pickedFile, name }).catch(reportError);
       if (file) files.push(file);
     }
-    isPickingRef.current = false;
-    setActiveSource(null);
     return files;
   }
+
+  const pickFiles = async (source) =>
+    (await runAction(source, () => pickAndStoreFiles(source))) ?? [];
 
   const sources = SOURCES.filter(({ serviceName }) => services[serviceName]).map(
     ({ value, icon }) => ({ value, icon, label: t(`sources.${value}`) }),

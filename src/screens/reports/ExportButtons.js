@@ -1,11 +1,11 @@
 // The buttons that share a report in each of its formats.
 
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import { SPACING } from '../../constants/theme';
 import { useServices } from '../../contexts/AppContext';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useNotices } from '../../hooks/useNotices';
 import { shareReport } from '../../services/reports/shareReport';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
@@ -22,18 +22,12 @@ export default function ExportButtons({ report, formats }) {
   const { t } = useTranslation('reports');
   const services = useServices();
   const { showFailure } = useNotices();
-  const [busyFormat, setBusyFormat] = useState(null);
-  const isExportingRef = useRef(false);
+  const { runAction, runningAction: busyFormat } = useExclusiveAction();
 
-  async function handleExport(format) {
-    if (isExportingRef.current) return;
-    isExportingRef.current = true;
-    setBusyFormat(format);
+  async function exportReport(format) {
     // Writing a large report blocks the thread, so the busy state renders first.
     await yieldToEventLoop();
     await shareReport(services, report, format).catch(() => showFailure(t('exportFailed')));
-    isExportingRef.current = false;
-    setBusyFormat(null);
   }
 
   return (
@@ -47,7 +41,7 @@ export default function ExportButtons({ report, formats }) {
           aria-label={t('shareAs', { formatName: t(`formats.${format}`) })}
           isBusy={busyFormat === format}
           style={styles.button}
-          onPress={() => handleExport(format)}
+          onPress={() => runAction(format, () => exportReport(format))}
         />
       ))}
     </View>

@@ -1,7 +1,6 @@
 // One trashed record: who deleted it, when, and what returns with it.
 
 import countBy from 'lodash/countBy';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -11,6 +10,7 @@ import Button from '../../components/Button';
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
 import { SPACING } from '../../constants/theme';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useTrash } from '../../hooks/useTrash';
 import { formatTimestamp } from '../../utils/dateFormats';
@@ -22,13 +22,7 @@ import { joinDetails } from '../../utils/text';
 function RestoreButton({ record, title }) {
   const { t } = useTranslation('activity');
   const { restoreFromTrash } = useTrash();
-  const [isBusy, setIsBusy] = useState(false);
-
-  async function handlePress() {
-    setIsBusy(true);
-    await restoreFromTrash(record);
-    setIsBusy(false);
-  }
+  const { runAction, runningAction } = useExclusiveAction();
 
   return (
     <Button
@@ -37,8 +31,8 @@ function RestoreButton({ record, title }) {
       icon="restore"
       label={t('common:actions.restore')}
       aria-label={t('trash.restoreRecord', { title })}
-      isBusy={isBusy}
-      onPress={handlePress}
+      isBusy={runningAction !== null}
+      onPress={() => runAction('restore', () => restoreFromTrash(record))}
     />
   );
 }

@@ -1,6 +1,5 @@
 // The two answers to a stored pair of duplicate advances.
 
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheets } from '../../../components/sheets/SheetContext';
 import { MODE_ICONS } from '../../../constants/appearance';
@@ -8,6 +7,7 @@ import { useServices } from '../../../contexts/AppContext';
 import { listCorrectionEffects } from '../../../domain/corrections';
 import { formatRupees } from '../../../domain/money';
 import { buildCreateChange, buildReverseChange } from '../../../domain/operations';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useNotices } from '../../../hooks/useNotices';
 import { useSubmitChanges } from '../../../hooks/useWorkspace';
 import { formatTimestamp } from '../../../utils/dateFormats';
@@ -39,17 +39,14 @@ export function useDuplicateResolution(records, { vendorId, advances }) {
   const { createId } = useServices();
   const { runSave } = useNotices();
   const submitChanges = useSubmitChanges();
-  const isConfirmingRef = useRef(false);
+  const { runAction } = useExclusiveAction();
 
-  async function confirmBoth() {
-    if (isConfirmingRef.current) return;
-    isConfirmingRef.current = true;
+  async function saveConfirmation() {
     const change = buildCreateChange('advance_confirmation', createId(), {
       vendor_id: vendorId,
       payment_ids: advances.flatMap(({ payments }) => payments.map(({ id }) => id)),
     });
     await runSave(() => submitChanges(change), t('duplicate.kept'));
-    isConfirmingRef.current = false;
   }
 
   async function reverseOne() {
@@ -74,5 +71,5 @@ export function useDuplicateResolution(records, { vendorId, advances }) {
     await runSave(() => submitChanges(...changes), t('correction.done'));
   }
 
-  return { confirmBoth, reverseOne };
+  return { confirmBoth: () => runAction('confirm', saveConfirmation), reverseOne };
 }
