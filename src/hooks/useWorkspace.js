@@ -27,6 +27,11 @@ export function useRecords() {
   return useSyncExternalStore(subscribeWhileFocused, () => store.getState().records);
 }
 
+/** Returns whether the open family wedding cannot reach the server. */
+export function useIsOffline() {
+  return useWorkspace(({ sync }) => sync?.state === 'offline');
+}
+
 /** Returns the Person of the user who is using the app. */
 export function useCurrentPerson() {
   return useWorkspace(({ records, access }) => findUserPerson(records, access.userId));

@@ -39,7 +39,7 @@ export default function ActivityFilters({ records, entries, filters, onChange })
           label={t(`filters.${name}`)}
           options={options}
           value={filters[name]}
-          onChange={(value) => onChange({ ...filters, [name]: value })}
+          onChange={(value) => onChange(name, value)}
         />
       ))}
     </ChipRow>

@@ -1,6 +1,6 @@
 // The activity log: who did what and when, by day.
 
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
@@ -10,6 +10,7 @@ import LoadingState from '../../components/LoadingState';
 import NoMatchState from '../../components/NoMatchState';
 import RecordList from '../../components/RecordList';
 import { listActivitySections } from '../../domain/auditLog';
+import { useFilters } from '../../hooks/useFilters';
 import { formatDayLabel } from '../../utils/dateFormats';
 import ActivityFilters from './ActivityFilters';
 import ActivityRow from './ActivityRow';
@@ -22,12 +23,12 @@ const NO_FILTERS = { actorId: null, entity: null, action: null };
 export default function ActivityScreen() {
   const { t } = useTranslation('activity');
   const { records, entries, isOffline, hasFailed, retryLoad } = useAuditEntries();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const { filters, setFilter, clearFilters } = useFilters(NO_FILTERS);
   const sections = useMemo(() => listActivitySections(entries ?? [], filters), [entries, filters]);
 
   function renderEmpty() {
     if (!entries) return !hasFailed && <LoadingState message={t('loading')} />;
-    if (entries.length > 0) return <NoMatchState onClear={() => setFilters(NO_FILTERS)} />;
+    if (entries.length > 0) return <NoMatchState onClear={clearFilters} />;
     return <EmptyState icon="history" title={t('empty.title')} message={t('empty.message')} />;
   }
 
@@ -51,7 +52,7 @@ export default function ActivityScreen() {
                 records={records}
                 entries={entries}
                 filters={filters}
-                onChange={setFilters}
+                onChange={setFilter}
               />
             )}
           </>

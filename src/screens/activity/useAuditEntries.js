@@ -2,14 +2,14 @@
 
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useRecords, useWorkspace } from '../../hooks/useWorkspace';
+import { useIsOffline, useRecords, useWorkspace } from '../../hooks/useWorkspace';
 
 /** Returns `{ records, entries, isOffline, hasFailed, retryLoad }`; `entries` is null until the first load ends. */
 export function useAuditEntries() {
   const records = useRecords();
   const isFocused = useIsFocused();
   const loadAuditEntries = useWorkspace((state) => state.loadAuditEntries);
-  const isOffline = useWorkspace(({ sync }) => sync?.state === 'offline');
+  const isOffline = useIsOffline();
   const [entries, setEntries] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
 

@@ -2,7 +2,7 @@
 
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../../contexts/AppContext';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { useIsOffline, useWorkspace } from '../../hooks/useWorkspace';
 import { locateAttachmentFile } from '../../services/attachments/fileLocation';
 
 /**
@@ -12,7 +12,7 @@ import { locateAttachmentFile } from '../../services/attachments/fileLocation';
 export function useAttachmentFile(attachment) {
   const { fileStore } = useServices();
   const downloadAttachment = useWorkspace((state) => state.downloadAttachment);
-  const isOffline = useWorkspace(({ sync }) => sync?.state === 'offline');
+  const isOffline = useIsOffline();
   const [retryCount, setRetryCount] = useState(0);
   const [result, setResult] = useState(null);
   const request = useMemo(

@@ -1,27 +1,21 @@
 // The ways off the recovery screen that leave the unreadable wedding as it is.
 
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import MenuRow from '../../components/MenuRow';
 import RowCard from '../../components/RowCard';
 import Section from '../../components/Section';
 import { useApp } from '../../hooks/useApp';
 import { useNotices } from '../../hooks/useNotices';
+import { useStoredWeddings } from '../../hooks/useStoredWeddings';
 
 /** Lists the readable weddings on this device, and offers a new one. */
 export default function OtherWeddings() {
   const { t } = useTranslation('backup');
   const navigation = useNavigation();
   const { showFailure } = useNotices();
-  const listWeddings = useApp((state) => state.listWeddings);
   const openWedding = useApp((state) => state.openWedding);
-  const [weddings, setWeddings] = useState([]);
-
-  useEffect(() => {
-    // The screen already says that storage cannot be read.
-    listWeddings().then(setWeddings, () => {});
-  }, [listWeddings]);
+  const weddings = useStoredWeddings() ?? [];
 
   return (
     <Section title={t('recovery.meanwhile')}>

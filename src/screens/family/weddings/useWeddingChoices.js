@@ -1,8 +1,7 @@
 // The weddings that can be opened: those on this device, and the account's others in the cloud.
 
-import { useEffect, useState } from 'react';
-import { useApp } from '../../../hooks/useApp';
 import { useSession } from '../../../hooks/useFamilyStores';
+import { useStoredWeddings } from '../../../hooks/useStoredWeddings';
 import { isSameWedding } from '../../../services/storage/weddingCatalog';
 
 function mergeChoices(storedChoices, memberships, userId) {
@@ -24,20 +23,7 @@ function mergeChoices(storedChoices, memberships, userId) {
 
 /** Returns `{ wedding, name, isFamily, isOpen?, role? }` rows, or null until the device has been read. */
 export function useWeddingChoices() {
-  const listWeddings = useApp((state) => state.listWeddings);
   const { account, memberships } = useSession();
-  const [storedChoices, setStoredChoices] = useState(null);
-
-  useEffect(() => {
-    let isCurrent = true;
-    // Unreadable storage must not hide the weddings in the cloud.
-    listWeddings()
-      .catch(() => [])
-      .then((choices) => isCurrent && setStoredChoices(choices));
-    return () => {
-      isCurrent = false;
-    };
-  }, [listWeddings, account]);
-
+  const storedChoices = useStoredWeddings();
   return storedChoices && mergeChoices(storedChoices, memberships ?? [], account?.userId);
 }

@@ -1,7 +1,8 @@
 // The rows, totals and filters of the Expenses or Payments list.
 
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { listSpending, sumListedPaise } from '../../../domain/spendingList';
+import { useFilters } from '../../../hooks/useFilters';
 import { useRecords } from '../../../hooks/useWorkspace';
 import { groupByDay } from '../../../utils/daySections';
 
@@ -11,9 +12,9 @@ const NO_FILTERS = {};
  * `entity` is expense or payment, and `initialFilters` are those of `listSpending`. A filtered
  * expense list also holds the matching payments, so that its total is the actual spend.
  */
-export function useSpendingList(entity, initialFilters = NO_FILTERS) {
+export function useSpendingList(entity, initialFilters) {
   const records = useRecords();
-  const [filters, setFilters] = useState(initialFilters);
+  const { filters, ...filterActions } = useFilters(NO_FILTERS, initialFilters);
   const isFiltered = Object.values(filters).some(Boolean);
 
   const contents = useMemo(() => {
@@ -39,7 +40,6 @@ export function useSpendingList(entity, initialFilters = NO_FILTERS) {
     filters,
     isFiltered,
     isEmpty: !isFiltered && contents.entries.length === 0,
-    setFilter: (field, value) => setFilters((previous) => ({ ...previous, [field]: value })),
-    clearFilters: () => setFilters(NO_FILTERS),
+    ...filterActions,
   };
 }

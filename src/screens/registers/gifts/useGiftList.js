@@ -1,7 +1,8 @@
 // The gift book's filter state and the gifts that match it.
 
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { summarizeGifts } from '../../../domain/registerTotals';
+import { useFilters } from '../../../hooks/useFilters';
 import { useRecords } from '../../../hooks/useWorkspace';
 import { groupByDay } from '../../../utils/daySections';
 import { createGiftMatcher } from '../../../utils/giftSearch';
@@ -12,7 +13,7 @@ const NO_FILTERS = { query: '', eventId: null, type: null };
 export function useGiftList() {
   const records = useRecords();
   const allGifts = records.listActive('gift');
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const { filters, ...filterActions } = useFilters(NO_FILTERS);
   // Sorted before filtering, so that typing a query sorts nothing.
   const allSections = useMemo(() => groupByDay(allGifts), [allGifts]);
   const sections = useMemo(() => {
@@ -28,7 +29,6 @@ export function useGiftList() {
     summary: summarizeGifts(gifts),
     hasGifts: allGifts.length > 0,
     filters,
-    setFilter: (name, value) => setFilters((previous) => ({ ...previous, [name]: value })),
-    clearFilters: () => setFilters(NO_FILTERS),
+    ...filterActions,
   };
 }
