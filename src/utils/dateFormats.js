@@ -31,18 +31,28 @@ export function formatShortDate(calendarDate) {
   return formatWithOptionalYear(calendarDate, 'D MMM');
 }
 
+/** "Sunday 14 February", with the year when it is not the current one. */
+export function formatLongDate(calendarDate) {
+  return formatWithOptionalYear(calendarDate, 'dddd D MMMM');
+}
+
 /** "Today", "Yesterday", "Tomorrow" or "Wed 6 Jan". */
 export function formatDayLabel(calendarDate) {
   const relativeKey = RELATIVE_DAY_KEYS[countDaysBetween(getToday(), calendarDate)];
   return relativeKey ? i18n.t(relativeKey) : formatWithOptionalYear(calendarDate, 'ddd D MMM');
 }
 
+/** Formats the local time of a timestamp: "4:00 pm". */
+export function formatLocalTime(timestamp) {
+  return formatWithPattern(timestamp, i18n.t('dates.timePattern'));
+}
+
 /** Formats an HH:mm time of day: "4:00 pm". */
 export function formatTime(time) {
-  return formatWithPattern(moment(time, 'HH:mm'), i18n.t('dates.timePattern'));
+  return formatLocalTime(moment(time, 'HH:mm'));
 }
 
 /** Formats an ISO timestamp in local time: "Wed 6 Jan, 4:00 pm". */
 export function formatTimestamp(timestamp) {
-  return `${formatDayLabel(toCalendarDate(timestamp))}, ${formatWithPattern(timestamp, i18n.t('dates.timePattern'))}`;
+  return `${formatDayLabel(toCalendarDate(timestamp))}, ${formatLocalTime(timestamp)}`;
 }

@@ -1,12 +1,13 @@
 // Describes a record of any entity in one row: a title, a subtitle and an amount.
 
 import { findCashSource } from '../domain/cashLedger';
-import { calculateGoldPayable } from '../domain/gold';
+import { calculateGoldPayable, toMilligrams } from '../domain/gold';
 import { findReversal } from '../domain/ledgerEntries';
 import { getCashKind } from '../domain/ledgerSums';
 import i18n from '../i18n';
 import { formatShortDate } from './dateFormats';
 import { joinDetails } from './text';
+import { formatWeight } from './weightText';
 
 /** Returns the name of the record `id` of `entity`, or null when there is none. */
 export function getRecordName(records, entity, id) {
@@ -64,7 +65,7 @@ function listDetails(records, record) {
     case 'payment':
       return [date, record.mode && i18n.t(`modes.${record.mode}`), record.reference];
     case 'gold_purchase':
-      return [date, i18n.t('gold:grams', { grams: record.grams }), record.purity];
+      return [date, formatWeight(toMilligrams(record.grams)), record.purity];
     case 'gift':
       return [date, record.relation, record.description];
     case 'shopping_item':

@@ -12,7 +12,7 @@ import { DETAIL_ROUTE_BY_ENTITY } from '../../constants/recordRoutes';
 import { SPACING } from '../../constants/theme';
 import { formatRupees } from '../../domain/money';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
-import { formatTimestamp, formatWithPattern } from '../../utils/dateFormats';
+import { formatLocalTime, formatTimestamp } from '../../utils/dateFormats';
 import { getActorName } from '../../utils/errorMessages';
 import { getRecordAmount } from '../../utils/recordSummary';
 import { joinDetails } from '../../utils/text';
@@ -74,9 +74,7 @@ function ActivityRow({ entry, records, isInHistory }) {
       }
       subtitle={joinDetails(
         amountPaise && formatRupees(amountPaise),
-        isInHistory
-          ? formatTimestamp(entry.at)
-          : formatWithPattern(entry.at, t('common:dates.timePattern')),
+        isInHistory ? formatTimestamp(entry.at) : formatLocalTime(entry.at),
         entry.is_derived && t('derived.label'),
       )}
       onPress={handlePress}

@@ -2,18 +2,20 @@
 
 import { listEntryFields } from '../../domain/auditLog';
 import { RULES_BY_ENTITY } from '../../domain/entities';
+import { toMilligrams } from '../../domain/gold';
 import { getCashKind } from '../../domain/ledgerSums';
 import { formatRupees } from '../../domain/money';
 import i18n from '../../i18n';
 import { formatDate, formatTime } from '../../utils/dateFormats';
 import { getRecordTitle } from '../../utils/recordSummary';
+import { formatWeight } from '../../utils/weightText';
 
 const formatMode = (mode) => i18n.t(`modes.${mode}`);
 
 const FORMATTERS_BY_FIELD = {
   appearance: (appearance) => i18n.t(`categories:names.${appearance}`),
   deadline_time: formatTime,
-  grams: (grams) => i18n.t('gold:grams', { grams }),
+  grams: (grams) => formatWeight(toMilligrams(grams)),
   kind: (kind, version) => i18n.t(`cash:kinds.${getCashKind(version)}`),
   mode: formatMode,
   refund_mode: formatMode,

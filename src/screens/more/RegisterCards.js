@@ -9,9 +9,9 @@ import IconDisc from '../../components/IconDisc';
 import TileRow from '../../components/TileRow';
 import { ENTITY_APPEARANCE } from '../../constants/appearance';
 import { SPACING } from '../../constants/theme';
-import { formatGrams } from '../../domain/gold';
 import { summarizeGold, summarizeShopping } from '../../domain/registerTotals';
 import { useRecords } from '../../hooks/useWorkspace';
+import { formatWeight } from '../../utils/weightText';
 
 const MIN_CARD_WIDTH = 84;
 
@@ -45,7 +45,7 @@ export default function RegisterCards() {
         route="Gold"
         entity="gold_purchase"
         title={t('gold')}
-        summary={milligrams > 0 && t('gold:grams', { grams: formatGrams(milligrams) })}
+        summary={milligrams > 0 && formatWeight(milligrams, t)}
       />
       <RegisterCard
         route="Shopping"

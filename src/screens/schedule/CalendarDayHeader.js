@@ -4,13 +4,8 @@ import { useTranslation } from 'react-i18next';
 import ListSectionHeader from '../../components/ListSectionHeader';
 import { sumOpenPaise } from '../../domain/calendar';
 import { formatRupees } from '../../domain/money';
-import { formatWithPattern } from '../../utils/dateFormats';
+import { formatLongDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
-
-function formatLongDate(date, today) {
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatWithPattern(date, isCurrentYear ? 'dddd D MMMM' : 'dddd D MMMM YYYY');
-}
 
 /** `day` is `{ key, items }`; `key` is its date, unless it has a `title` of its own. */
 export default function CalendarDayHeader({ day, schedule: { records, today } }) {
@@ -20,7 +15,7 @@ export default function CalendarDayHeader({ day, schedule: { records, today } })
     <ListSectionHeader
       title={
         day.title ??
-        joinDetails(day.key === today && t('common:dates.today'), formatLongDate(day.key, today))
+        joinDetails(day.key === today && t('common:dates.today'), formatLongDate(day.key))
       }
       summary={openPaise > 0 && t('calendar.dueTotal', { amount: formatRupees(openPaise) })}
     />

@@ -2,10 +2,10 @@
 
 import isNil from 'lodash/isNil';
 import memoize from 'lodash/memoize';
-import { formatGrams } from '../../domain/gold';
 import { formatRupees } from '../../domain/money';
 import i18n from '../../i18n';
 import { formatDate } from '../../utils/dateFormats';
+import { formatWeight } from '../../utils/weightText';
 
 const TYPES_BY_KEY_SUFFIX = [
   { suffix: /paise$/i, type: 'amount' },
@@ -25,7 +25,7 @@ export const translateKey = memoizePerLanguage((key) => i18n.t(key));
 
 const FORMATTERS_BY_TYPE = {
   amount: formatRupees,
-  weight: (milligrams) => i18n.t('gold:grams', { grams: formatGrams(milligrams) }),
+  weight: formatWeight,
   count: String,
   date: memoizePerLanguage(formatDate),
   status: memoizePerLanguage((status) =>

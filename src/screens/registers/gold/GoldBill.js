@@ -8,13 +8,9 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import HeadlineAmount from '../../../components/HeadlineAmount';
 import { SPACING } from '../../../constants/theme';
-import {
-  calculateGoldPayable,
-  calculateGoldTotal,
-  formatGrams,
-  toMilligrams,
-} from '../../../domain/gold';
+import { calculateGoldPayable, calculateGoldTotal, toMilligrams } from '../../../domain/gold';
 import { formatRupees } from '../../../domain/money';
+import { formatWeight } from '../../../utils/weightText';
 
 function hasAdjustments(bill) {
   return bill.tax_paise > 0 || bill.exchange_paise > 0;
@@ -58,7 +54,7 @@ export function GoldBillHeadline({ bill, ...headlineProps }) {
 export default function GoldBill({ bill }) {
   const { t } = useTranslation('gold');
   const totalPaise = calculateGoldTotal(bill);
-  const weight = t('grams', { grams: formatGrams(toMilligrams(bill.grams)) });
+  const weight = formatWeight(toMilligrams(bill.grams), t);
   return (
     <Card style={styles.card}>
       <BillLine

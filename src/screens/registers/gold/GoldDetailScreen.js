@@ -5,11 +5,12 @@ import Banner from '../../../components/Banner';
 import DetailCard from '../../../components/DetailCard';
 import HeroTitle from '../../../components/layout/HeroTitle';
 import { findLinkedCashEntry } from '../../../domain/entities/linkedCash';
-import { formatGrams, toMilligrams } from '../../../domain/gold';
+import { toMilligrams } from '../../../domain/gold';
 import { getLinkStatus } from '../../../domain/vendorBills';
 import { useRecords } from '../../../hooks/useWorkspace';
 import { formatDate } from '../../../utils/dateFormats';
 import { joinDetails } from '../../../utils/text';
+import { formatWeight } from '../../../utils/weightText';
 import LinkedEntries from '../../money/details/LinkedEntries';
 import { useDetailRows } from '../../money/details/useDetailRows';
 import ExpensePaymentLink from '../../money/expenses/ExpensePaymentLink';
@@ -26,7 +27,7 @@ export default function GoldDetailScreen({ record: purchase }) {
   const linkStatus = expense && getLinkStatus(records, expense);
   const isUnlinked = linkStatus === 'unlinked';
   const cashEntry = findLinkedCashEntry(records, 'expense_id', purchase.expense_id);
-  const weight = t('grams', { grams: formatGrams(toMilligrams(purchase.grams)) });
+  const weight = formatWeight(toMilligrams(purchase.grams), t);
   const trashProps = useExpenseTrashProps(records, expense, cashEntry);
 
   return (

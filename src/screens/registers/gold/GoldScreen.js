@@ -1,7 +1,6 @@
 // The gold register: total value, grams by purity, and every purchase.
 
 import { useNavigation } from '@react-navigation/native';
-import orderBy from 'lodash/orderBy';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,13 +12,15 @@ import IconDisc from '../../../components/IconDisc';
 import ListRow from '../../../components/ListRow';
 import { ENTITY_APPEARANCE } from '../../../constants/appearance';
 import { SPACING } from '../../../constants/theme';
-import { formatGrams, toMilligrams } from '../../../domain/gold';
+import { toMilligrams } from '../../../domain/gold';
 import { formatRupees } from '../../../domain/money';
 import { summarizeGold } from '../../../domain/registerTotals';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { useRecords } from '../../../hooks/useWorkspace';
 import { formatShortDate } from '../../../utils/dateFormats';
+import { sortNewestFirst } from '../../../utils/daySections';
 import { joinDetails } from '../../../utils/text';
+import { formatWeight } from '../../../utils/weightText';
 import PendingBadge from '../../family/PendingBadge';
 import LedgerEmptyState from '../../money/lists/LedgerEmptyState';
 import RegisterScreen from '../RegisterScreen';
@@ -27,7 +28,7 @@ import RegisterScreen from '../RegisterScreen';
 const PurchaseRow = memo(function PurchaseRow({ purchase, jeweller }) {
   const { t } = useTranslation('gold');
   const openRecord = useOpenRecord();
-  const weight = t('grams', { grams: formatGrams(toMilligrams(purchase.grams)) });
+  const weight = formatWeight(toMilligrams(purchase.grams), t);
   return (
     <ListRow
       leading={<IconDisc {...ENTITY_APPEARANCE.gold_purchase} />}
@@ -55,7 +56,7 @@ const PurchaseRow = memo(function PurchaseRow({ purchase, jeweller }) {
 
 function PurityCard({ purity, milligrams }) {
   const { t } = useTranslation('gold');
-  const weight = t('grams', { grams: formatGrams(milligrams) });
+  const weight = formatWeight(milligrams, t);
   return (
     <Card accessible role="group" aria-label={`${purity}: ${weight}`} style={styles.purityCard}>
       <AppText variant="captionStrong" color="warning">
@@ -73,7 +74,7 @@ function GoldTotals({ milligrams, totalPaise, payablePaise }) {
   return (
     <View>
       <HeadlineAmount
-        label={joinDetails(t('totalValue'), t('grams', { grams: formatGrams(milligrams) }))}
+        label={joinDetails(t('totalValue'), formatWeight(milligrams, t))}
         paise={totalPaise}
         color="onGradientAccent"
       />
@@ -92,10 +93,7 @@ export default function GoldScreen() {
   const navigation = useNavigation();
   const records = useRecords();
   const activePurchases = records.listActive('gold_purchase');
-  const purchases = useMemo(
-    () => orderBy(activePurchases, ['date', 'created_at'], ['desc', 'desc']),
-    [activePurchases],
-  );
+  const purchases = useMemo(() => sortNewestFirst(activePurchases), [activePurchases]);
   const summary = summarizeGold(activePurchases);
   const handleAdd = () => navigation.navigate('GoldForm');
   return (
