@@ -41,6 +41,8 @@ export const ENTITY_APPEARANCE = {
 
 export const REVERSAL_APPEARANCE = { icon: 'undo-variant', color: 'neutral' };
 
+export const NONE_APPEARANCE = { icon: 'minus', color: 'neutral' };
+
 export const MODE_ICONS = {
   cash: 'cash',
   upi: 'cellphone',

@@ -1,5 +1,6 @@
-// The route that opens each kind of record; every one takes an `id` parameter.
+// The routes that open and create records.
 
+// Each takes an `id` parameter.
 export const DETAIL_ROUTE_BY_ENTITY = {
   person: 'PersonDetail',
   category: 'CategoryDetail',
@@ -16,4 +17,11 @@ export const DETAIL_ROUTE_BY_ENTITY = {
   gift: 'GiftDetail',
   task: 'TaskDetail',
   attachment: 'AttachmentViewer',
+};
+
+export const FORM_ROUTE_BY_ENTITY = {
+  expense: 'ExpenseForm',
+  payment: 'PaymentForm',
+  cash_entry: 'CashForm',
+  gift: 'GiftForm',
 };

@@ -2,6 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { useSheets } from '../components/sheets/SheetContext';
+import { NONE_APPEARANCE } from '../constants/appearance';
 import { useServices } from '../contexts/AppContext';
 import { useWorkspaceStore } from '../contexts/WorkspaceContext';
 import { buildCreateChange } from '../domain/operations';
@@ -17,15 +18,9 @@ export function useRecordPicker() {
   const { askText, chooseOption } = useSheets();
   const { createId } = useServices();
   const { runSave } = useNotices();
-  const { canEdit, canEditWedding } = usePermissions();
+  const { canEditEntity } = usePermissions();
   const store = useWorkspaceStore();
   const submitChanges = useSubmitChanges();
-  const canCreate = {
-    vendor: canEdit,
-    person: canEdit,
-    event: canEditWedding,
-    category: canEditWedding,
-  };
 
   async function createRecord(entity, suggestedName) {
     const name = await askText({
@@ -55,7 +50,7 @@ export function useRecordPicker() {
     entity,
     { title = t(`entities.${entity}`), selectedId = null, isOptional } = {},
   ) {
-    const noneOption = { value: null, label: t('none'), icon: 'minus', color: 'neutral' };
+    const noneOption = { value: null, label: t('none'), ...NONE_APPEARANCE };
     const choice = await chooseOption({
       title,
       options: [
@@ -63,7 +58,7 @@ export function useRecordPicker() {
         ...listRecordOptions(store.getState().records, entity),
       ],
       selectedValue: selectedId,
-      createLabel: canCreate[entity] && t(`create.${entity}`),
+      createLabel: canEditEntity(entity) && t(`create.${entity}`),
     });
     return choice?.isCreate ? createRecord(entity, choice.query) : choice;
   }

@@ -30,7 +30,6 @@ export default function CategoryDetailScreen({ record: category }) {
     <RecordDetailScreen
       record={category}
       formRoute="CategoryForm"
-      isAdminOnly
       trashConsequence={t('trashConsequence')}
       hero={
         <BudgetHero

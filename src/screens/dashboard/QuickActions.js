@@ -5,14 +5,10 @@ import { useTranslation } from 'react-i18next';
 import Tile from '../../components/Tile';
 import TileRow from '../../components/TileRow';
 import { ENTITY_APPEARANCE } from '../../constants/appearance';
+import { FORM_ROUTE_BY_ENTITY } from '../../constants/recordRoutes';
 import { usePermissions } from '../../hooks/usePermissions';
 
-const FORM_ROUTE_BY_ENTITY = {
-  expense: 'ExpenseForm',
-  payment: 'PaymentForm',
-  cash_entry: 'CashForm',
-  gift: 'GiftForm',
-};
+const QUICK_ENTITIES = ['expense', 'payment', 'cash_entry', 'gift'];
 
 /** Renders nothing for a Viewer. */
 export default function QuickActions() {
@@ -22,13 +18,13 @@ export default function QuickActions() {
 
   return (
     <TileRow>
-      {Object.entries(FORM_ROUTE_BY_ENTITY).map(([entity, route]) => (
+      {QUICK_ENTITIES.map((entity) => (
         <Tile
           key={entity}
           {...ENTITY_APPEARANCE[entity]}
           label={t(`quick.${entity}`)}
           aria-label={t(`add.${entity}`)}
-          onPress={() => navigation.navigate(route)}
+          onPress={() => navigation.navigate(FORM_ROUTE_BY_ENTITY[entity])}
         />
       ))}
     </TileRow>

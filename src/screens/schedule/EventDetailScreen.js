@@ -26,7 +26,6 @@ export default function EventDetailScreen({ record: event }) {
     <RecordDetailScreen
       record={event}
       formRoute="EventForm"
-      isAdminOnly
       trashConsequence={t('events.trashConsequence')}
       hero={
         <BudgetHero

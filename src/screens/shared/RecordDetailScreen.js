@@ -16,7 +16,6 @@ import TrashedBanner from './TrashedBanner';
  * Takes the props of ScrollScreen, and ends with the record's attachments and history.
  *
  * @param props.formRoute The route that edits the record; omit it for a ledger entry, which has no actions.
- * @param props.isAdminOnly True for the records that only an Admin edits.
  * @param props.trashConsequence What trashing does to totals, cash or the calendar.
  * @param props.onTrashed Runs after trashing; by default the screen closes.
  * @param props.attachmentOwner The linked record that holds this record's attachments.
@@ -25,7 +24,6 @@ import TrashedBanner from './TrashedBanner';
 export default function RecordDetailScreen({
   record,
   formRoute,
-  isAdminOnly,
   trashConsequence,
   onTrashed,
   attachmentOwner = record,
@@ -37,10 +35,9 @@ export default function RecordDetailScreen({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { canEdit, canEditWedding } = usePermissions();
+  const { canEdit, canEditEntity } = usePermissions();
   const { confirmAndTrash } = useTrash();
-  const isEditable =
-    (isAdminOnly ? canEditWedding : canEdit) && Boolean(formRoute) && !record.deleted_at;
+  const isEditable = canEditEntity(record.entity) && Boolean(formRoute) && !record.deleted_at;
 
   async function handleTrash() {
     if (await confirmAndTrash(record, trashConsequence)) (onTrashed ?? navigation.goBack)();

@@ -6,6 +6,7 @@ import Banner from '../../../components/Banner';
 import FieldMessage from '../../../components/forms/FieldMessage';
 import FormScreen from '../../../components/forms/FormScreen';
 import { useSheets } from '../../../components/sheets/SheetContext';
+import { FORM_ROUTE_BY_ENTITY } from '../../../constants/recordRoutes';
 import {
   correctionFormSchema,
   findRecordToReenter,
@@ -19,12 +20,6 @@ import { getRecordTitle } from '../../../utils/recordSummary';
 import EntryHero from '../details/EntryHero';
 import ReasonField from './ReasonField';
 import TotalsPreview from './TotalsPreview';
-
-const FORM_ROUTE_BY_ENTITY = {
-  payment: 'PaymentForm',
-  expense: 'ExpenseForm',
-  cash_entry: 'CashForm',
-};
 
 /** `record` is the payment, cash entry or reimbursement to reverse. */
 export default function CorrectionScreen({ record: entry }) {

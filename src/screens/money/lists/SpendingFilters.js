@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import ChipRow from '../../../components/ChipRow';
 import FilterChip from '../../../components/FilterChip';
 import { useModeOptions } from '../../../components/forms/ModeField';
+import { NONE_APPEARANCE } from '../../../constants/appearance';
 import { NONE_FILTER_VALUE } from '../../../domain/spendingList';
 import { getRecordAppearance, listRecordOptions } from '../../../utils/recordOptions';
 
@@ -44,8 +45,7 @@ export default function SpendingFilters({
       noneLabelKey && {
         value: NONE_FILTER_VALUE,
         label: t(noneLabelKey),
-        icon: 'minus',
-        color: 'neutral',
+        ...NONE_APPEARANCE,
       },
     ].filter(Boolean);
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ChipRow from '../../../components/ChipRow';
 import FilterChip from '../../../components/FilterChip';
 import SearchField from '../../../components/SearchField';
+import { NONE_APPEARANCE } from '../../../constants/appearance';
 import { NONE_FILTER_VALUE } from '../../../domain/spendingList';
 import { listRecordOptions } from '../../../utils/recordOptions';
 import { useGiftTypeOptions } from './giftTypes';
@@ -15,8 +16,7 @@ export default function GiftFilters({ giftList: { records, filters, setFilter } 
   const noEventOption = {
     value: NONE_FILTER_VALUE,
     label: t('common:noEvent'),
-    icon: 'minus',
-    color: 'neutral',
+    ...NONE_APPEARANCE,
   };
   return (
     <>
