@@ -10,8 +10,8 @@ import { findReversal } from '../../domain/ledgerEntries';
 import { useRecords } from '../../hooks/useWorkspace';
 import { getRecordTitle } from '../../utils/recordSummary';
 import EntryHero from '../money/details/EntryHero';
-import { useDetailRows } from '../money/details/useDetailRows';
 import RecordDetailScreen from '../shared/RecordDetailScreen';
+import { useDetailRows } from '../shared/useDetailRows';
 import { renderEntryRow } from './entryRows';
 
 /** `record` is the reimbursement. */

@@ -7,10 +7,10 @@ import ChoiceChips from '../../components/ChoiceChips';
 import DetailCard from '../../components/DetailCard';
 import HeroTitle from '../../components/layout/HeroTitle';
 import { isTaskOverdue } from '../../domain/taskList';
-import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { formatDate, formatTime } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 import RecordDetailScreen from '../shared/RecordDetailScreen';
+import { useDetailRows } from '../shared/useDetailRows';
 import LateBadge from './LateBadge';
 import { useSaveTaskStatus } from './useSaveTaskStatus';
 import { useSchedule } from './useSchedule';
@@ -19,12 +19,11 @@ import { useTaskStatusOptions } from './useTaskStatusOptions';
 /** `record` is the task. */
 export default function TaskDetailScreen({ record: task }) {
   const { t } = useTranslation('schedule');
-  const openRecord = useOpenRecord();
   const { records, today, overdueCutoff, canEdit } = useSchedule();
   const saveStatus = useSaveTaskStatus(task);
   const statusOptions = useTaskStatusOptions();
-  const assignee = records.getRecord('person', task.assignee_id);
-  const event = records.getRecord('event', task.event_id);
+  const { buildLinkRow } = useDetailRows(records);
+  const assigneeLabel = t('tasks.fields.assignee');
   const isEditable = canEdit && !task.deleted_at;
   const deadlineText = task.deadline
     ? joinDetails(formatDate(task.deadline), task.deadline_time && formatTime(task.deadline_time))
@@ -62,17 +61,11 @@ export default function TaskDetailScreen({ record: task }) {
       <DetailCard
         rows={[
           { label: t('tasks.fields.status'), value: !isEditable && t(`taskStatus.${task.status}`) },
-          {
-            label: t('tasks.fields.assignee'),
-            value: assignee?.name ?? t('tasks.unassigned'),
-            onPress: assignee ? () => openRecord(assignee) : undefined,
-          },
+          task.assignee_id
+            ? buildLinkRow('person', task.assignee_id, assigneeLabel)
+            : { label: assigneeLabel, value: t('tasks.unassigned') },
           { label: t('tasks.fields.deadline'), value: deadlineText },
-          {
-            label: t('common:entities.event'),
-            value: event?.name,
-            onPress: () => openRecord(event),
-          },
+          buildLinkRow('event', task.event_id),
           { label: t('common:fields.note'), value: task.note },
         ]}
       />

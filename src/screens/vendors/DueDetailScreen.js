@@ -8,19 +8,19 @@ import HeadlineAmount from '../../components/HeadlineAmount';
 import LabeledProgress from '../../components/LabeledProgress';
 import HeroTitle from '../../components/layout/HeroTitle';
 import { getDueBalance } from '../../domain/vendorAccounts';
-import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { useRecords } from '../../hooks/useWorkspace';
 import { formatDate } from '../../utils/dateFormats';
 import SpendingSections from '../money/SpendingSections';
 import RecordDetailScreen from '../shared/RecordDetailScreen';
+import { useDetailRows } from '../shared/useDetailRows';
 import { usePaidProgress } from './usePaidProgress';
 
 /** `record` is the due. */
 export default function DueDetailScreen({ record: due }) {
   const { t } = useTranslation('vendors');
   const navigation = useNavigation();
-  const openRecord = useOpenRecord();
   const records = useRecords();
+  const { buildLinkRow } = useDetailRows(records);
   const vendor = records.getRecord('vendor', due.vendor_id);
   const { paidPaise, openPaise, status } = getDueBalance(records, due);
   const progress = usePaidProgress(paidPaise, due.amount_paise);
@@ -43,11 +43,7 @@ export default function DueDetailScreen({ record: due }) {
     >
       <DetailCard
         rows={[
-          {
-            label: t('common:entities.vendor'),
-            value: vendor.name,
-            onPress: () => openRecord(vendor),
-          },
+          buildLinkRow('vendor', vendor.id),
           { label: t('due.date'), value: formatDate(due.due_date) },
           { label: t('due.status'), value: t(`common:dueStatus.${status}`) },
         ]}

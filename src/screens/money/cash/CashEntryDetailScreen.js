@@ -10,9 +10,9 @@ import { getCashKind } from '../../../domain/ledgerSums';
 import { formatRupees } from '../../../domain/money';
 import { joinDetails } from '../../../utils/text';
 import RecordDetailScreen from '../../shared/RecordDetailScreen';
+import { useDetailRows } from '../../shared/useDetailRows';
 import EntryHero from '../details/EntryHero';
 import LinkedEntries from '../details/LinkedEntries';
-import { useDetailRows } from '../details/useDetailRows';
 import { describeEntry } from '../rows/entrySummary';
 import { useCashLedger } from './useCashLedger';
 

@@ -11,9 +11,9 @@ import { formatRupees } from '../../../domain/money';
 import { tracePayment } from '../../../domain/refunds';
 import { useRecords } from '../../../hooks/useWorkspace';
 import RecordDetailScreen from '../../shared/RecordDetailScreen';
+import { useDetailRows } from '../../shared/useDetailRows';
 import EntryHero from '../details/EntryHero';
 import LinkedEntries from '../details/LinkedEntries';
-import { useDetailRows } from '../details/useDetailRows';
 import { describeEntry } from '../rows/entrySummary';
 
 function PaymentActions({ id }) {

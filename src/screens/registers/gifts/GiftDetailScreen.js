@@ -15,13 +15,15 @@ import { formatDate, formatShortDate } from '../../../utils/dateFormats';
 import { listGuestGifts, listLatestGifts } from '../../../utils/giftSearch';
 import LargeCashNotice from '../../money/LargeCashNotice';
 import RecordDetailScreen from '../../shared/RecordDetailScreen';
+import { useDetailRows } from '../../shared/useDetailRows';
 import GiftRow from './GiftRow';
 
 const MAX_OTHER_GIFT_COUNT = 10;
 
-function GiftDetails({ gift, event, cashEntry }) {
+function GiftDetails({ records, gift, cashEntry }) {
   const { t } = useTranslation('gifts');
   const openRecord = useOpenRecord();
+  const { buildLinkRow } = useDetailRows(records);
   const cashRows = [
     {
       label: t('common:totals.cashInHand'),
@@ -39,7 +41,7 @@ function GiftDetails({ gift, event, cashEntry }) {
       rows={[
         { label: t('fields.type'), value: t(`types.${gift.type}`) },
         ...(gift.type === 'cash' ? cashRows : nonCashRows),
-        { label: t('common:entities.event'), value: event?.name, onPress: () => openRecord(event) },
+        buildLinkRow('event', gift.event_id),
         { label: t('common:fields.date'), value: formatDate(gift.date) },
       ]}
     />
@@ -74,11 +76,7 @@ export default function GiftDetailScreen({ record: gift }) {
       }
     >
       {hasLargeGuestCash(guestGifts) && <LargeCashNotice name={gift.guest} />}
-      <GiftDetails
-        gift={gift}
-        event={records.getRecord('event', gift.event_id)}
-        cashEntry={cashEntry}
-      />
+      <GiftDetails records={records} gift={gift} cashEntry={cashEntry} />
       {otherGifts.length > 0 && (
         <Section title={t('sameGuest')}>
           <RowCard>

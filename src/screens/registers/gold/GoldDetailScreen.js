@@ -12,10 +12,10 @@ import { formatDate } from '../../../utils/dateFormats';
 import { joinDetails } from '../../../utils/text';
 import { formatWeight } from '../../../utils/weightText';
 import LinkedEntries from '../../money/details/LinkedEntries';
-import { useDetailRows } from '../../money/details/useDetailRows';
 import ExpensePaymentLink from '../../money/expenses/ExpensePaymentLink';
 import { useExpenseTrashProps } from '../../money/expenses/useExpenseTrashProps';
 import RecordDetailScreen from '../../shared/RecordDetailScreen';
+import { useDetailRows } from '../../shared/useDetailRows';
 import GoldBill, { GoldBillHeadline } from './GoldBill';
 
 /** `record` is the purchase. */

@@ -10,8 +10,8 @@ import { formatRupees } from '../../../domain/money';
 import { useRecords } from '../../../hooks/useWorkspace';
 import { joinDetails } from '../../../utils/text';
 import LinkedEntries from '../../money/details/LinkedEntries';
-import { useDetailRows } from '../../money/details/useDetailRows';
 import RecordDetailScreen from '../../shared/RecordDetailScreen';
+import { useDetailRows } from '../../shared/useDetailRows';
 import { describeVariance } from './shoppingText';
 import { useSetBought } from './useSetBought';
 

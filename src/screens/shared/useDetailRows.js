@@ -1,10 +1,10 @@
 // The DetailCard rows that expenses, payments and cash entries share.
 
 import { useTranslation } from 'react-i18next';
-import { isSelfFunded } from '../../../domain/entities/linkedCash';
-import { useOpenRecord } from '../../../hooks/useOpenRecord';
-import { getRecordTitle } from '../../../utils/recordSummary';
-import { joinDetails } from '../../../utils/text';
+import { isSelfFunded } from '../../domain/entities/linkedCash';
+import { useOpenRecord } from '../../hooks/useOpenRecord';
+import { getRecordTitle } from '../../utils/recordSummary';
+import { joinDetails } from '../../utils/text';
 
 /** Returns `buildLinkRow(entity, id, label?)`, a row that opens that record, and `buildPayerRows(entry)`. */
 export function useDetailRows(records) {
