@@ -18,4 +18,5 @@ export const REPORT_STATUS_APPEARANCE = {
   reversal: { icon: REVERSAL_APPEARANCE.icon, tone: 'neutral' },
   refunded: { icon: 'cash-refund', tone: 'neutral' },
   refund: { icon: 'cash-refund', tone: 'success' },
+  retained: { icon: 'cash-refund', tone: 'neutral' },
 };
