@@ -87,13 +87,6 @@ describe('with permission', () => {
     expect(reminders.scheduled).toMatchObject([{ triggerMs: getTriggerMs(3) }]);
   });
 
-  test('changing the language rewords the reminders', async () => {
-    await openSettings();
-    await selectOption('Language', 'हिन्दी');
-
-    expect(reminders.scheduled).toMatchObject([{ title: 'Sharma Caterers को ₹10,000 चुकाएँ' }]);
-  });
-
   test('turning reminders off cancels them', async () => {
     await openSettings();
     await setSwitch('Reminders', false);

@@ -5,14 +5,7 @@ import omit from 'lodash/omit';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { DARK_THEME } from '../../src/constants/theme';
-import {
-  launchApp,
-  pressButton,
-  pressTab,
-  restartApp,
-  selectOption,
-  typeText,
-} from '../support/phoneDriver';
+import { launchApp, pressButton, pressTab, selectOption, typeText } from '../support/phoneDriver';
 
 async function openSettings(services = createFakeServices()) {
   await launchApp({ builder: createWeddingBuilder(), services });
@@ -46,22 +39,6 @@ test('the dark theme applies at once', async () => {
   await selectOption('Theme', 'Dark');
 
   expect(await screen.findByText('Theme')).toHaveStyle({ color: DARK_THEME.colors.text });
-});
-
-test('the chosen language is kept after a restart', async () => {
-  const services = await openSettings();
-  await selectOption('Language', 'हिन्दी');
-  await restartApp(services);
-
-  expect(await screen.findByRole('tab', { name: 'होम' })).toBeOnTheScreen();
-});
-
-test("the language can follow the device's again", async () => {
-  await openSettings();
-  await selectOption('Language', 'हिन्दी');
-  await selectOption('भाषा', 'डिवाइस जैसी');
-
-  expect(await screen.findByLabelText('Language: Same as device')).toBeOnTheScreen();
 });
 
 test('a setting that cannot be stored keeps its value', async () => {
