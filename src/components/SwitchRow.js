@@ -11,7 +11,8 @@ export default function SwitchRow({ title, isOn, onChange, ...rowProps }) {
       action={
         <Switch
           accessible
-          aria-label={title}
+          // Unlike View, the native Switch ignores `aria-label`.
+          accessibilityLabel={title}
           value={isOn}
 
           onValueChange={onChange}

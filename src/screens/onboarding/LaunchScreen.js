@@ -10,7 +10,7 @@ import Logo from '../../components/Logo';
 export default function LaunchScreen() {
   const { t } = useTranslation();
   return (
-    <Gradient accessible role="progressbar" aria-label={t('loading')} style={styles.screen}>
+    <Gradient accessible role="progressbar" accessibilityLabel={t('loading')} style={styles.screen}>
       <StatusBar style="light" />
       <Logo size={116} />
     </Gradient>
