@@ -1,7 +1,5 @@
 // SyncOps: the operations made on this device, stored as named values of the commit log.
 
-import sortBy from 'lodash/sortBy';
-
 /**
  * @typedef {object} SyncOp
  * @property {string} id The operation's id.
@@ -16,12 +14,16 @@ import sortBy from 'lodash/sortBy';
 
 const NAME_PREFIX = 'sync_op/';
 
+function listUnorderedSyncOps(values) {
+  return Object.keys(values)
+    .filter((name) => name.startsWith(NAME_PREFIX))
+    .map((name) => values[name]);
+}
+
 /** Returns the SyncOps among the stored `values`, in queue order. */
 export function listSyncOps(values) {
-  const names = Object.keys(values).filter((name) => name.startsWith(NAME_PREFIX));
-  return sortBy(
-    names.map((name) => values[name]),
-    'queue_index',
+  return listUnorderedSyncOps(values).sort(
+    (first, second) => first.queue_index - second.queue_index,
   );
 }
 
@@ -37,7 +39,7 @@ export function isUnconfirmed(syncOp) {
 
 /** Returns the accepted SyncOps in `values` whose records have arrived, or never will. */
 export function listFinishedSyncOps(values) {
-  return listSyncOps(values).filter(
+  return listUnorderedSyncOps(values).filter(
     ({ state, last_server_seq }) =>
       state === 'accepted' && (values.is_removed || last_server_seq <= values.record_cursor),
   );
