@@ -9,14 +9,21 @@ export const DUE_STATUS_APPEARANCE = {
   overdue: { icon: 'alert-circle', tone: 'error' },
 };
 
-export const REPORT_STATUS_APPEARANCE = {
+export const TASK_STATUS_APPEARANCE = {
+  todo: { icon: 'circle-outline', tone: 'neutral' },
+  doing: { icon: 'progress-clock', tone: 'warning' },
+  done: { icon: 'check', tone: 'success' },
+};
+
+// The statuses of the rows in ledgers and reports.
+export const STATUS_APPEARANCE = {
   ...DUE_STATUS_APPEARANCE,
   overBudget: { icon: 'arrow-up', tone: 'error' },
-  advance: { icon: 'flag-outline', tone: 'primary' },
+  advance: { icon: 'arrow-right-top', tone: 'primary' },
   onAccount: { icon: 'link-variant', tone: 'primary' },
   reversed: { icon: REVERSAL_APPEARANCE.icon, tone: 'neutral' },
   reversal: { icon: REVERSAL_APPEARANCE.icon, tone: 'neutral' },
-  refunded: { icon: 'cash-refund', tone: 'neutral' },
+  refunded: { icon: 'cash-refund', tone: 'success' },
   refund: { icon: 'cash-refund', tone: 'success' },
   retained: { icon: 'cash-refund', tone: 'neutral' },
 };

@@ -1,5 +1,6 @@
 // The appearance of records, and their options in pickers and filters.
 
+import find from 'lodash/find';
 import sortBy from 'lodash/sortBy';
 import { CATEGORY_APPEARANCE, ENTITY_APPEARANCE } from '../constants/appearance';
 import { CATEGORY_SORT_KEYS } from '../domain/entities/category';
@@ -13,16 +14,27 @@ const SORT_KEYS = {
   vendor: [(vendor) => normalizeText(vendor.name)],
 };
 
-/** Returns the `{ icon, color }` of the category that `record` is or has, otherwise of its entity. */
+function findCategory(records, record) {
+  if (record.entity === 'category') return record;
+  const owner =
+    record.entity === 'payment' ? records.getRecord('vendor', record.vendor_id) : record;
+  return records.getRecord('category', owner?.category_id);
+}
+
+/** Returns the `{ icon, color }` of the category that `record` counts under, otherwise of its entity. */
 export function getRecordAppearance(records, record) {
-  const category =
-    record.entity === 'category' ? record : records.getRecord('category', record.category_id);
+  const category = findCategory(records, record);
   return category ? CATEGORY_APPEARANCE[category.appearance] : ENTITY_APPEARANCE[record.entity];
 }
 
 /** Returns the untrashed categories, events, people or vendors in display order. */
 export function listSortedRecords(records, entity) {
   return sortBy(records.listActive(entity), SORT_KEYS[entity]);
+}
+
+/** Returns the id of the first untrashed category that has `appearance`, or null. */
+export function findCategoryId(records, appearance) {
+  return find(listSortedRecords(records, 'category'), { appearance })?.id ?? null;
 }
 
 /** Returns `listSortedRecords` as the options of a sheet, filter or chip row. */

@@ -11,12 +11,9 @@ import LedgerRow from '../money/rows/LedgerRow';
 /** Returns the memoised row of a `{ record, paise }` entry. */
 export function renderEntryRow(records, { record, paise }) {
   const { title, subtitle } = summarizeRecord(records, record);
-  const vendor = record.entity === 'payment' && records.getRecord('vendor', record.vendor_id);
   const cashKind = record.kind && i18n.t(`people:terms.${getCashKind(record)}`);
   const summary = {
-    appearance: record.reverses_id
-      ? REVERSAL_APPEARANCE
-      : getRecordAppearance(records, vendor || record),
+    appearance: record.reverses_id ? REVERSAL_APPEARANCE : getRecordAppearance(records, record),
     title,
     subtitle: joinDetails(subtitle, cashKind),
     paise,

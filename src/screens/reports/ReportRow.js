@@ -8,7 +8,7 @@ import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import ProgressBar from '../../components/ProgressBar';
 import Touchable from '../../components/Touchable';
-import { REPORT_STATUS_APPEARANCE } from '../../constants/statusAppearance';
+import { STATUS_APPEARANCE } from '../../constants/statusAppearance';
 import { SPACING } from '../../constants/theme';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { summarizeRow } from '../../services/reports/rowSummary';
@@ -52,9 +52,7 @@ function ReportRow({ table, row }) {
       )}
       <View style={styles.line}>
         <DetailLine texts={details.length > 0 ? details : figures} style={styles.text} />
-        {Boolean(statusText) && (
-          <Badge {...REPORT_STATUS_APPEARANCE[row.status]} label={statusText} />
-        )}
+        {Boolean(statusText) && <Badge {...STATUS_APPEARANCE[row.status]} label={statusText} />}
       </View>
       {details.length > 0 && <DetailLine texts={figures} />}
     </Container>

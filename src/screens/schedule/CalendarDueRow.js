@@ -11,6 +11,7 @@ import Button from '../../components/Button';
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
 import { ENTITY_APPEARANCE } from '../../constants/appearance';
+import { DUE_STATUS_APPEARANCE } from '../../constants/statusAppearance';
 import { SPACING } from '../../constants/theme';
 import { countDaysBetween } from '../../domain/dates';
 import { formatRupees } from '../../domain/money';
@@ -52,7 +53,7 @@ export default memo(function CalendarDueRow({
   const paidStatus = isPaid && (
     <>
       <AmountText paise={due.amount_paise} color="textSecondary" />
-      <Badge icon="check" tone="success" label={t('common:dueStatus.paid')} />
+      <Badge {...DUE_STATUS_APPEARANCE.paid} label={t('common:dueStatus.paid')} />
     </>
   );
   return (

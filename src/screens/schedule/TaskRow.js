@@ -7,6 +7,7 @@ import Checkbox from '../../components/Checkbox';
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
 import { ENTITY_APPEARANCE } from '../../constants/appearance';
+import { TASK_STATUS_APPEARANCE } from '../../constants/statusAppearance';
 import { isTaskOverdue } from '../../domain/taskList';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { formatDayLabel, formatTime } from '../../utils/dateFormats';
@@ -14,11 +15,6 @@ import { joinDetails } from '../../utils/text';
 import PendingBadge from '../family/PendingBadge';
 import LateBadge from './LateBadge';
 import { useSaveTaskStatus } from './useSaveTaskStatus';
-
-const BADGE_BY_STATUS = {
-  doing: { icon: 'progress-clock', tone: 'warning' },
-  done: { icon: 'check', tone: 'success' },
-};
 
 function TaskCheckbox({ task }) {
   const saveStatus = useSaveTaskStatus(task);
@@ -42,7 +38,7 @@ const TaskRowContent = memo(function TaskRowContent({
   const { t } = useTranslation('schedule');
   const openRecord = useOpenRecord();
   const isDone = task.status === 'done';
-  const statusBadge = !(isDone && hasCheckbox) && BADGE_BY_STATUS[task.status];
+  const hasStatusBadge = task.status === 'doing' || (isDone && !hasCheckbox);
   return (
     <ListRow
       control={hasCheckbox && <TaskCheckbox task={task} />}
@@ -58,7 +54,12 @@ const TaskRowContent = memo(function TaskRowContent({
         isOverdue ? (
           <LateBadge date={task.deadline} today={today} />
         ) : (
-          statusBadge && <Badge {...statusBadge} label={t(`taskStatus.${task.status}`)} />
+          hasStatusBadge && (
+            <Badge
+              {...TASK_STATUS_APPEARANCE[task.status]}
+              label={t(`taskStatus.${task.status}`)}
+            />
+          )
         )
       }
       onPress={() => openRecord(task)}

@@ -9,12 +9,11 @@ export function summarizeResult(records, record) {
   const { title, subtitle, amountPaise } = summarizeRecord(records, record);
   const payerName =
     record.entity !== 'reimbursement' && getRecordName(records, 'person', record.payer_id);
-  const vendor = record.entity === 'payment' && records.getRecord('vendor', record.vendor_id);
   return {
     title,
     subtitle: joinDetails(subtitle, payerName),
     amountPaise,
     isStruck: 'reverses_id' in record && getLedgerState(records, record) === 'reversed',
-    ...getRecordAppearance(records, vendor || record),
+    ...getRecordAppearance(records, record),
   };
 }

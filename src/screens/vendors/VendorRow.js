@@ -7,6 +7,7 @@ import Badge from '../../components/Badge';
 import IconDisc from '../../components/IconDisc';
 import ProgressRow from '../../components/ProgressRow';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
+import { DUE_STATUS_APPEARANCE } from '../../constants/statusAppearance';
 import { countDaysBetween } from '../../domain/dates';
 import { isVendorOverdue, isVendorSettled } from '../../domain/vendorList';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
@@ -20,7 +21,7 @@ function VendorBadge({ account, today }) {
   const { t } = useTranslation('vendors');
   if (isVendorSettled(account)) return <Badge tone="success" icon="check" label={t('settled')} />;
   if (isVendorOverdue(account, today))
-    return <Badge tone="error" icon="alert-circle" label={t('common:dueStatus.overdue')} />;
+    return <Badge {...DUE_STATUS_APPEARANCE.overdue} label={t('common:dueStatus.overdue')} />;
   if (!account.nextDueBalance) return null;
 
   const dueDate = account.nextDueBalance.due.due_date;

@@ -16,7 +16,7 @@ import { buildOperation, pickEditableFields } from '../../../domain/operations';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { useRecords, useSubmitChanges } from '../../../hooks/useWorkspace';
-import { listSortedRecords } from '../../../utils/recordOptions';
+import { findCategoryId } from '../../../utils/recordOptions';
 import AttachmentField from '../../attachments/AttachmentField';
 import { usePendingAttachments } from '../../attachments/usePendingAttachments';
 import PersonChipsField from '../../shared/PersonChipsField';
@@ -25,9 +25,6 @@ import CashNotices from '../forms/CashNotices';
 import PayerFields from '../forms/PayerFields';
 
 function buildDefaultValues(records, { kind, copyId }, spendingDefaults) {
-  const otherCategory = listSortedRecords(records, 'category').find(
-    ({ appearance }) => appearance === 'other',
-  );
   const copiedEntry = records.getRecord('cash_entry', copyId);
   return {
     ...spendingDefaults,
@@ -36,7 +33,7 @@ function buildDefaultValues(records, { kind, copyId }, spendingDefaults) {
     amount_paise: null,
     note: '',
     is_counted: !copiedEntry,
-    category_id: otherCategory?.id ?? null,
+    category_id: findCategoryId(records, 'other'),
     ...(copiedEntry && pickEditableFields('cash_entry', copiedEntry)),
   };
 }

@@ -1,6 +1,7 @@
 // What a list row or table row shows for an expense, payment or cash entry.
 
 import { ENTITY_APPEARANCE, MODE_ICONS, REVERSAL_APPEARANCE } from '../../../constants/appearance';
+import { STATUS_APPEARANCE } from '../../../constants/statusAppearance';
 import { findCashSource } from '../../../domain/cashLedger';
 import { findReversal } from '../../../domain/ledgerEntries';
 import { getCashEffect } from '../../../domain/ledgerSums';
@@ -20,11 +21,11 @@ const CASH_APPEARANCE = {
   spend: { icon: 'cash-minus', color: 'orange' },
 };
 const BADGES = {
-  advance: { icon: 'arrow-right-top', tone: 'primary', labelKey: 'payments:advance' },
-  reversed: { icon: 'undo-variant', tone: 'neutral', labelKey: 'reversed' },
-  refunded: { icon: 'cash-refund', tone: 'success', labelKey: 'payments:refunded' },
-  partlyRefunded: { icon: 'cash-refund', tone: 'success', labelKey: 'payments:partlyRefunded' },
-  linkedBill: { icon: 'link-variant', tone: 'primary', labelKey: 'expenses:link.badges.linked' },
+  advance: { ...STATUS_APPEARANCE.advance, labelKey: 'payments:advance' },
+  reversed: { ...STATUS_APPEARANCE.reversed, labelKey: 'reversed' },
+  refunded: { ...STATUS_APPEARANCE.refunded, labelKey: 'payments:refunded' },
+  partlyRefunded: { ...STATUS_APPEARANCE.refunded, labelKey: 'payments:partlyRefunded' },
+  linkedBill: { ...STATUS_APPEARANCE.onAccount, labelKey: 'expenses:link.badges.linked' },
   reversedBill: {
     icon: 'alert-outline',
     tone: 'warning',
@@ -36,12 +37,6 @@ function buildBadge({ labelKey, ...badge }) {
   return { ...badge, label: i18n.t(labelKey) };
 }
 
-function getSpendingAppearance(records, record) {
-  const owner =
-    record.entity === 'payment' ? records.getRecord('vendor', record.vendor_id) : record;
-  return getRecordAppearance(records, owner);
-}
-
 function formatKindTitle(kind, name) {
   return [i18n.t(`payments:kinds.${kind}`), name].filter(Boolean).join(': ');
 }
@@ -51,7 +46,7 @@ function describeExpense(records, expense) {
     getLinkStatus(records, expense)
   ];
   return {
-    appearance: getSpendingAppearance(records, expense),
+    appearance: getRecordAppearance(records, expense),
     title: expense.description,
     subtitle: badge
       ? getRecordName(records, 'vendor', expense.vendor_id)
@@ -93,7 +88,7 @@ function describePayment(records, payment, { omitsVendor }) {
   if (payment.reverses_id) return describePaymentReversal(records, payment, vendorName);
   const { mode, reference } = payment;
   const badge = selectPaymentBadge(records, payment);
-  const appearance = getSpendingAppearance(records, payment);
+  const appearance = getRecordAppearance(records, payment);
   const modeWords = [!omitsVendor && i18n.t(`modes.${mode}`), mode === 'cheque' && reference];
   return {
     appearance: omitsVendor ? { ...appearance, icon: MODE_ICONS[mode] } : appearance,
@@ -126,7 +121,7 @@ function getCashAppearance(records, entry, source) {
   if (entry.refund_id) return REFUND_APPEARANCE;
   if (entry.gift_id) return ENTITY_APPEARANCE.gift;
   return entry.kind === 'spend' && source
-    ? getSpendingAppearance(records, source)
+    ? getRecordAppearance(records, source)
     : CASH_APPEARANCE[entry.kind];
 }
 

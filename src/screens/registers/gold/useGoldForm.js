@@ -4,7 +4,7 @@ import { calculateGoldPayable } from '../../../domain/gold';
 import { buildOperation, buildSaveChange } from '../../../domain/operations';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
-import { listSortedRecords } from '../../../utils/recordOptions';
+import { findCategoryId } from '../../../utils/recordOptions';
 import { usePendingAttachments } from '../../attachments/usePendingAttachments';
 import { usePaymentReview } from '../../money/expenses/usePaymentReview';
 
@@ -26,9 +26,6 @@ export function useGoldForm(records, purchase) {
   const pendingAttachments = usePendingAttachments();
   const { spendingDefaults, rememberSpending } = useSpendingDefaults();
   const expense = records.getRecord('expense', purchase?.expense_id);
-  const category = listSortedRecords(records, 'category').find(
-    ({ appearance }) => appearance === 'jewellery',
-  );
 
   async function handleSaved(id, values) {
     if (!purchase) rememberSpending(values);
@@ -39,7 +36,11 @@ export function useGoldForm(records, purchase) {
   const form = useRecordForm({
     entity: 'gold_purchase',
     record: purchase,
-    defaultValues: { ...BLANK_PURCHASE, ...spendingDefaults, category_id: category?.id ?? null },
+    defaultValues: {
+      ...BLANK_PURCHASE,
+      ...spendingDefaults,
+      category_id: findCategoryId(records, 'jewellery'),
+    },
     pendingAttachments,
     onSaved: handleSaved,
   });

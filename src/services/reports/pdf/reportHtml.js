@@ -3,7 +3,7 @@
 import escape from 'lodash/escape';
 import max from 'lodash/max';
 import { LIGHT_COLORS } from '../../../constants/colors';
-import { REPORT_STATUS_APPEARANCE } from '../../../constants/statusAppearance';
+import { STATUS_APPEARANCE } from '../../../constants/statusAppearance';
 import i18n from '../../../i18n';
 import { joinDetails } from '../../../utils/text';
 import { formatCell } from '../cellFormats';
@@ -40,7 +40,7 @@ function renderBar({ value, total, color }, fullValue) {
 }
 
 function renderTitleExtras({ row, statusText, detailText }, fullBarValue) {
-  const tone = REPORT_STATUS_APPEARANCE[row.status]?.tone;
+  const tone = STATUS_APPEARANCE[row.status]?.tone;
   const badge = statusText && ` <span class="badge ${tone}">${escape(statusText)}</span>`;
   const details = detailText && `<small>${escape(detailText)}</small>`;
   return badge + details + (row.bar ? renderBar(row.bar, fullBarValue) : '');
