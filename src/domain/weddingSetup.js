@@ -1,6 +1,10 @@
 // The defaults offered for a new wedding, and the operation that creates it.
 
 import sum from 'lodash/sum';
+import { z } from 'zod';
+import { addDays } from './dates';
+import { categorySchema } from './entities/category';
+import { workspaceSchema } from './entities/workspace';
 import { deriveId } from './ids';
 import { buildCreateChange, buildOperation } from './operations';
 
@@ -28,6 +32,20 @@ export const COMMON_EVENTS = [
   { key: 'wedding', dayOffset: 0 },
   { key: 'reception', dayOffset: 1 },
 ];
+
+export const setupFormSchema = workspaceSchema.extend({
+  owner_name: allowNull(nameSchema),
+  eventKeys: z.array(z.string()),
+  // What the user changed in each default category, by its `appearance`.
+  categoryEdits: z.looseObject({}),
+});
+
+export const categoryEditSchema = categorySchema.pick({ name: true, budget_paise: true });
+
+/** Returns the date of one of COMMON_EVENTS, or null when either argument is null. */
+export function suggestEventDate(weddingDate, dayOffset) {
+  return weddingDate && dayOffset !== null ? addDays(weddingDate, dayOffset) : null;
+}
 
 /** Returns the suggested budget of each default category, in whole rupees; the last takes the remainder. */
 export function suggestCategoryBudgets(budgetPaise) {

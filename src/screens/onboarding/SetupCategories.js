@@ -17,13 +17,11 @@ import RowCard from '../../components/RowCard';
 import SheetContent from '../../components/sheets/SheetContent';
 import { useSheets } from '../../components/sheets/SheetContext';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
-import { categorySchema } from '../../domain/entities/category';
-
-const editSchema = categorySchema.pick({ name: true, budget_paise: true });
+import { categoryEditSchema } from '../../domain/weddingSetup';
 
 function CategoryEditSheet({ title, category, onClose }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: category, resolver: zodResolver(editSchema) });
+  const form = useForm({ defaultValues: category, resolver: zodResolver(categoryEditSchema) });
   return (
     <SheetContent title={title} onClose={onClose}>
       <FormProvider {...form}>

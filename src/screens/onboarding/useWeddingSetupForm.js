@@ -2,24 +2,15 @@
 
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { addDays } from '../../domain/dates';
-import { workspaceSchema } from '../../domain/entities/workspace';
-import { allowNull, nameSchema } from '../../domain/fieldSchemas';
 import {
   COMMON_EVENTS,
   DEFAULT_CATEGORIES,
+  setupFormSchema,
   suggestCategoryBudgets,
+  suggestEventDate,
 } from '../../domain/weddingSetup';
 import { useApp } from '../../hooks/useApp';
 import { useSaveForm } from '../../hooks/useSaveForm';
-
-const setupSchema = workspaceSchema.extend({
-  owner_name: allowNull(nameSchema),
-  eventKeys: z.array(z.string()),
-  // What the user changed in each default category, by its `appearance`.
-  categoryEdits: z.looseObject({}),
-});
 
 const DEFAULT_VALUES = {
   name: '',
@@ -56,17 +47,14 @@ export function useWeddingSetupForm() {
       events: COMMON_EVENTS.filter(({ key }) => eventKeys.includes(key)).map(
         ({ key, dayOffset }) => ({
           name: t(`events.${key}`),
-          date:
-            details.wedding_date && dayOffset !== null
-              ? addDays(details.wedding_date, dayOffset)
-              : null,
+          date: suggestEventDate(details.wedding_date, dayOffset),
         }),
       ),
     });
   }
 
   const form = useSaveForm({
-    schema: setupSchema,
+    schema: setupFormSchema,
     defaultValues: DEFAULT_VALUES,
     onSave: saveWedding,
     onSaved: null,

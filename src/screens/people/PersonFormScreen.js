@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import FormScreen from '../../components/forms/FormScreen';
 import TextField from '../../components/forms/TextField';
-import { personSchema } from '../../domain/entities/person';
+import { personFormSchema } from '../../domain/peopleForms';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useRecords } from '../../hooks/useWorkspace';
 import { normalizeText } from '../../utils/text';
-
-const formSchema = personSchema.pick({ name: true });
 
 /** `record` is the person to rename, or null. Shares are edited together, in SharesFormScreen. */
 export default function PersonFormScreen({ record }) {
@@ -18,7 +16,7 @@ export default function PersonFormScreen({ record }) {
   const form = useRecordForm({
     entity: 'person',
     record,
-    schema: formSchema,
+    schema: personFormSchema,
     defaultValues: { name: '' },
   });
   const name = normalizeText(useWatch({ control: form.control, name: 'name' }));

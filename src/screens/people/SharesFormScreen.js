@@ -5,7 +5,6 @@ import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
 import ChipRow from '../../components/ChipRow';
@@ -14,17 +13,13 @@ import HeadlineAmount from '../../components/HeadlineAmount';
 import ProgressBar from '../../components/ProgressBar';
 import RowCard from '../../components/RowCard';
 import { calculateContributions } from '../../domain/contributions';
-import { personSchema } from '../../domain/entities/person';
-import { buildUpdateChange } from '../../domain/operations';
+import { buildShareChanges, sharesFormSchema, weightSchema } from '../../domain/peopleForms';
 import { splitByWeights } from '../../domain/settlement';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useRecords, useSubmitChanges } from '../../hooks/useWorkspace';
 import { listSortedRecords } from '../../utils/recordOptions';
 import { getPersonColor } from './peopleAppearance';
 import ShareRow from './ShareRow';
-
-const weightSchema = z.preprocess((value) => value ?? 0, personSchema.shape.share_weight);
-const formSchema = z.object({ weights: z.array(weightSchema) });
 
 function ShareFields({ records, people, totalPaise }) {
   const weights = useWatch({ name: 'weights' }).map(
@@ -66,17 +61,12 @@ export default function SharesFormScreen() {
   const totalPaise = sumBy(calculateContributions(records).people, 'contributionPaise');
 
   async function saveShares({ weights }) {
-    const changes = people.flatMap(({ id }, index) => {
-      const person = records.getRecord('person', id);
-      return person.share_weight === weights[index]
-        ? []
-        : buildUpdateChange(person, { share_weight: weights[index] });
-    });
+    const changes = buildShareChanges(records, people, weights);
     if (changes.length > 0) await submitChanges(...changes);
   }
 
   const form = useSaveForm({
-    schema: formSchema,
+    schema: sharesFormSchema,
     defaultValues: { weights: people.map((person) => person.share_weight || null) },
     onSave: saveShares,
     successMessage: t('common:saved'),

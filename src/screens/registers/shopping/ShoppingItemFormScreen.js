@@ -10,16 +10,13 @@ import TextField from '../../../components/forms/TextField';
 import RowCard from '../../../components/RowCard';
 import SwitchRow from '../../../components/SwitchRow';
 import TileRow from '../../../components/TileRow';
-import { shoppingItemSchema } from '../../../domain/entities/shoppingItem';
+import { itemFormSchema } from '../../../domain/shoppingPurchase';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import AttachmentField from '../../attachments/AttachmentField';
 import { usePendingAttachments } from '../../attachments/usePendingAttachments';
 import PersonChipsField from '../../shared/PersonChipsField';
 import UnavailableScreen from '../../shared/UnavailableScreen';
-
-// The purchase is left out, so that saving never undoes a tick made while the form was open.
-const formSchema = shoppingItemSchema.omit({ bought: true, actual_paise: true });
 
 /** `record` is the item to edit; a new item belongs to `params.listId`. */
 export default function ShoppingItemFormScreen({ record, params }) {
@@ -40,7 +37,7 @@ export default function ShoppingItemFormScreen({ record, params }) {
   const form = useRecordForm({
     entity: 'shopping_item',
     record,
-    schema: formSchema,
+    schema: itemFormSchema,
     defaultValues,
     pendingAttachments,
     onSaved: handleSaved,
