@@ -1,7 +1,7 @@
 // Builds a wedding in memory through real operations, with deterministic ids and a settable clock.
 
 import { NIL as NIL_UUID } from 'uuid';
-import { applyDeviceOperation } from '../src/domain/applyOperation';
+import { stampAndApplyOperation } from '../src/domain/applyOperation';
 import { toCalendarDate } from '../src/domain/dates';
 import { deriveId, LOCAL_USER_ID } from '../src/domain/ids';
 import { findReversal } from '../src/domain/ledgerEntries';
@@ -13,11 +13,10 @@ import {
   buildRestoreChange,
   buildReverseChange,
   buildUpdateChange,
-  stampOperation,
 } from '../src/domain/operations';
 import { LOCAL_ACCESS } from '../src/domain/permissions';
 import RecordSet from '../src/domain/RecordSet';
-import { OperationRejection } from '../src/domain/rejection';
+import { assertAccepted } from '../src/domain/rejection';
 import {
   buildWeddingOperation,
   DEFAULT_CATEGORIES,
@@ -78,15 +77,12 @@ class WeddingBuilder {
   }
 
   /** Applies an unstamped operation and returns the changed records, or throws an OperationRejection. */
-  submitOperation(unstampedOperation, access = LOCAL_ACCESS) {
+  submitOperation(operation, access = LOCAL_ACCESS) {
     const { records, workspaceId } = this;
-    const stamp = { id: this.createId(), actorId: access.userId, nowMs: this.nowMs };
-    const operation = stampOperation(unstampedOperation, records, stamp);
-    const { rejection, changedRecords, auditEntries } = applyDeviceOperation(records, operation, {
-      workspaceId,
-      access,
-    });
-    if (rejection) throw new OperationRejection(rejection.code, rejection.details);
+    const context = { id: this.createId(), nowMs: this.nowMs, workspaceId, access };
+    const result = stampAndApplyOperation(records, operation, context);
+    assertAccepted(result);
+    const { changedRecords, auditEntries } = result;
     this.records = records.mergeRecords(changedRecords);
     this.auditEntries.push(...auditEntries);
     this.nowMs += 1;

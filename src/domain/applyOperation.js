@@ -6,6 +6,7 @@ import { getJsonByteLength } from './byteLength';
 import Draft from './Draft';
 import { RULES_BY_ENTITY } from './entities';
 import { MAX_OPERATION_BYTES } from './limits';
+import { stampOperation } from './operations';
 import { operationSchema } from './operationSchema';
 import { OperationRejection, parseOrReject } from './rejection';
 
@@ -75,7 +76,7 @@ export function applyOperation(records, operation, context) {
   }
 }
 
-/** Applies an operation made on this device to a complete RecordSet, at the operation's own time. */
+/** Applies a stamped operation made on this device to a complete RecordSet, at the operation's own time. */
 export function applyDeviceOperation(records, operation, { workspaceId, access }) {
   const lastCashSeq = records.getTable('cash_entry').size;
   return applyOperation(records, operation, {
@@ -84,4 +85,10 @@ export function applyDeviceOperation(records, operation, { workspaceId, access }
     now: operation.at,
     lastCashSeq,
   });
+}
+
+/** Like `applyDeviceOperation`, after stamping `operation` with `id`, `nowMs` and the user of `access`. */
+export function stampAndApplyOperation(records, operation, { id, nowMs = Date.now(), ...context }) {
+  const stamp = { id, actorId: context.access.userId, nowMs };
+  return applyDeviceOperation(records, stampOperation(operation, records, stamp), context);
 }

@@ -2,19 +2,14 @@
 
 import sumBy from 'lodash/sumBy';
 import { NIL as NIL_UUID } from 'uuid';
-import { applyDeviceOperation } from './applyOperation';
+import { stampAndApplyOperation } from './applyOperation';
 import { getCashEffect } from './ledgerSums';
-import { stampOperation } from './operations';
 import { LOCAL_ACCESS } from './permissions';
 
 /** Returns `{ before, after }` per record that the unstamped `operation` writes; none when it is rejected. */
 export function previewOperation(records, operation) {
-  const stamp = { id: NIL_UUID, actorId: LOCAL_ACCESS.userId, nowMs: Date.now() };
-  const { changedRecords } = applyDeviceOperation(
-    records,
-    stampOperation(operation, records, stamp),
-    { workspaceId: records.getWorkspace().id, access: LOCAL_ACCESS },
-  );
+  const context = { id: NIL_UUID, workspaceId: records.getWorkspace().id, access: LOCAL_ACCESS };
+  const { changedRecords } = stampAndApplyOperation(records, operation, context);
   return changedRecords.map((after) => ({
     before: records.getRecord(after.entity, after.id),
     after,

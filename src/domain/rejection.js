@@ -7,6 +7,11 @@ export class OperationRejection extends CodedError {
   name = 'OperationRejection';
 }
 
+/** Throws the rejection, if any, in a result of `applyOperation`. */
+export function assertAccepted({ rejection }) {
+  if (rejection) throw new OperationRejection(rejection.code, rejection.details);
+}
+
 /** Returns `value` parsed by the zod `schema`, or rejects with `invalid_input`. */
 export function parseOrReject(schema, value) {
   const result = schema.safeParse(value);

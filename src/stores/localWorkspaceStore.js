@@ -2,11 +2,10 @@
 
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { applyDeviceOperation } from '../domain/applyOperation';
-import { stampOperation } from '../domain/operations';
+import { stampAndApplyOperation } from '../domain/applyOperation';
 import { LOCAL_ACCESS } from '../domain/permissions';
 import RecordSet from '../domain/RecordSet';
-import { OperationRejection } from '../domain/rejection';
+import { assertAccepted } from '../domain/rejection';
 import { openCommitLog } from '../services/storage/commitLog';
 
 /** Loads `wedding` from storage. Rejects with a StoredDataError when it cannot be read. */
@@ -29,16 +28,14 @@ export async function openLocalWorkspaceStore({ keyValueStorage, createId }, wed
   }
 
   return createStore((set, get) => {
-    async function commitOperation(unstampedOperation) {
+    async function commitOperation(operation) {
       const { records, access } = get();
-      const stamp = { id: createId(), actorId: access.userId, nowMs: Date.now() };
-      const operation = stampOperation(unstampedOperation, records, stamp);
-      const result = applyDeviceOperation(records, operation, {
+      const result = stampAndApplyOperation(records, operation, {
+        id: createId(),
         workspaceId: wedding.workspaceId,
         access,
       });
-      if (result.rejection)
-        throw new OperationRejection(result.rejection.code, result.rejection.details);
+      assertAccepted(result);
 
       await commitLog.appendCommit({
         records: result.changedRecords,

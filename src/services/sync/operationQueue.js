@@ -2,7 +2,7 @@
 
 import { MAX_BATCH_BYTES, MAX_BATCH_OPERATIONS } from '../../domain/familyLimits';
 import { stampOperation } from '../../domain/operations';
-import { OperationRejection } from '../../domain/rejection';
+import { assertAccepted } from '../../domain/rejection';
 import { extendView } from './optimisticView';
 import { applyQueuedOperation } from './queueReplay';
 import { getAccess } from './replica';
@@ -19,12 +19,13 @@ export function buildEnqueueCommit(state, unstampedOperation, { id, isAutomatic 
   const { wedding, records, syncOps } = state;
   const stamp = { id, actorId: wedding.userId, nowMs: Date.now() };
   const operation = stampOperation(unstampedOperation, records, stamp);
-  const { rejection, changedRecords } = applyQueuedOperation(records, operation, {
+  const result = applyQueuedOperation(records, operation, {
     workspaceId: wedding.workspaceId,
     access: getAccess(state),
     lastCashSeq: records.getTable('cash_entry').size,
   });
-  if (rejection) throw new OperationRejection(rejection.code, rejection.details);
+  assertAccepted(result);
+  const { changedRecords } = result;
 
   const syncOp = {
     id,
