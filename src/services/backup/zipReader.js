@@ -2,7 +2,8 @@
 // `unzipSync` needs the whole file in memory, `Unzip` ends a streamed entry at any bytes that look
 // like a zip signature, and neither checks the CRC. Offsets are those of PKWARE's APPNOTE, 4.3.
 
-import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { Inflate, strFromU8 } from 'fflate';
 import { concatBytes } from '../../utils/bytes';
 import { assertBackup, BackupError } from './backupFormat';
 
@@ -13,7 +14,7 @@ const MAX_COMMENT_BYTES = 0xffff;
 const MAX_DIRECTORY_BYTES = 16 * 1024 ** 2;
 const ZIP64_MARKER = 0xffffffff;
 const METHODS = { stored: 0, deflated: 8 };
-const STORED_CHUNK_BYTES = 512 * 1024;
+const STORED_CHUNK_BYTES = 256 * 1024;
 // Deflate expands at most 1,032 times, so one chunk inflates to at most 17 MB.
 const DEFLATED_CHUNK_BYTES = 16 * 1024;
 
@@ -119,14 +120,12 @@ async function unpackEntry(file, entry, onChunk) {
 
 /** Awaits `onChunk(bytes)` for each piece of `entry`, then rejects if its size or CRC is wrong. */
 export async function streamZipEntry(file, entry, onChunk) {
-  // fflate exposes its CRC-32 only as the `crc` of an entry that is being written.
-  const checksum = Object.assign(new ZipPassThrough(entry.path), { ondata: () => {} });
+  let crc = 0;
   await unpackEntry(file, entry, (chunk) => {
-    checksum.push(chunk);
+    crc = CRC32.buf(chunk, crc);
     return onChunk(chunk);
   });
-  checksum.push(new Uint8Array(), true);
-  assertBackup(checksum.crc >>> 0 === entry.crc, 'damaged');
+  assertBackup(crc >>> 0 === entry.crc, 'damaged');
 }
 
 /** Resolves to the contents of an `entry` that `streamZipEntry` accepted. It skips the slow CRC. */

@@ -1,9 +1,12 @@
-// Writes a zip entry by entry, so that its size is not limited by memory.
+// Writes a zip entry by entry, so that its size is not limited by memory. Entries are stored:
+// JPEG and PDF files are already compressed, and without a JIT, Deflate takes most of a backup's time.
 
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { strToU8, Zip } from 'fflate';
 
 const FILE_CHUNK_BYTES = 512 * 1024;
 const TEXT_CHUNK_LENGTH = 128 * 1024;
+const STORE_METHOD = 0;
 const NO_BYTES = new Uint8Array();
 
 /**
@@ -23,8 +26,17 @@ export function createZipWriter(writeChunk) {
     for (const chunk of pendingChunks.splice(0)) writeChunk(chunk);
   }
 
+  // Returns an fflate ZipInputFile. Its ZipPassThrough computes the CRC three times slower.
+  function addEntry(path) {
+    const entry = { filename: path, compression: STORE_METHOD, size: 0, crc: 0 };
+    zip.add(entry);
+    return entry;
+  }
+
   function pushBytes(entry, bytes, isFinal = false) {
-    entry.push(bytes, isFinal);
+    entry.size += bytes.length;
+    entry.crc = CRC32.buf(bytes, entry.crc);
+    entry.ondata(null, bytes, isFinal);
     unpackedBytes += bytes.length;
     flushChunks();
   }
@@ -32,8 +44,7 @@ export function createZipWriter(writeChunk) {
   return {
     /** Adds `items` as one JSON value per line. */
     async addJsonLines(path, items, onChunk) {
-      const entry = new ZipDeflate(path, { level: 1 });
-      zip.add(entry);
+      const entry = addEntry(path);
       let index = 0;
       while (index < items.length) {
         const firstIndex = index;
@@ -46,10 +57,9 @@ export function createZipWriter(writeChunk) {
       pushBytes(entry, NO_BYTES, true);
     },
 
-    /** Adds `bytes` without compression, which JPEG and PDF files already have. */
+    /** Adds `bytes` as one file. */
     async addFile(path, bytes, onChunk) {
-      const entry = new ZipPassThrough(path);
-      zip.add(entry);
+      const entry = addEntry(path);
       for (let offset = 0; offset < bytes.length; offset += FILE_CHUNK_BYTES) {
         const chunk = bytes.subarray(offset, offset + FILE_CHUNK_BYTES);
         pushBytes(entry, chunk);
