@@ -46,7 +46,7 @@ function writeConfig() {
   writeFileSync(path.join(OUTPUT_DIRECTORY, 'firebase.json'), JSON.stringify(config, null, 2));
 }
 
-/** Starts the CLI. Returns `{ ready, stop }`: a promise, and the async function that stops it. */
+/** Starts the CLI. Returns `{ ready, stopCli }`: a promise, and the async function that stops it. */
 export function startFirebaseCli() {
   writeConfig();
   const child = spawn(
@@ -61,7 +61,7 @@ export function startFirebaseCli() {
         NO_UPDATE_NOTIFIER: '1',
       },
       stdio: ['ignore', 'pipe', 'pipe'],
-      // In its own process group the CLI gets one SIGINT, from `stop`. A second would abort its clean-up.
+      // In its own process group the CLI gets one SIGINT, from `stopCli`. A second would abort its clean-up.
       detached: true,
     },
   );
@@ -81,10 +81,10 @@ export function startFirebaseCli() {
     );
   });
 
-  async function stop() {
+  async function stopCli() {
     child.kill('SIGINT');
     await closed;
   }
 
-  return { ready, stop };
+  return { ready, stopCli };
 }

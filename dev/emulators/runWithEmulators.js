@@ -33,7 +33,7 @@ async function startServices(stopFunctions, onMessage, signal) {
 
   signal.throwIfAborted();
   const cli = startFirebaseCli();
-  stopFunctions.push(cli.stop);
+  stopFunctions.push(cli.stopCli);
   await Promise.race([cli.ready, once(signal, 'abort')]);
   signal.throwIfAborted();
 }
@@ -56,7 +56,7 @@ export async function runWithEmulators(runTask, { onMessage } = {}) {
     if (!controller.signal.aborted) console.error(error.message);
     process.exitCode = controller.signal.aborted ? INTERRUPTED_EXIT_CODE : 1;
   }
-  for (const stop of stopFunctions.reverse()) await stop();
+  for (const stopService of stopFunctions.reverse()) await stopService();
   // Exiting also ends the bundler's child process.
   process.exit();
 }

@@ -1,7 +1,7 @@
 // The development entry: the production callables with stand-in services, and `expirePlan`.
 
 const { initializeApp } = require('firebase-admin/app');
-const { CALLABLES, workspaceSchema } = require('../../functions/src/callables');
+const { CALLABLES, workspaceInputSchema } = require('../../functions/src/callables');
 const { createFunctions } = require('../../functions/src/createFunctions');
 const { runInWorkspace } = require('../../functions/src/WorkspaceTransaction');
 const { createDevServices } = require('./services');
@@ -14,6 +14,6 @@ function expirePlan(services, caller, { workspace_id }) {
 }
 
 module.exports = createFunctions(
-  { ...CALLABLES, expirePlan: { handle: expirePlan, schema: workspaceSchema } },
+  { ...CALLABLES, expirePlan: { handle: expirePlan, schema: workspaceInputSchema } },
   createDevServices(initializeApp()),
 );

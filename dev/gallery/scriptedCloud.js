@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { CloudError } from '../../src/services/firebase/cloudError';
 
 /** Returns a callable that refuses with `code` and `details`. */
-export function createRefusal(code, details) {
+export function createRefusingCallable(code, details) {
   return () => Promise.reject(new CloudError(code, details));
 }
 

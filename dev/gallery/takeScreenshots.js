@@ -1,4 +1,4 @@
-// Photographs every gallery scene in Chromium. Usage: npm run screenshots -- [name prefix...] [options]
+// Captures every gallery scene in Chromium. Usage: npm run screenshots -- [name prefix...] [options]
 
 import { execFileSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
@@ -56,7 +56,7 @@ async function openGalleryPage(browser, url) {
   return page;
 }
 
-async function photographScene(page, scene) {
+async function captureScene(page, scene) {
   await page.setViewportSize({ width, height: scene.height ?? height });
   await page.evaluate((request) => window.toranGallery.showScene(request), {
     name: scene.name,
@@ -91,7 +91,7 @@ async function takeScreenshots() {
     namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix));
   for (const scene of scenes.filter(isRequested)) {
     try {
-      await photographScene(page, scene);
+      await captureScene(page, scene);
       console.log(scene.name);
     } catch (error) {
       console.error(`Scene ${scene.name} failed: ${error.message}`);

@@ -37,7 +37,7 @@ async function openQueue(builder = createWeddingBuilder()) {
   return services;
 }
 
-async function saveEnvelope(guest, amountChip) {
+async function saveCashGift(guest, amountChip) {
   await typeText('Guest', guest);
   await pressRadio(amountChip);
   await pressButton('Save and next');
@@ -47,17 +47,17 @@ describe('the queue', () => {
   test('keeps the event from one gift to the next', async () => {
     await openQueue(buildGiftBook());
     await selectOption('Event', 'Reception');
-    await saveEnvelope('Suresh Agarwal', '₹5,100');
-    await saveEnvelope('Anita Rao', '₹1,100');
+    await saveCashGift('Suresh Agarwal', '₹5,100');
+    await saveCashGift('Anita Rao', '₹1,100');
 
     expect(screen.getByLabelText('Cash gifts · 3 envelopes: ₹8,300')).toBeOnTheScreen();
   });
 
   test('clears and refocuses the name after every save', async () => {
     await openQueue();
-    await saveEnvelope('Suresh Agarwal', '₹5,100');
+    await saveCashGift('Suresh Agarwal', '₹5,100');
     TextInput.prototype.focus.mockClear();
-    await saveEnvelope('Anita Rao', '₹1,100');
+    await saveCashGift('Anita Rao', '₹1,100');
 
     const [focusedInput] = TextInput.prototype.focus.mock.contexts;
     expect(focusedInput.props).toMatchObject({ 'aria-label': 'Guest', value: '' });
@@ -75,7 +75,7 @@ describe('the queue', () => {
     await openQueue();
     const readRealTime = Date.now;
     const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => readRealTime() + DAY_MS);
-    await saveEnvelope('Anita Rao', '₹501').finally(() => clockSpy.mockRestore());
+    await saveCashGift('Anita Rao', '₹501').finally(() => clockSpy.mockRestore());
 
     expect(screen.getByRole('button', { name: 'Date: Today' })).toBeOnTheScreen();
   });
@@ -92,7 +92,7 @@ describe('the queue', () => {
   test('keeps the guest when the save fails', async () => {
     const services = await openQueue();
     services.keyValueStorage.writeError = new Error('ENOSPC');
-    await saveEnvelope('Anita Rao', '₹501');
+    await saveCashGift('Anita Rao', '₹501');
 
     expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Guest')).toHaveDisplayValue('Anita Rao');
@@ -103,7 +103,7 @@ describe('the queue', () => {
     await typeText('Guest', 'kavita joshi');
     expect(screen.getByText('This guest is already in the book')).toBeOnTheScreen();
 
-    await saveEnvelope('kavita joshi', '₹501');
+    await saveCashGift('kavita joshi', '₹501');
     expect(screen.getByRole('button', { name: 'All 4' })).toBeOnTheScreen();
   });
 
@@ -132,10 +132,10 @@ describe('the queue', () => {
 
   test('adds to cash in hand only while its switch is on', async () => {
     await openQueue();
-    await saveEnvelope('Nani', '₹21,000');
+    await saveCashGift('Nani', '₹21,000');
     await setSwitch('Add to cash in hand', true);
-    await saveEnvelope('Suresh Agarwal', '₹5,100');
-    await saveEnvelope('Anita Rao', '₹1,100');
+    await saveCashGift('Suresh Agarwal', '₹5,100');
+    await saveCashGift('Anita Rao', '₹1,100');
     await pressButton('Close');
 
     expect(await readDashboardTotal('Cash in hand')).toBe('₹6,200');

@@ -7,7 +7,7 @@ import { getRecordKey } from '../../src/domain/ids';
 import { isPlanLapsed } from '../../src/domain/permissions';
 import { getLookupKey, toRecord, toRecordDocument } from './recordDocuments';
 import { createRefusal } from './refusal';
-import { listData, readDocuments, runTransaction, VERSION_INCREMENT } from './transactions';
+import { listDocumentData, readDocuments, runTransaction, VERSION_INCREMENT } from './transactions';
 
 /** Returns the reference of the workspace document. */
 export function getWorkspaceReference(firestore, workspaceId) {
@@ -87,7 +87,7 @@ export class WorkspaceTransaction {
 
   /** Returns every member document: invited, active and removed. */
   async listMembers() {
-    return listData(await this.getCollection('members').get());
+    return listDocumentData(await this.getCollection('members').get());
   }
 
   /** Returns the record of each document id in `keys`, or null where there is none. */
@@ -112,7 +112,7 @@ export class WorkspaceTransaction {
       'array-contains-any',
       lookupKeys,
     );
-    return listData(await query.get()).map(toRecord);
+    return listDocumentData(await query.get()).map(toRecord);
   }
 
   updateWorkspace(fields) {

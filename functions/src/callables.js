@@ -34,9 +34,9 @@ const BULK_OPTIONS = { timeoutSeconds: 540, memory: '1GiB', concurrency: 4 };
 const languageSchema = z.enum(['en', 'hi']).default('en');
 const documentIdSchema = z.string().regex(/^[a-z\d][\w-]{0,199}$/i);
 const countSchema = z.int().nonnegative();
-export const workspaceSchema = z.object({ workspace_id: idSchema });
-const memberSchema = workspaceSchema.extend({ member_id: documentIdSchema });
-const uploadSchema = workspaceSchema.extend({ upload_id: idSchema });
+export const workspaceInputSchema = z.object({ workspace_id: idSchema });
+const memberSchema = workspaceInputSchema.extend({ member_id: documentIdSchema });
+const uploadSchema = workspaceInputSchema.extend({ upload_id: idSchema });
 
 const chunkSchema = uploadSchema
   .extend({
@@ -66,35 +66,40 @@ export const CALLABLES = {
   deleteAccount: {
     handle: deleteAccount,
     schema: z.object({
-      local_copies: z.array(workspaceSchema.extend({ last_server_seq: countSchema })).default([]),
+      local_copies: z
+        .array(workspaceInputSchema.extend({ last_server_seq: countSchema }))
+        .default([]),
     }),
     options: BULK_OPTIONS,
   },
   createWorkspace: {
     handle: createWorkspace,
-    schema: workspaceSchema.extend({ name: nameSchema, display_name: nameSchema }),
+    schema: workspaceInputSchema.extend({ name: nameSchema, display_name: nameSchema }),
   },
   listMemberships: { handle: listMemberships, schema: z.object({}) },
   inviteMember: {
     handle: inviteMember,
-    schema: workspaceSchema.extend({ ...invitationSchema.shape, language: languageSchema }),
+    schema: workspaceInputSchema.extend({ ...invitationSchema.shape, language: languageSchema }),
   },
   cancelInvitation: { handle: cancelInvitation, schema: memberSchema },
-  acceptInvitation: { handle: acceptInvitation, schema: workspaceSchema },
-  declineInvitation: { handle: declineInvitation, schema: workspaceSchema },
+  acceptInvitation: { handle: acceptInvitation, schema: workspaceInputSchema },
+  declineInvitation: { handle: declineInvitation, schema: workspaceInputSchema },
   changeRole: { handle: changeRole, schema: memberSchema.extend({ role: roleSchema }) },
   removeMember: { handle: removeMember, schema: memberSchema },
-  leaveWorkspace: { handle: leaveWorkspace, schema: workspaceSchema },
+  leaveWorkspace: { handle: leaveWorkspace, schema: workspaceInputSchema },
   recordPurchase: {
     handle: recordPurchase,
-    schema: workspaceSchema.extend({ receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH) }),
+    schema: workspaceInputSchema.extend({ receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH) }),
   },
   processOperationBatch: {
     handle: processOperationBatch,
-    schema: workspaceSchema.extend({ batch_id: idSchema }),
+    schema: workspaceInputSchema.extend({ batch_id: idSchema }),
     options: { memory: '512MiB' },
   },
-  removeMedia: { handle: removeMedia, schema: workspaceSchema.extend({ key: documentIdSchema }) },
+  removeMedia: {
+    handle: removeMedia,
+    schema: workspaceInputSchema.extend({ key: documentIdSchema }),
+  },
   startUpload: { handle: startUpload, schema: uploadSchema, options: BULK_OPTIONS },
   uploadChunk: { handle: uploadChunk, schema: chunkSchema, options: { memory: '512MiB' } },
   finishUpload: {
@@ -106,5 +111,5 @@ export const CALLABLES = {
     }),
     options: BULK_OPTIONS,
   },
-  cancelUpload: { handle: cancelUpload, schema: workspaceSchema, options: BULK_OPTIONS },
+  cancelUpload: { handle: cancelUpload, schema: workspaceInputSchema, options: BULK_OPTIONS },
 };

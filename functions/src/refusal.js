@@ -1,4 +1,4 @@
-// The error by which a callable refuses a request. Clients word it from `details.code`.
+// The error by which a callable refuses a request. Clients choose its message by `details.code`.
 
 import { HttpsError } from 'firebase-functions/https';
 

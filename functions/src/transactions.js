@@ -52,6 +52,6 @@ export async function readDocuments(transaction, references) {
 }
 
 /** Returns the data of each document in `querySnapshot`. */
-export function listData(querySnapshot) {
+export function listDocumentData(querySnapshot) {
   return querySnapshot.docs.map((snapshot) => snapshot.data());
 }

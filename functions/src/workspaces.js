@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import { getVerifiedEmail } from './accounts/users';
 import { consumeRateLimits } from './rateLimits';
 import { createRefusal } from './refusal';
-import { listData } from './transactions';
+import { listDocumentData } from './transactions';
 import { buildMembership, getWorkspaceReference, runInWorkspace } from './WorkspaceTransaction';
 
 /** Returns two query snapshots of member documents: those with the caller's id, and their address. */
@@ -77,7 +77,7 @@ async function readMembershipWithCounts(firestore, member) {
 
 function listByStatus(querySnapshot, status) {
   return sortBy(
-    listData(querySnapshot).filter((member) => member.status === status),
+    listDocumentData(querySnapshot).filter((member) => member.status === status),
     'created_at',
   );
 }

@@ -1,4 +1,4 @@
-// A round tick box.
+// A round checkbox.
 
 import IconButton from './IconButton';
 

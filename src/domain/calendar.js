@@ -66,8 +66,8 @@ export function takeRecordsFrom(records, { startDate, limit, predicate }) {
 
 /** Returns the next `limit` events, unpaid dues and unfinished tasks, starting on `today`. */
 export function listUpcomingRecords(records, today, limit) {
-  const predicate = (record) => !isCompleted(records, record);
-  return takeRecordsFrom(records, { startDate: today, limit, predicate });
+  const isUnfinished = (record) => !isCompleted(records, record);
+  return takeRecordsFrom(records, { startDate: today, limit, predicate: isUnfinished });
 }
 
 /** Returns `overdueRecords`, the actionable records before `today`, and the `days` from it onward. */

@@ -83,7 +83,7 @@ export function getContribution(records, contributorId) {
   return { contributionPaise: sumBy(groups, 'paise'), entryCount: sumBy(groups, 'entries.length') };
 }
 
-function getEntryKind({ record, contributorId }) {
+function getContributionTerm({ record, contributorId }) {
   if (record.entity === 'cash_entry') return getCashKind(record);
   if (record.entity !== 'reimbursement') return 'spending';
   return record.payer_id === contributorId ? 'reimbursementPaid' : 'reimbursementReceived';
@@ -98,7 +98,7 @@ export function sumEntriesByKind(entries) {
     reimbursementPaid: 0,
     reimbursementReceived: 0,
   };
-  for (const entry of entries) paiseByKind[getEntryKind(entry)] += entry.paise;
+  for (const entry of entries) paiseByKind[getContributionTerm(entry)] += entry.paise;
   return paiseByKind;
 }
 

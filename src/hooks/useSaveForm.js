@@ -17,7 +17,7 @@ import { useNotices } from './useNotices';
  * @param options.onSaved `(recordId, values)`: runs after a save. By default the form closes; null
  *   is for a save that itself replaces the navigator.
  * @param options.hasUnsavedInput True when input outside the fields, such as a photo, would be lost.
- * @param options.describeError Words an error of `onSave`; by default as a failed save.
+ * @param options.describeError Describes an error of `onSave`; by default as a failed save.
  */
 export function useSaveForm({
   schema,

@@ -19,7 +19,7 @@ import { deriveWorkspaceState, summarizeNotices } from './familyWorkspaceState';
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
 // Screens derive the lapse from `access` and the clock, so they need a new `access` at the expiry.
-function watchPlanExpiry(store) {
+function refreshAccessAtExpiry(store) {
   let timer;
   function scheduleRefresh() {
     clearTimeout(timer);
@@ -120,7 +120,7 @@ export async function openFamilyWorkspaceStore(services, wedding) {
 
   const unsubscribeFunctions = [
     ...[replica, engine.connection, engine.uploads].map(({ subscribe }) => subscribe(publishState)),
-    watchPlanExpiry(store),
+    refreshAccessAtExpiry(store),
   ];
   return store;
 }

@@ -1,7 +1,7 @@
 // Gallery scenes of a family wedding: people, sync, the account, and each role's and state's screens.
 
 import { getTimestampInDays, prepareFamily, RELATIVES } from '../familyServices';
-import { createRefusal } from '../scriptedCloud';
+import { createRefusingCallable } from '../scriptedCloud';
 
 const OPEN_WORKSPACE = ['More', 'Workspace and plan'];
 const OPEN_SETTINGS = ['More', 'Settings'];
@@ -36,7 +36,7 @@ const QUEUE_EXPENSES = [
 const REFUSE_EXPENSES = [
   ...QUEUE_EXPENSES,
   ({ cloud }) => {
-    cloud.callables.processOperationBatch = createRefusal('batch_not_found');
+    cloud.callables.processOperationBatch = createRefusingCallable('batch_not_found');
   },
   changeServer({ ...LAPSED, isOnline: true }),
   { waitFor: '2 entries were undone' },
@@ -91,7 +91,7 @@ export default [
     [...OPEN_SETTINGS, 'Delete account', 'Delete my account', 'Delete for good'],
     {
       callables: {
-        deleteAccount: createRefusal('last_admin', { workspace_name: 'Meera & Arjun' }),
+        deleteAccount: createRefusingCallable('last_admin', { workspace_name: 'Meera & Arjun' }),
       },
     },
   ),

@@ -2,7 +2,7 @@
 
 import { unavailableBilling } from '../../../src/platform/billing';
 import { getTimestampInDays, prepareFamily } from '../familyServices';
-import { createRefusal, suspendRequest } from '../scriptedCloud';
+import { createRefusingCallable, suspendRequest } from '../scriptedCloud';
 
 const OPEN_WORKSPACE = ['More', 'Workspace and plan'];
 const START_MOVE = ['Move this wedding to the cloud', 'Move now'];
@@ -40,16 +40,16 @@ export default [
   buildScene('buy-declined', listPurchaseSteps('decline')),
   buildScene('buy-cancelled', listPurchaseSteps('cancel')),
   buildScene('buy-unrecorded', listPurchaseSteps('grant'), {
-    callables: { recordPurchase: createRefusal('unreachable') },
+    callables: { recordPurchase: createRefusingCallable('unreachable') },
   }),
   buildScene('nothing-to-restore', ['Restore a purchase']),
   buildPaidScene('move', []),
   buildPaidScene('move-confirm', START_MOVE.slice(0, 1)),
   buildPaidScene('move-progress', START_MOVE),
-  buildPaidScene('move-paused', START_MOVE, { uploadChunk: createRefusal('unreachable') }),
+  buildPaidScene('move-paused', START_MOVE, { uploadChunk: createRefusingCallable('unreachable') }),
   buildPaidScene('move-banner', [...START_MOVE, 'Back', 'Home']),
   buildPaidScene('move-failed', START_MOVE, {
     ...FINISHED_UPLOAD,
-    finishUpload: createRefusal('upload_mismatch'),
+    finishUpload: createRefusingCallable('upload_mismatch'),
   }),
 ];

@@ -3,7 +3,7 @@
 import range from 'lodash/range';
 import { createWeddingBuilder } from '../../weddingBuilder';
 import { prepareFamily } from '../familyServices';
-import { createRefusal, suspendRequest } from '../scriptedCloud';
+import { createRefusingCallable, suspendRequest } from '../scriptedCloud';
 
 const OPEN = 'Sign in to family workspace';
 const REQUEST_CODE = [OPEN, { label: 'E-mail address', text: 'rohan@example.com' }, 'Send code'];
@@ -21,7 +21,7 @@ function buildScene(name, steps, options) {
 }
 
 function refuseCode(code, details) {
-  return { callables: { verifyCode: createRefusal(code, details) } };
+  return { callables: { verifyCode: createRefusingCallable(code, details) } };
 }
 
 function suspendDownload({ cloud }) {

@@ -48,7 +48,7 @@ export default class SimulatedNetwork {
     if (!this.isOnline) await disableNetwork(clients.firestore);
   }
 
-  intercept(name, input, sendRequest) {
+  interceptRequest(name, input, sendRequest) {
     return this.interceptors[name]?.(sendRequest, input) ?? sendRequest();
   }
 
@@ -79,9 +79,12 @@ export default class SimulatedNetwork {
       ...gateway,
       callFunction: (name, input) =>
         this.isOnline
-          ? this.intercept(name, input, () => this.trackCall(gateway.callFunction(name, input)))
+          ? this.interceptRequest(name, input, () =>
+              this.trackCall(gateway.callFunction(name, input)),
+            )
           : dropRequest(),
-      writeBatch: (input) => this.intercept('writeBatch', input, () => gateway.writeBatch(input)),
+      writeBatch: (input) =>
+        this.interceptRequest('writeBatch', input, () => gateway.writeBatch(input)),
       reconnect: () => this.resetStreams(),
       fetchPage: async (input) => this.countRecords(await gateway.fetchPage(input)),
       watchRecords: (input, observer) =>

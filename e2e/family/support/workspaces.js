@@ -5,7 +5,7 @@ import { seedMember, seedWorkspace } from '../../../dev/emulators/seeding';
 import { serverServices } from '../../../dev/emulators/server';
 import { createWeddingBuilder } from '../../../dev/weddingBuilder';
 import { toRecord } from '../../../functions/src/recordDocuments';
-import { listData } from '../../../functions/src/transactions';
+import { listDocumentData } from '../../../functions/src/transactions';
 import { getWorkspaceReference } from '../../../functions/src/WorkspaceTransaction';
 import RecordSet from '../../../src/domain/RecordSet';
 import { createAccount } from './accounts';
@@ -55,7 +55,7 @@ export async function readWorkspace(workspaceId) {
 
 /** Returns every document in the workspace's collection `name`. */
 export async function readCollection(workspaceId, name) {
-  return listData(await getReference(workspaceId).collection(name).get());
+  return listDocumentData(await getReference(workspaceId).collection(name).get());
 }
 
 /** Returns the workspace's stored records as a RecordSet. */

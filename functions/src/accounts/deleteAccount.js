@@ -3,19 +3,19 @@
 import { hasAnotherAdmin } from '../members/roles';
 import { listLinkedPeople, savePersonChanges, buildPersonUpdate } from '../members/people';
 import { createRefusal } from '../refusal';
-import { listData, runTransaction } from '../transactions';
+import { listDocumentData, runTransaction } from '../transactions';
 import { fetchMemberDocuments } from '../workspaces';
 import { getWorkspaceReference, WorkspaceTransaction } from '../WorkspaceTransaction';
 import { deleteUser } from './users';
 
-async function readDeparture(scope) {
+async function readMembershipState(scope) {
   const [members, people] = await Promise.all([scope.listMembers(), listLinkedPeople(scope)]);
   const activeMembers = members.filter(({ status }) => status === 'active');
   const isSoleMember = scope.member.status === 'active' && activeMembers.length === 1;
   return { scope, members, people, isSoleMember };
 }
 
-function assertCanDepart({ scope, members, isSoleMember }, localCopies) {
+function assertCanEndMembership({ scope, members, isSoleMember }, localCopies) {
   const { workspace, workspaceId } = scope;
   const details = { workspace_id: workspaceId, workspace_name: workspace.name };
   if (!isSoleMember && !hasAnotherAdmin(members, scope.member))
@@ -64,22 +64,24 @@ export async function deleteAccount(services, caller, { local_copies }) {
   const [own, addressed] = await fetchMemberDocuments(services, caller);
   const closedReferences = await runTransaction(firestore, async (transaction) => {
     const scopes = await Promise.all(
-      listData(own).map(({ workspace_id }) => {
+      listDocumentData(own).map(({ workspace_id }) => {
         const reference = getWorkspaceReference(firestore, workspace_id);
         return WorkspaceTransaction.open(transaction, reference, caller.userId);
       }),
     );
     // A simultaneous call may have erased a workspace since the query.
-    const departures = await Promise.all(scopes.filter(({ member }) => member).map(readDeparture));
-    for (const departure of departures) {
-      assertCanDepart(departure, local_copies);
-      if (departure.isSoleMember) closeWorkspace(departure);
-      else anonymizeMember(departure);
+    const membershipStates = await Promise.all(
+      scopes.filter(({ member }) => member).map(readMembershipState),
+    );
+    for (const membershipState of membershipStates) {
+      assertCanEndMembership(membershipState, local_copies);
+      if (membershipState.isSoleMember) closeWorkspace(membershipState);
+      else anonymizeMember(membershipState);
     }
     for (const snapshot of addressed.docs) {
       if (snapshot.get('status') === 'invited') transaction.delete(snapshot.ref);
     }
-    return departures
+    return membershipStates
       .filter(({ isSoleMember }) => isSoleMember)
       .map(({ scope }) => scope.reference);
   });

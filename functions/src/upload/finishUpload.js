@@ -7,7 +7,7 @@ import { calculateTotals } from '../../../src/domain/totals';
 import { linkPerson } from '../members/people';
 import { toRecord } from '../recordDocuments';
 import { createRefusal } from '../refusal';
-import { listData } from '../transactions';
+import { listDocumentData } from '../transactions';
 import { buildMembership, getWorkspaceReference, runInWorkspace } from '../WorkspaceTransaction';
 import { assertCurrentUpload } from './uploadState';
 
@@ -26,7 +26,7 @@ async function readVerifiedRecords({ firestore }, input) {
     { record_count: documents.size, audit_entry_count: auditCount.data().count },
     input,
   );
-  const records = new RecordSet().mergeRecords(listData(documents).map(toRecord));
+  const records = new RecordSet().mergeRecords(listDocumentData(documents).map(toRecord));
   assertWeddingIntegrity(records);
   assertMatches(calculateTotals(records), input.totals);
   return records;

@@ -8,13 +8,16 @@ import FieldMessage from './FieldMessage';
 /** The outline shows the error first, then focus. */
 export default function FieldFrame({ error, hint, isFocused, children }) {
   const { colors } = useTheme();
-  const restingColor = isFocused ? colors.primary : colors.border;
+  const defaultBorderColor = isFocused ? colors.primary : colors.border;
   return (
     <View style={styles.field}>
       <View
         style={[
           styles.frame,
-          { backgroundColor: colors.surface, borderColor: error ? colors.error : restingColor },
+          {
+            backgroundColor: colors.surface,
+            borderColor: error ? colors.error : defaultBorderColor,
+          },
         ]}
       >
         {children}

@@ -1,4 +1,4 @@
-// Words a failed backup, restore or export.
+// Describes a failed backup, restore or export.
 
 import i18n from '../../i18n';
 import { BackupError } from '../../services/backup/backupFormat';

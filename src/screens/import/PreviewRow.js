@@ -10,7 +10,7 @@ import { formatDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 import { shortenCell } from './cellSummary';
 
-function describeEntry(t, kind, { date, links, ...entry }) {
+function describeImportEntry(t, kind, { date, links, ...entry }) {
   const linkNames = Object.values(links).map((link) => link?.name);
   if (kind === 'gift')
     return joinDetails(entry.description, entry.relation, ...linkNames, formatDate(date));
@@ -47,7 +47,7 @@ function PreviewRow({ row, kind, isSelected, onChange }) {
       isChecked={isSelected}
 
       title={entry.title}
-      subtitle={describeEntry(t, kind, entry)}
+      subtitle={describeImportEntry(t, kind, entry)}
       trailing={
         entry.amountPaise > 0 && (
           <AmountText paise={entry.amountPaise} color={isSelected ? 'text' : 'textSecondary'} />

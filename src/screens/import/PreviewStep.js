@@ -23,7 +23,7 @@ function groupRowsByTab(preview) {
   return { ready, toCheck, skipped: preview?.skippedRows ?? [] };
 }
 
-/** Calls `onConfirm({ kind, entries, untickedCount, skippedCount })`. */
+/** Calls `onConfirm({ kind, entries, unselectedCount, skippedCount })`. */
 export default function PreviewStep({ file, settings, onChange, onConfirm }) {
   const { t } = useTranslation('import');
   const { kind, sheetIndex } = settings;
@@ -46,8 +46,8 @@ export default function PreviewStep({ file, settings, onChange, onConfirm }) {
   };
 
   function handleConfirm() {
-    const untickedCount = preview.rows.length - entries.length;
-    onConfirm({ kind, entries, untickedCount, skippedCount: preview.skippedRows.length });
+    const unselectedCount = preview.rows.length - entries.length;
+    onConfirm({ kind, entries, unselectedCount, skippedCount: preview.skippedRows.length });
   }
 
   function renderRow(row) {

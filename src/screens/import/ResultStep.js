@@ -32,9 +32,9 @@ function ImportProgress({ run: { status, entries, savedCount, errorMessage } }) 
   );
 }
 
-function ImportSummary({ run: { kind, entries, untickedCount, skippedCount }, onRestart }) {
+function ImportSummary({ run: { kind, entries, unselectedCount, skippedCount }, onRestart }) {
   const { t } = useTranslation('import');
-  const counts = { ...countBy(listNewLinks(entries), 'entity'), untickedCount, skippedCount };
+  const counts = { ...countBy(listNewLinks(entries), 'entity'), unselectedCount, skippedCount };
   const rows = Object.entries(counts).map(([name, value]) => ({
     label: t(`result.counts.${name}`),
     value,

@@ -69,7 +69,7 @@ const TaskRowContent = memo(function TaskRowContent({
   );
 });
 
-/** `schedule` comes from `useSchedule`. `isCheckable` gives a user who can edit a tick box. */
+/** `schedule` comes from `useSchedule`. `isCheckable` gives a user who can edit a checkbox. */
 export default function TaskRow({ task, schedule, hasDate, isCheckable }) {
   return (
     <TaskRowContent

@@ -45,12 +45,13 @@ export function assertBackupSize(sizeBytes) {
  * @param options `onProgress` and `signal` of `startStage`, and `omitsAttachments`.
  */
 export async function collectBackupContents({ fileStore }, workspaceStore, options = {}) {
-  const listRequested = ({ records }) =>
+  const listRequestedAttachments = ({ records }) =>
     options.omitsAttachments ? [] : records.listAll('attachment');
   const state = workspaceStore.getState();
-  assertBackupSize(sumBy(listRequested(state), 'size_bytes'));
+  assertBackupSize(sumBy(listRequestedAttachments(state), 'size_bytes'));
   const isHistoryComplete =
-    !state.sync || (await downloadFromCloud(fileStore, state, listRequested(state), options));
+    !state.sync ||
+    (await downloadFromCloud(fileStore, state, listRequestedAttachments(state), options));
 
   // The records are read last, so that no audit entry describes a record that the backup lacks.
   const auditEntries = await state.loadAuditEntries();
@@ -59,7 +60,7 @@ export async function collectBackupContents({ fileStore }, workspaceStore, optio
   if (state.sync) assertRestorable(records);
 
   const attachments = [];
-  for (const attachment of listRequested({ records })) {
+  for (const attachment of listRequestedAttachments({ records })) {
     if (await fileStore.hasFile(getAttachmentPath(attachment))) attachments.push(attachment);
   }
   return {

@@ -6,7 +6,7 @@ import { MAX_AMOUNT_PAISE, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain
 import { findHeaderUnit, parseAmountCell, parseDirection } from './amountCells';
 import { createPhraseMatcher } from './cellText';
 import {
-  countOrderEvidence,
+  countUnambiguousDates,
   hasSwappedDateCells,
   resolveDate,
   restoreTypedDate,
@@ -53,7 +53,7 @@ function createAmountReader({ field, header, cells }, { isStatement }) {
 
 function createDateReader({ field, cells }, { today, isMonthFirst: chosenOrder }) {
   const partsByCell = new Map([...new Set(cells)].map((cell) => [cell, splitDateCell(cell)]));
-  const { dayFirstCount, monthFirstCount } = countOrderEvidence([...partsByCell.values()]);
+  const { dayFirstCount, monthFirstCount } = countUnambiguousDates([...partsByCell.values()]);
   const isSwapped = chosenOrder === null && dayFirstCount > 0 && hasSwappedDateCells(cells);
   if (isSwapped) {
     for (const cell of partsByCell.keys())
@@ -80,9 +80,10 @@ function createDateReader({ field, cells }, { today, isMonthFirst: chosenOrder }
   }
 
   const dependsOnOrder = ({ isNumeric, day, month }) => isNumeric && day !== month;
-  const isProvenDayFirst = !isMonthFirst && dayFirstCount > 0 && monthFirstCount === 0;
+  const isUnambiguouslyDayFirst = !isMonthFirst && dayFirstCount > 0 && monthFirstCount === 0;
   const notices = [
-    !isProvenDayFirst && buildNotice(isMonthFirst ? 'monthFirst' : 'dayFirst', dependsOnOrder),
+    !isUnambiguouslyDayFirst &&
+      buildNotice(isMonthFirst ? 'monthFirst' : 'dayFirst', dependsOnOrder),
     isSwapped && buildNotice('swappedDates', (parts) => dependsOnOrder(parts) && parts.day <= 12),
     buildNotice('noYear', ({ year }) => year === null),
   ];

@@ -106,12 +106,13 @@ export function resolveDate(parts, { isMonthFirst = false, windowStart }) {
 }
 
 /** Counts the dates among `partsList` that exist only when read day first, and only month first. */
-export function countOrderEvidence(partsList) {
+export function countUnambiguousDates(partsList) {
   const numericParts = partsList.filter((parts) => parts?.isNumeric);
-  const isProof = (year, month, day) => day > 12 && formatIfValid(year, month, day) !== null;
+  const isUnambiguous = (year, month, day) => day > 12 && formatIfValid(year, month, day) !== null;
   return {
-    dayFirstCount: numericParts.filter(({ year, month, day }) => isProof(year, month, day)).length,
-    monthFirstCount: numericParts.filter(({ year, month, day }) => isProof(year, day, month))
+    dayFirstCount: numericParts.filter(({ year, month, day }) => isUnambiguous(year, month, day))
+      .length,
+    monthFirstCount: numericParts.filter(({ year, month, day }) => isUnambiguous(year, day, month))
       .length,
   };
 }

@@ -10,7 +10,7 @@ import { addRowWarnings } from './rowWarnings';
 import { inferIsSpendingNegative } from './signConvention';
 import { parseTable } from './tableParser';
 
-const MISTAKE_CODES = [
+const INVALID_CELL_CODES = [
   'invalidAmount',
   'amountTooLarge',
   'invalidDate',
@@ -37,7 +37,7 @@ function listRowNotices({ rows, skippedRows, unmatchedNames }, { defaults }) {
   const [selfFundedEntries, sharedCashEntries] = partition(cashEntries, 'isSelfFunded');
   const describeNames = (names) => ({ count: names.size, names: [...names] });
   return [
-    { code: 'mistakes', count: sumBy(MISTAKE_CODES, countSkipped) },
+    { code: 'mistakes', count: sumBy(INVALID_CELL_CODES, countSkipped) },
     { code: 'noCategory', count: countSkipped('noCategory') },
     { code: 'noDate', count: countSkipped('noDate') },
     { code: 'datedToday', count: defaults.date ? 0 : undatedEntries.length },

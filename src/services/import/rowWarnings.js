@@ -25,8 +25,8 @@ function matchExistingRecords(rows, existingEntries, duplicateKeys) {
 }
 
 /** Returns the importable `rows` with the `warning` of each, which is null for an ordinary row. */
-export function addRowWarnings(rows, records, { listExisting, duplicateKeys }) {
-  const matchesByRow = matchExistingRecords(rows, listExisting(records), duplicateKeys);
+export function addRowWarnings(rows, records, { listExistingEntries, duplicateKeys }) {
+  const matchesByRow = matchExistingRecords(rows, listExistingEntries(records), duplicateKeys);
   const rowNumbersByContent = new Map();
 
   function findWarning(row) {

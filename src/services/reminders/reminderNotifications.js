@@ -1,4 +1,4 @@
-// Words planned reminders as notifications, in the app's language.
+// Formats planned reminders as notifications, in the app's language.
 
 import { getCalendarDate } from '../../domain/calendar';
 import { formatRupees } from '../../domain/money';

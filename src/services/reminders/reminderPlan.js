@@ -33,7 +33,7 @@ export function planReminders(records, { leadDays, nowMs }) {
   const today = toCalendarDate(nowMs);
   const firstTriggerDate = nowMs < getTriggerMs(today, 0) ? today : addDays(today, 1);
   const startDate = addDays(firstTriggerDate, leadDays);
-  const predicate = (record) => isActionable(records, record);
+  const needsReminder = (record) => isActionable(records, record);
 
   const lateRecords = listCalendarDays(records)
     .filter(({ key }) => key >= firstTriggerDate && key < startDate)
@@ -41,11 +41,11 @@ export function planReminders(records, { leadDays, nowMs }) {
       const missedTriggerMs = getTriggerMs(key, leadDays);
       return items.filter((record) => Date.parse(record.updated_at) >= missedTriggerMs);
     })
-    .filter(predicate);
+    .filter(needsReminder);
   const onTimeRecords = takeRecordsFrom(records, {
     startDate,
     limit: MAX_REMINDER_COUNT,
-    predicate,
+    predicate: needsReminder,
   });
 
   const reminders = [

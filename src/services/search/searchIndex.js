@@ -56,7 +56,7 @@ function createEncoder() {
   return { encodeRecord, encodeName: encodeCachedText };
 }
 
-function sortNewestFirst(records) {
+function orderByRecency(records) {
   const reversedRecords = [...records].reverse();
   if (!records.every((record) => record.date)) return reversedRecords;
   const recordsByDate = buildIndex(reversedRecords, 'date');
@@ -75,7 +75,7 @@ async function buildGroup(records, entity, { encodeRecord, encodeName }) {
 
   // As in the ledger, the part of a payment kept after a refund is not a row of its own.
   const listedRecords = entity === 'payment' ? listSpending(records, entity) : table.listActive();
-  const group = { entity, references, records: sortNewestFirst(listedRecords), texts: [] };
+  const group = { entity, references, records: orderByRecency(listedRecords), texts: [] };
   for (const record of group.records) {
     const parts = [encodeRecord(record)];
     for (const { field, namedTable } of references)

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import MenuRow from '../../../components/MenuRow';
 
-/** `isFirst` words it for a device with no wedding. */
+/** `isFirst` selects the label for a device with no wedding. */
 export default function StartWeddingRow({ isFirst }) {
   const { t } = useTranslation('family');
   const navigation = useNavigation();

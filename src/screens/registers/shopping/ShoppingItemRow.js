@@ -1,4 +1,4 @@
-// An item of a shopping list, with its tick box.
+// An item of a shopping list, with its checkbox.
 
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,5 +51,5 @@ function ShoppingItemRow({ item, assignee, onSetBought }) {
   );
 }
 
-/** Without `onSetBought(item, isBought)`, as for a Viewer, there is no tick box. */
+/** Without `onSetBought(item, isBought)`, as for a Viewer, there is no checkbox. */
 export default memo(ShoppingItemRow);

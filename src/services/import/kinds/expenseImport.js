@@ -51,7 +51,7 @@ function getPaidDate(records, record) {
 }
 
 // A statement's debit may already be in the wedding as a vendor payment, even a refunded one.
-function listExisting(records) {
+function listExistingEntries(records) {
   const payments = records
     .listAll('payment')
     .filter(
@@ -79,7 +79,7 @@ function buildChanges(entry, linkIds, createId) {
 
 export const expenseImport = {
   buildEntry,
-  listExisting,
+  listExistingEntries,
   duplicateKeys: [
     ({ amountPaise, date, title }) => `${amountPaise}/${date}/${title.toLowerCase()}`,
     ({ amountPaise, hasOwnDate, title }) =>

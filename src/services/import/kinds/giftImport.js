@@ -54,7 +54,7 @@ function buildEntry(values, context) {
   return { entry };
 }
 
-function listExisting(records) {
+function listExistingEntries(records) {
   return records.listActive('gift').map((gift) => ({
     title: gift.guest,
     amountPaise: gift.amount_paise,
@@ -74,7 +74,7 @@ function buildChanges(entry, linkIds, createId) {
 
 export const giftImport = {
   buildEntry,
-  listExisting,
+  listExistingEntries,
   duplicateKeys: [
     (entry) => `${getGiftKey(entry)}/${entry.date}`,
     (entry) => (entry.hasOwnDate ? null : getGiftKey(entry)),

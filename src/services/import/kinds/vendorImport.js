@@ -44,10 +44,10 @@ function buildEntry(values, context) {
     vendorFields: { ...buildContactFields(values), notes: values.note },
     links: { category, payer },
   };
-  const isBalanceWrong = balance && Math.max(0, balance.paise) !== balancePaise;
+  const isBalanceMismatched = balance && Math.max(0, balance.paise) !== balancePaise;
   return {
     entry,
-    warning: isBalanceWrong ? { code: 'balanceMismatch', paise: balancePaise } : null,
+    warning: isBalanceMismatched ? { code: 'balanceMismatch', paise: balancePaise } : null,
   };
 }
 
@@ -83,7 +83,8 @@ function buildChanges(entry, linkIds, createId) {
 
 export const vendorImport = {
   buildEntry,
-  listExisting: (records) => records.listActive('vendor').map(({ name }) => ({ title: name })),
+  listExistingEntries: (records) =>
+    records.listActive('vendor').map(({ name }) => ({ title: name })),
   duplicateKeys: [({ title }) => toMatchKey(title)],
   buildChanges,
 };

@@ -23,7 +23,7 @@ const CAPITAL_EXTRA_WIDTH_EM = 0.18;
 const MIN_TITLE_WIDTH = 170;
 const TITLE_WEIGHT = 20;
 // In a short text, a few wide characters outweigh the average.
-const COLUMN_SLACK_LENGTH = 1.5;
+const COLUMN_PADDING_LENGTH = 1.5;
 const MAX_TEXT_COLUMN_LENGTH = 22;
 const MAX_HEADER_LINE_LENGTH = 13;
 
@@ -45,7 +45,7 @@ function measureColumnWidth(table, column) {
     Math.min(column.label.length, MAX_HEADER_LINE_LENGTH),
   );
   return (
-    Math.ceil((length + COLUMN_SLACK_LENGTH) * CELL.fontSize * CHARACTER_WIDTH_EM) +
+    Math.ceil((length + COLUMN_PADDING_LENGTH) * CELL.fontSize * CHARACTER_WIDTH_EM) +
     2 * CELL.paddingX
   );
 }
