@@ -3,8 +3,8 @@
 import { screen } from '@testing-library/react-native';
 import { submitSupersededEdit } from '../../dev/supersededEdit';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { launchAndOpen } from '../support/appFlows';
 import { launchApp, pressButton, pressTab, selectOption, typeText } from '../support/phoneDriver';
-import { openRegister } from '../support/registerFlows';
 
 const EDIT_SENTENCE = 'Rohan edited the vendor Sharma Caterers';
 
@@ -21,7 +21,7 @@ function buildEditedWedding() {
 }
 
 test('an edit shows its before and after in labels, names and rupees', async () => {
-  await openRegister(buildEditedWedding().builder, 'Activity log');
+  await launchAndOpen(buildEditedWedding().builder, 'Activity log');
   await pressButton(EDIT_SENTENCE);
 
   expect(screen.getByLabelText('Contract amount, Before: ₹50,000')).toBeOnTheScreen();
@@ -32,7 +32,7 @@ test('an edit shows its before and after in labels, names and rupees', async () 
 test('the losing side of a conflict is shown as not kept', async () => {
   const { builder, vendor } = buildEditedWedding();
   submitSupersededEdit(builder, vendor, { contract_amount_paise: 90_000_00 });
-  await openRegister(builder, 'Activity log');
+  await launchAndOpen(builder, 'Activity log');
   await pressButton('Rohan’s edit of the vendor Sharma Caterers was not kept');
 
   expect(screen.getByLabelText('Contract amount, Not kept: ₹90,000')).toBeOnTheScreen();
@@ -40,7 +40,7 @@ test('the losing side of a conflict is shown as not kept', async () => {
 });
 
 test('the person, record type and action filters combine', async () => {
-  await openRegister(buildEditedWedding().builder, 'Activity log');
+  await launchAndOpen(buildEditedWedding().builder, 'Activity log');
   await selectOption('Person', 'Rohan');
   await selectOption('Record type', 'Vendor');
   await selectOption('Action', 'Added');
@@ -51,7 +51,7 @@ test('the person, record type and action filters combine', async () => {
 });
 
 test("a record's history, opened from the log, follows a new edit", async () => {
-  await openRegister(buildEditedWedding().builder, 'Activity log');
+  await launchAndOpen(buildEditedWedding().builder, 'Activity log');
   await pressButton(EDIT_SENTENCE);
   await pressButton('Open this entry');
   await pressButton('Edit');

@@ -5,6 +5,7 @@ import { BackHandler } from 'react-native';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { storeSettings } from '../../dev/storedSettings';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { openFromMore } from '../support/appFlows';
 import { changeAppState } from '../support/appState';
 import {
   launchApp,
@@ -29,8 +30,7 @@ async function launchWithLock({ isAppLockEnabled = true } = {}) {
 
 async function setLockSwitch(isOn) {
   await launchWithLock({ isAppLockEnabled: !isOn });
-  await pressTab('More');
-  await pressButton('Settings');
+  await openFromMore('Settings');
   await setSwitch('App lock', isOn);
 }
 

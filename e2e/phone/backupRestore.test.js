@@ -8,7 +8,8 @@ import { moveFileToCloud } from '../../dev/sampleFiles';
 import { getToday } from '../../src/domain/dates';
 import { listStoredWeddings } from '../../src/services/storage/weddingCatalog';
 import { formatDate } from '../../src/utils/dateFormats';
-import { launchApp, pressButton, pressTab, restartApp, runAndSettle } from '../support/phoneDriver';
+import { openFromMore } from '../support/appFlows';
+import { launchApp, pressButton, restartApp, runAndSettle } from '../support/phoneDriver';
 import { chooseBackupFile, readStoredWedding } from '../support/storedWeddings';
 
 // The wedding is 20 days old. With `familyOptions`, its contract is only in the cloud.
@@ -29,8 +30,7 @@ async function launchSourceDevice(familyOptions) {
 }
 
 async function openBackupScreen() {
-  await pressTab('More');
-  await pressButton('Backup');
+  await openFromMore('Backup');
 }
 
 async function makeBackup(answer = 'Yes, it is safe') {

@@ -2,12 +2,12 @@
 
 import { screen } from '@testing-library/react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
-import { launchApp, pressButton, pressTab, typeText } from '../support/phoneDriver';
+import { openFromMore, trashOpenRecord } from '../support/appFlows';
+import { launchApp, pressButton, typeText } from '../support/phoneDriver';
 
 async function openCategories(builder = createWeddingBuilder()) {
   await launchApp({ builder });
-  await pressTab('More');
-  await pressButton('Categories');
+  await openFromMore('Categories');
 }
 
 test('a new category is listed with its budget', async () => {
@@ -43,8 +43,7 @@ test('a trashed category keeps its spending', async () => {
   });
   await openCategories(builder);
   await pressButton('Music');
-  await pressButton('Move to trash');
-  await pressButton('Move to trash');
+  await trashOpenRecord();
 
   expect(await screen.findByRole('button', { name: 'Music' })).toHaveTextContent(
     /in the trash.*₹8,000 spent/,

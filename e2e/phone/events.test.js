@@ -3,6 +3,7 @@
 import { screen } from '@testing-library/react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { addDays, getToday } from '../../src/domain/dates';
+import { trashOpenRecord } from '../support/appFlows';
 import {
   launchApp,
   pressButton,
@@ -95,8 +96,7 @@ test('a budget lowered below the spending shows the excess', async () => {
 test('a trashed event keeps its spending in the list', async () => {
   await openEventList();
   await pressButton('Sangeet');
-  await pressButton('Move to trash');
-  await pressButton('Move to trash');
+  await trashOpenRecord();
 
   expect(await screen.findByRole('button', { name: 'Sangeet' })).toHaveTextContent(
     /This is in the trash.*₹70,000 spent/,

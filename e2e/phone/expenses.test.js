@@ -1,6 +1,7 @@
 // Adding, listing and changing expenses, through the rendered app.
 
 import { screen } from '@testing-library/react-native';
+import { trashOpenRecord } from '../support/appFlows';
 import {
   buildWeddingWithVendor,
   openMoneySection,
@@ -159,8 +160,7 @@ describe('a linked ₹50,000 bill', () => {
 
   test('says that its payment still counts when it is trashed', async () => {
     await openExpense('Sweets');
-    await pressButton('Move to trash');
-    await pressButton('Move to trash');
+    await trashOpenRecord();
 
     expect(await screen.findByText(/₹50,000 still counts as spent/)).toBeOnTheScreen();
   });

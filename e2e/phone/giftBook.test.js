@@ -3,6 +3,7 @@
 import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { launchAndOpen } from '../support/appFlows';
 import { pressButtonTwice, readDashboardTotal } from '../support/moneyFlows';
 import {
   launchApp,
@@ -13,7 +14,6 @@ import {
   setSwitch,
   typeText,
 } from '../support/phoneDriver';
-import { openRegister } from '../support/registerFlows';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const LARGE_CASH_NOTICE = /Income-tax law restricts cash receipts/;
@@ -144,7 +144,7 @@ describe('the queue', () => {
 });
 
 describe('the book', () => {
-  beforeEach(() => openRegister(buildGiftBook(), 'Gift book'));
+  beforeEach(() => launchAndOpen(buildGiftBook(), 'Gift book'));
 
   test('totals the gifts of the chosen event', async () => {
     await selectOption('Event', 'Reception');

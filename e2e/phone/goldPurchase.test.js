@@ -3,6 +3,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildSamplePdf } from '../../dev/sampleFiles';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { launchAndOpen, trashOpenRecord } from '../support/appFlows';
 import { readDashboardTotal } from '../support/moneyFlows';
 import {
   pressButton,
@@ -11,10 +12,9 @@ import {
   selectOption,
   typeText,
 } from '../support/phoneDriver';
-import { openRegister } from '../support/registerFlows';
 
 async function enterBill(builder = createWeddingBuilder()) {
-  const services = await openRegister(builder, 'Gold');
+  const services = await launchAndOpen(builder, 'Gold');
   await pressButton('Add gold purchase');
   await typeText('Item', 'Mangalsutra');
   await typeText('Weight in grams', '10.5');
@@ -107,7 +107,7 @@ test('a receipt is saved with its purchase', async () => {
 test('lowering a bill on account offers to correct the payments', async () => {
   const { builder, jeweller } = buildWeddingWithAdvance();
   builder.createRecord('gold_purchase', { vendor_id: jeweller.id, is_on_account: true });
-  await openRegister(builder, 'Gold');
+  await launchAndOpen(builder, 'Gold');
   await pressButton('Necklace');
   await pressButton('Edit');
   await typeText('Weight in grams', '8');
@@ -122,10 +122,9 @@ test('a trashed purchase leaves the weight of its purity', async () => {
   const builder = createWeddingBuilder();
   builder.createRecord('gold_purchase', { item: 'Necklace', grams: 38.2 });
   builder.createRecord('gold_purchase', { item: 'Bangles', grams: 20.5 });
-  await openRegister(builder, 'Gold');
+  await launchAndOpen(builder, 'Gold');
   await pressButton('Necklace');
-  await pressButton('Move to trash');
-  await pressButton('Move to trash');
+  await trashOpenRecord();
 
   expect(await screen.findByLabelText('22K: 20.5 g')).toBeOnTheScreen();
 });

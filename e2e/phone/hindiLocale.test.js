@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { addDays } from '../../src/domain/dates';
+import { launchAndOpen } from '../support/appFlows';
 import {
   launchApp,
   pressButton,
@@ -14,7 +15,6 @@ import {
   selectOption,
   typeText,
 } from '../support/phoneDriver';
-import { openRegister } from '../support/registerFlows';
 import { readStoredWedding } from '../support/storedWeddings';
 
 const START_LABELS = { en: 'Start on this device', hi: 'इसी फ़ोन पर शुरू करें' };
@@ -25,7 +25,7 @@ function launchInLanguage(deviceLanguage, builder) {
 }
 
 async function selectHindiInSettings(builder = createWeddingBuilder()) {
-  const services = await openRegister(builder, 'Settings');
+  const services = await launchAndOpen(builder, 'Settings');
   await selectOption('Language', 'हिन्दी');
   return services;
 }

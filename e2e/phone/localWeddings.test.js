@@ -2,13 +2,13 @@
 
 import { screen } from '@testing-library/react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
-import { launchApp, pressButton, pressTab, typeText } from '../support/phoneDriver';
+import { openFromMore } from '../support/appFlows';
+import { launchApp, pressButton, typeText } from '../support/phoneDriver';
 
 const UNAVAILABLE_MESSAGE = 'Family sharing is not available in this version';
 
 async function pressSetting(name) {
-  await pressTab('More');
-  await pressButton('Settings');
+  await openFromMore('Settings');
   await pressButton(name);
 }
 
@@ -24,8 +24,7 @@ test('sign-in says that family sharing is unavailable instead of asking for an a
 test('the plan screen says that family sharing is unavailable', async () => {
   await launchApp({ builder: createWeddingBuilder() });
 
-  await pressTab('More');
-  await pressButton('Workspace and plan');
+  await openFromMore('Workspace and plan');
 
   expect(screen.getByText(UNAVAILABLE_MESSAGE)).toBeOnTheScreen();
 });

@@ -1,19 +1,16 @@
 // What each role of a family wedding can change on the Plan tab and in Settings.
 
 import { screen } from '@testing-library/react-native';
-import { createFakeServices } from '../../dev/fakes/fakeServices';
-import { prepareFamily } from '../../dev/gallery/familyServices';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
-import { launchApp, pressButton, pressTab } from '../support/phoneDriver';
+import { launchAsMember, openFromMore } from '../support/appFlows';
+import { pressButton, pressTab } from '../support/phoneDriver';
 
 async function openPlanAs(role) {
   const builder = createWeddingBuilder();
   const event_id = builder.createRecord('event', { date: builder.today }).id;
   builder.createRecord('task', { event_id, deadline: builder.today });
   builder.createRecord('due');
-  const services = createFakeServices();
-  await prepareFamily({ role })(services, builder);
-  await launchApp({ services });
+  await launchAsMember(builder, { role });
   await pressTab('Plan');
 }
 
@@ -60,8 +57,7 @@ test("an Editor can add an event's tasks, but cannot edit or trash the event", a
 
 test("an Editor cannot open the wedding's details", async () => {
   await openPlanAs('editor');
-  await pressTab('More');
-  await pressButton('Settings');
+  await openFromMore('Settings');
 
   expect(screen.getByText('Wedding details')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Wedding details' })).toBeNull();

@@ -13,6 +13,7 @@ import {
   moveFileToCloud,
 } from '../../dev/sampleFiles';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { trashOpenRecord } from '../support/appFlows';
 import { launchApp, pressButton, pressTab, runAndSettle, typeText } from '../support/phoneDriver';
 
 const PHOTO = buildSamplePhoto();
@@ -91,8 +92,7 @@ test('sharing hands over the stored file', async () => {
 test('a trashed receipt leaves its expense and keeps its file', async () => {
   const services = await openAttachment(PHOTO);
 
-  await pressButton('Move to trash');
-  await pressButton('Move to trash');
+  await trashOpenRecord();
 
   expect(await screen.findByText(/^Nothing attached yet/)).toBeOnTheScreen();
   expect(services.fileStore.bytesByPath.size).toBe(1);

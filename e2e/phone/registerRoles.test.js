@@ -1,10 +1,9 @@
 // What a Viewer sees in the registers and under People.
 
 import { screen } from '@testing-library/react-native';
-import { createFakeServices } from '../../dev/fakes/fakeServices';
-import { prepareFamily } from '../../dev/gallery/familyServices';
 import { buildSharedWedding } from '../../src/domain/__tests__/support/sharedWedding';
-import { launchApp, pressButton, pressTab } from '../support/phoneDriver';
+import { launchAsMember } from '../support/appFlows';
+import { pressButton, pressTab } from '../support/phoneDriver';
 
 const EDIT_BUTTON_NAME = /^(Add\b|Edit|Move to trash|Record|Mark as bought|Correct entry)/;
 
@@ -19,9 +18,7 @@ beforeEach(async () => {
   const builder = buildSharedWedding();
   for (const entity of ['gold_purchase', 'shopping_item', 'gift', 'reimbursement'])
     builder.createRecord(entity);
-  const services = createFakeServices();
-  await prepareFamily({ role: 'viewer' })(services, builder);
-  await launchApp({ services });
+  await launchAsMember(builder, { role: 'viewer' });
 });
 
 test.each([

@@ -3,6 +3,7 @@
 import { screen } from '@testing-library/react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { buildSharedWedding } from '../../src/domain/__tests__/support/sharedWedding';
+import { trashOpenRecord } from '../support/appFlows';
 import { openMoneySection, readDashboardTotal, reverseOpenEntry } from '../support/moneyFlows';
 import { pressButton, typeText } from '../support/phoneDriver';
 
@@ -93,8 +94,7 @@ test('renaming a person keeps their share', async () => {
 test('a trashed person keeps their contribution', async () => {
   await openPeople();
   await pressButton('Mamaji');
-  await pressButton('Move to trash');
-  await pressButton('Move to trash');
+  await trashOpenRecord();
 
   expect(await screen.findByText('1 entry · In the trash')).toBeOnTheScreen();
   expect(screen.getByLabelText('Put in by the family: ₹1,00,000')).toBeOnTheScreen();

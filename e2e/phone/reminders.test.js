@@ -2,9 +2,9 @@
 
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
-import { prepareFamily } from '../../dev/gallery/familyServices';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { addDays, getToday } from '../../src/domain/dates';
+import { launchAsMember, openFromMore, trashOpenRecord } from '../support/appFlows';
 import { changeAppState } from '../support/appState';
 import {
   launchApp,
@@ -29,8 +29,7 @@ function getTriggerMs(dayCount) {
 
 async function openSettings() {
   await launchApp({ builder, services });
-  await pressTab('More');
-  await pressButton('Settings');
+  await openFromMore('Settings');
 }
 
 beforeEach(() => {
@@ -74,8 +73,7 @@ describe('with permission', () => {
   test('trashing a due cancels its reminder', async () => {
     await launchApp({ builder, services });
     await pressButton('Sharma Caterers');
-    await pressButton('Move to trash');
-    await pressButton('Move to trash');
+    await trashOpenRecord();
 
     expect(reminders.scheduled).toEqual([]);
   });
@@ -133,10 +131,8 @@ describe('with permission', () => {
   });
 
   test("signing out cancels the family wedding's reminders", async () => {
-    await prepareFamily()(services, builder);
-    await launchApp({ services });
-    await pressTab('More');
-    await pressButton('Settings');
+    await launchAsMember(builder, {}, services);
+    await openFromMore('Settings');
     expect(reminders.scheduled).toHaveLength(1);
     await pressButton('Sign out');
     await pressButton('Sign out');

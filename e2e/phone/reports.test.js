@@ -4,9 +4,9 @@ import { screen } from '@testing-library/react-native';
 import { getTimestampInDays } from '../../dev/gallery/familyServices';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { addDays } from '../../src/domain/dates';
+import { launchAndOpen, launchAsMember, openFromMore } from '../support/appFlows';
 import { launchApp, pressButton, pressRadio, pressTab, selectDate } from '../support/phoneDriver';
-import { openRegister } from '../support/registerFlows';
-import { openAsMember, shareOpenReport } from '../support/reportFlows';
+import { shareOpenReport } from '../support/reportFlows';
 
 function buildWeddingWithCash() {
   const builder = createWeddingBuilder();
@@ -19,7 +19,7 @@ function buildWeddingWithCash() {
 }
 
 async function openCashReport(builder = buildWeddingWithCash()) {
-  const services = await openRegister(builder, 'Reports');
+  const services = await launchAndOpen(builder, 'Reports');
   await pressButton('Cash ledger');
   return services;
 }
@@ -44,10 +44,11 @@ test('an export holds only the chosen dates', async () => {
 });
 
 test('a Viewer exports a PDF after the plan has lapsed', async () => {
-  const services = await openAsMember(buildWeddingWithCash(), 'Reports', {
+  const services = await launchAsMember(buildWeddingWithCash(), {
     role: 'viewer',
     planExpiresAt: getTimestampInDays(-1),
   });
+  await openFromMore('Reports');
   await pressButton('Budget vs actual');
 
   expect((await shareOpenReport('PDF', services.sharedPdfs)).html).toContain('₹12,000');

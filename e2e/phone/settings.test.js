@@ -5,12 +5,12 @@ import omit from 'lodash/omit';
 import { createFakeServices } from '../../dev/fakes/fakeServices';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { DARK_THEME } from '../../src/constants/theme';
-import { launchApp, pressButton, pressTab, selectOption, typeText } from '../support/phoneDriver';
+import { openFromMore } from '../support/appFlows';
+import { launchApp, pressButton, selectOption, typeText } from '../support/phoneDriver';
 
 async function openSettings(services = createFakeServices()) {
   await launchApp({ builder: createWeddingBuilder(), services });
-  await pressTab('More');
-  await pressButton('Settings');
+  await openFromMore('Settings');
   return services;
 }
 

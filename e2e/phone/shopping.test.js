@@ -2,6 +2,7 @@
 
 import { screen } from '@testing-library/react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { launchAndOpen, trashOpenRecord } from '../support/appFlows';
 import { readDashboardTotal } from '../support/moneyFlows';
 import {
   pressButton,
@@ -11,7 +12,6 @@ import {
   setSwitch,
   typeText,
 } from '../support/phoneDriver';
-import { openRegister } from '../support/registerFlows';
 
 const BOUGHT = { bought: true, actual_paise: 16_000_00 };
 
@@ -23,7 +23,7 @@ async function openListWithSuits(itemValues, options) {
     { name: 'Silk suits', qty: 4, est_paise: 18_000_00, ...itemValues },
     options,
   );
-  await openRegister(builder, 'Shopping');
+  await launchAndOpen(builder, 'Shopping');
   await pressButton('Trousseau');
 }
 
@@ -32,7 +32,7 @@ function toggleSuits() {
 }
 
 test('a new list takes an item with its quantity, estimate and assignee', async () => {
-  await openRegister(createWeddingBuilder(), 'Shopping');
+  await launchAndOpen(createWeddingBuilder(), 'Shopping');
   await pressButton('Add list');
   await typeText('List name', 'Puja samagri');
   await selectOption('Category', 'Rituals');
@@ -121,8 +121,7 @@ test('changing the cost keeps the mode of the expense', async () => {
 
 test('trashing a list keeps what was spent on it', async () => {
   await openListWithSuits(BOUGHT);
-  await pressButton('Move to trash');
-  await pressButton('Move to trash');
+  await trashOpenRecord();
 
   expect(await screen.findByText('No lists yet — add your first')).toBeOnTheScreen();
   expect(await readDashboardTotal('Spent')).toBe('₹16,000');
@@ -136,7 +135,7 @@ test("unticking an item billed to a vendor's account says that the payments stay
     vendor_id,
     is_on_account: true,
   });
-  await openRegister(builder, 'Shopping');
+  await launchAndOpen(builder, 'Shopping');
   await pressButton('Trousseau');
   await toggleSuits();
 

@@ -1,10 +1,9 @@
 // Importing spreadsheets, through the rendered app.
 
 import { screen } from '@testing-library/react-native';
-import { createFakeServices } from '../../dev/fakes/fakeServices';
-import { prepareFamily } from '../../dev/gallery/familyServices';
 import { buildCsvFile, buildWorkbookFile, formatSheetDate } from '../../dev/sampleSpreadsheets';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { launchAsMember, openFromMore } from '../support/appFlows';
 import {
   launchApp,
   pressButton,
@@ -26,8 +25,7 @@ const EXPENSE_FILE = buildCsvFile([
 ]);
 
 async function chooseFile(services, file, kindName = 'Expenses') {
-  await pressTab('More');
-  await pressButton('Import');
+  await openFromMore('Import');
   await pressRadio(kindName);
   services.queueDocument(file);
   await pressButton('Choose a file');
@@ -37,12 +35,6 @@ async function launchWithFile(file, kindName) {
   const services = await launchApp({ builder: createWeddingBuilder() });
   await chooseFile(services, file, kindName);
   return services;
-}
-
-async function launchAsMember(role) {
-  const services = createFakeServices();
-  await prepareFamily({ role })(services, createWeddingBuilder());
-  return launchApp({ services });
 }
 
 test('imported expenses count as spent after a restart', async () => {
@@ -173,7 +165,7 @@ test('an import that fails on full storage continues once there is space', async
 });
 
 test('an Editor imports rows of an unknown category under an existing one', async () => {
-  await chooseFile(await launchAsMember('editor'), EXPENSE_FILE);
+  await chooseFile(await launchAsMember(createWeddingBuilder(), { role: 'editor' }), EXPENSE_FILE);
   await pressButton('Preview rows');
   await pressButton('Choose category');
   await pressRadio('Other');
@@ -184,8 +176,9 @@ test('an Editor imports rows of an unknown category under an existing one', asyn
 });
 
 test('a Viewer is not offered an import', async () => {
-  await launchAsMember('viewer');
+  await launchAsMember(createWeddingBuilder(), { role: 'viewer' });
   await pressTab('More');
 
+  expect(screen.getByRole('button', { name: 'Reports' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
 });

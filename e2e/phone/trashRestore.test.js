@@ -2,9 +2,8 @@
 
 import { screen } from '@testing-library/react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { launchAndOpen, launchAsMember, openFromMore, trashOpenRecord } from '../support/appFlows';
 import { launchApp, pressButton, pressTab } from '../support/phoneDriver';
-import { openRegister } from '../support/registerFlows';
-import { openAsMember } from '../support/reportFlows';
 
 function buildWeddingWithTrashedVendor() {
   const builder = createWeddingBuilder();
@@ -21,25 +20,22 @@ test('Trash a task, then restore it as Admin. The task returns and the activity 
   await pressTab('Plan');
   await pressTab('Tasks');
   await pressButton('Book the band');
-  await pressButton('Move to trash');
-  await pressButton('Move to trash');
+  await trashOpenRecord();
   expect(screen.queryByText('Book the band')).toBeNull();
 
-  await pressTab('More');
-  await pressButton('Trash');
+  await openFromMore('Trash');
   await pressButton('Restore Book the band');
   await pressButton('Back');
   await pressTab('Plan');
   expect(screen.getByText('Book the band')).toBeOnTheScreen();
 
-  await pressTab('More');
-  await pressButton('Activity log');
+  await openFromMore('Activity log');
   expect(await screen.findByText('Rohan deleted the task Book the band')).toBeOnTheScreen();
   expect(screen.getByText('Rohan restored the task Book the band')).toBeOnTheScreen();
 });
 
 test('a restored vendor brings its dues back', async () => {
-  await openRegister(buildWeddingWithTrashedVendor(), 'Trash');
+  await launchAndOpen(buildWeddingWithTrashedVendor(), 'Trash');
   expect(screen.getByText('Vendor · with 1 due')).toBeOnTheScreen();
   await pressButton('Restore Sharma Caterers');
   expect(screen.getByText('The trash is empty')).toBeOnTheScreen();
@@ -51,7 +47,8 @@ test('a restored vendor brings its dues back', async () => {
 });
 
 test('an Editor sees who deleted a record and when, but cannot restore it', async () => {
-  await openAsMember(buildWeddingWithTrashedVendor(), 'Trash', { role: 'editor' });
+  await launchAsMember(buildWeddingWithTrashedVendor(), { role: 'editor' });
+  await openFromMore('Trash');
 
   expect(screen.getByText('Deleted by Rohan')).toBeOnTheScreen();
   expect(screen.getByText(/, \d+:\d\d [ap]m$/)).toBeOnTheScreen();

@@ -3,8 +3,8 @@
 import { readSheet } from 'read-excel-file/universal';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { addDays } from '../../src/domain/dates';
+import { launchAndOpen } from '../support/appFlows';
 import { pressButton } from '../support/phoneDriver';
-import { openRegister } from '../support/registerFlows';
 import { shareOpenReport } from '../support/reportFlows';
 
 test('Export an Excel report of vendor dues. The file opens with one row per due and columns for the paid and open amounts.', async () => {
@@ -15,7 +15,7 @@ test('Export an Excel report of vendor dues. The file opens with one row per due
   );
   builder.createRecord('payment', { due_id: advance.id, amount_paise: 1_00_000_00 });
   builder.createRecord('payment', { due_id: instalment.id, amount_paise: 40_000_50 });
-  const services = await openRegister(builder, 'Reports');
+  const services = await launchAndOpen(builder, 'Reports');
   await pressButton('Vendor dues');
 
   const file = await shareOpenReport('Excel', services.sharedFiles);
