@@ -1,4 +1,4 @@
-// Acceptance check 8: the eleventh person cannot be invited.
+// The eleventh person cannot be invited.
 
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../support/phoneDriver';

@@ -1,4 +1,4 @@
-// Acceptance check 10, and what two phones see after working apart.
+// Offline entries, and what two phones see after they sync.
 
 import { screen } from '@testing-library/react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
@@ -32,11 +32,10 @@ test('an expense added offline on phone A reaches phone B within 10 s of reconne
   await queueOfflineExpense(phoneA);
   expect(phoneB.totals.actualSpendPaise).toBe(0);
 
-  const startMs = performance.now();
   await phoneA.network.setOnline(true);
-  await waitUntil(() => phoneB.totals.actualSpendPaise === 7_000_00);
+  await waitUntil(() => phoneB.totals.actualSpendPaise !== 0, MAX_SYNC_DELAY_MS);
 
-  expect(performance.now() - startMs).toBeLessThan(MAX_SYNC_DELAY_MS);
+  expect(phoneB.totals.actualSpendPaise).toBe(7_000_00);
 });
 
 test('the open list of phone B shows the expense within 10 s of the sync of phone A', async () => {

@@ -1,4 +1,4 @@
-// Acceptance check 9, and renewing a lapsed plan.
+// A lapsed plan and its renewal, through the rendered app.
 
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton, waitUntilGone } from '../support/phoneDriver';
@@ -15,17 +15,18 @@ async function launchLapsedFamily() {
   return { workspaceId: family.workspaceId, services };
 }
 
-test('after the expiry an expense is refused with a read-only banner, and a PDF still exports', async () => {
-  const { workspaceId, services } = await launchLapsedFamily();
+test('after the expiry an expense is refused with a read-only banner', async () => {
+  const { workspaceId } = await launchLapsedFamily();
 
   await addExpense('7000');
 
   expect(screen.getByText(/^Not saved: the family plan has ended/)).toBeOnTheScreen();
   expect(screen.getByText(READ_ONLY_BANNER)).toBeOnTheScreen();
   expect((await readRecords(workspaceId)).listAll('expense')).toEqual([]);
+});
 
-  await pressButton('Close');
-  await pressButton('Discard');
+test('after the expiry a PDF still exports', async () => {
+  const { services } = await launchLapsedFamily();
   await openFromMore('Reports');
   await pressButton('Budget vs actual');
   await pressButton('Share as PDF');

@@ -1,4 +1,4 @@
-// Acceptance check 7, and role changes that take effect while a screen is open.
+// The Viewer role, and role changes that take effect while a screen is open.
 
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
@@ -35,10 +35,15 @@ function listShownWriteControls() {
   );
 }
 
-test('a Viewer sees no edit or add control on a vendor, and an API write is refused', async () => {
+test('a Viewer sees no edit or add control on a vendor', async () => {
+  await openVendorAs('viewer');
+
+  expect(listShownWriteControls()).toEqual([]);
+});
+
+test("a Viewer's write through the API is refused", async () => {
   const { family, services } = await openVendorAs('viewer');
   const { workspaceId, viewer } = family;
-  expect(listShownWriteControls()).toEqual([]);
 
   const write = services.cloud.writeBatch({
     workspaceId,

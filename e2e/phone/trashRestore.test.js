@@ -1,4 +1,4 @@
-// Acceptance check 6, and the trash through the rendered app.
+// The trash, through the rendered app.
 
 import { screen } from '@testing-library/react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
@@ -13,7 +13,7 @@ function buildWeddingWithTrashedVendor() {
   return builder;
 }
 
-test('Trash a task, then restore it as Admin. The task returns and the activity log shows the delete and the restore.', async () => {
+test('a trashed task returns when an Admin restores it, and the activity log shows both steps', async () => {
   const builder = createWeddingBuilder();
   builder.createRecord('task', { title: 'Book the band' });
   await launchApp({ builder });

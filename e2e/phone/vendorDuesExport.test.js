@@ -1,4 +1,4 @@
-// Acceptance check 12. The workbook is read back with a different library from the one that wrote it.
+// The vendor dues workbook, read back with a different library from the one that wrote it.
 
 import { readSheet } from 'read-excel-file/universal';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
@@ -7,7 +7,7 @@ import { launchAndOpen } from '../support/appFlows';
 import { pressButton } from '../support/phoneDriver';
 import { shareOpenReport } from '../support/reportFlows';
 
-test('Export an Excel report of vendor dues. The file opens with one row per due and columns for the paid and open amounts.', async () => {
+test('the Excel report of vendor dues has one row per due, with its paid and open amounts', async () => {
   const builder = createWeddingBuilder();
   const dates = [-10, 10, 30].map((dayCount) => addDays(builder.today, dayCount));
   const [advance, instalment] = ['Advance', 'Instalment', 'Final'].map((label, index) =>

@@ -41,7 +41,7 @@ async function failAttempts(attemptCount) {
 }
 
 // Moves the stored times back. A mocked clock would also expire the deadlines of gRPC calls.
-function ageSignInState(minuteCount) {
+function backdateSignInState(minuteCount) {
   const decrement = FieldValue.increment(-minuteCount * 60_000);
   const reference = getSignInReference(serverServices, email);
   return reference.update({ expires_at_ms: decrement, locked_until_ms: decrement });
@@ -123,7 +123,7 @@ describe('a code', () => {
     [10, 'code_expired'],
   ])('after %i minutes gives %s', async (minuteCount, expected) => {
     const { code } = await requestCode();
-    await ageSignInState(minuteCount);
+    await backdateSignInState(minuteCount);
     expect(await getOutcome(verifyCode(code))).toBe(expected);
   });
 
@@ -160,7 +160,7 @@ describe('wrong attempts', () => {
     [15, 'ok'],
   ])('signing in %i minutes after a lock gives %s', async (minuteCount, expected) => {
     await failAttempts(5);
-    await ageSignInState(minuteCount);
+    await backdateSignInState(minuteCount);
     expect(await getOutcome(signIn())).toBe(expected);
   });
 

@@ -19,16 +19,16 @@ import { createStores } from '../../../src/stores/createStores';
 import SimulatedNetwork from './SimulatedNetwork';
 import { readWorkspace } from './workspaces';
 
-const TIMEOUT_MS = 60_000;
+const DEFAULT_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 5;
 const runningDevices = new Set();
 
-/** Resolves when `isSatisfied()` is truthy. */
-export async function waitUntil(isSatisfied) {
-  const deadlineMs = performance.now() + TIMEOUT_MS;
+/** Resolves when `isSatisfied()` is truthy, or rejects after `timeoutMs`. */
+export async function waitUntil(isSatisfied, timeoutMs = DEFAULT_TIMEOUT_MS) {
+  const deadlineMs = performance.now() + timeoutMs;
   while (!(await isSatisfied())) {
     if (performance.now() > deadlineMs)
-      throw new Error(`Timeout after ${TIMEOUT_MS} ms: ${isSatisfied}`);
+      throw new Error(`Timeout after ${timeoutMs} ms: ${isSatisfied}`);
     await sleep(POLL_INTERVAL_MS);
   }
 }

@@ -89,8 +89,9 @@ test('an edit that loses gets a notice and stays in the history', async () => {
 
 test('two phones ticking one shopping item give one expense', async () => {
   const item = await startWithRecord('shopping_item');
-  const tickItem = (device) => device.updateRecord(item, { bought: true, actual_paise: 16_000_00 });
-  await changeOffline(tickItem, tickItem);
+  const markItemBought = (device) =>
+    device.updateRecord(item, { bought: true, actual_paise: 16_000_00 });
+  await changeOffline(markItemBought, markItemBought);
 
   expect(editor.workspace.records.listAll('expense')).toHaveLength(1);
   expect([admin.totals.actualSpendPaise, editor.totals.actualSpendPaise]).toEqual([

@@ -44,15 +44,15 @@ function listDisruptions(device, devices) {
     const others = devices.filter((other) => other !== device && other.network.isOnline);
     return Promise.all(others.map((other) => other.waitForSyncState('synced')));
   }
-  async function reconnect() {
+  async function reconnectDevice() {
     if (device.network.isOnline) return;
     await waitForOtherDevices();
     await Promise.all(devices.map(({ network }) => network.waitForCalls()));
     await device.goOnline();
   }
   return [
-    reconnect,
-    reconnect,
+    reconnectDevice,
+    reconnectDevice,
     () => device.goOffline(),
     () => device.goOffline().then(() => device.restartApp()),
     async () => {
@@ -94,8 +94,8 @@ test.each([1, 2, 3])(
       if (record && !records.getRecord(record.entity, record.id)) createdRecords.push(record);
     }
     for (const device of devices) {
-      const [reconnect] = listDisruptions(device, devices);
-      await reconnect();
+      const [reconnectDevice] = listDisruptions(device, devices);
+      await reconnectDevice();
     }
     await waitForConvergence(devices);
 

@@ -16,14 +16,14 @@ beforeEach(() => {
 });
 
 // Returns the expense of the item.
-function tickItem(spending) {
+function markItemBought(spending) {
   const options = { spending: { date: builder.today, mode: 'upi', ...spending } };
   const { expense_id } = builder.updateRecord(item, BOUGHT, options);
   return builder.records.getRecord('expense', expense_id);
 }
 
 test('ticking creates an expense of the line total in the category of the list', () => {
-  expect(tickItem()).toMatchObject({
+  expect(markItemBought()).toMatchObject({
     amount_paise: 16_000_00,
     description: 'Silk suits',
     category_id: list.category_id,
@@ -37,7 +37,7 @@ test('ticking without a cost creates no expense', () => {
 });
 
 test('unticking trashes the expense', () => {
-  tickItem();
+  markItemBought();
   builder.updateRecord(item, { bought: false });
 
   expect(getSpendPaise(builder)).toBe(0);
@@ -46,17 +46,17 @@ test('unticking trashes the expense', () => {
 describe('ticking again', () => {
   let firstExpense;
   beforeEach(() => {
-    firstExpense = tickItem();
+    firstExpense = markItemBought();
     builder.updateRecord(item, { bought: false });
   });
 
   test('creates a new expense', () => {
-    expect(tickItem().id).not.toBe(firstExpense.id);
+    expect(markItemBought().id).not.toBe(firstExpense.id);
     expect(getSpendPaise(builder)).toBe(16_000_00);
   });
 
   test('keeps the first expense from being restored', () => {
-    tickItem();
+    markItemBought();
 
     expect(() => builder.restoreRecord(firstExpense)).toThrow('item_already_bought');
   });
@@ -70,31 +70,31 @@ test('two phones ticking one item give one expense', () => {
 });
 
 test('an item bought in cash takes the cash', () => {
-  tickItem({ mode: 'cash' });
+  markItemBought({ mode: 'cash' });
 
   expect(getCashPaise(builder)).toBe(-16_000_00);
 });
 
 test('editing the expense updates the cost of the item', () => {
-  builder.updateRecord(tickItem(), { amount_paise: 14_000_00 });
+  builder.updateRecord(markItemBought(), { amount_paise: 14_000_00 });
 
   expect(builder.getCurrentVersion(item).actual_paise).toBe(14_000_00);
 });
 
 test('trashing the expense unticks the item', () => {
-  builder.trashRecord(tickItem());
+  builder.trashRecord(markItemBought());
 
   expect(builder.getCurrentVersion(item)).toMatchObject({ bought: false, expense_id: null });
 });
 
 test('restoring the expense ticks the item', () => {
-  const expense = builder.restoreRecord(builder.trashRecord(tickItem()));
+  const expense = builder.restoreRecord(builder.trashRecord(markItemBought()));
 
   expect(builder.getCurrentVersion(item)).toMatchObject({ bought: true, expense_id: expense.id });
 });
 
 test('the expense follows its list to another category', () => {
-  const expense = tickItem();
+  const expense = markItemBought();
   const category_id = builder.findByName('category', 'Gifts').id;
   builder.updateRecord(list, { category_id });
 
@@ -102,7 +102,7 @@ test('the expense follows its list to another category', () => {
 });
 
 test('trashing the list keeps its spending', () => {
-  tickItem();
+  markItemBought();
   builder.trashRecord(list);
 
   expect(getSpendPaise(builder)).toBe(16_000_00);
@@ -114,7 +114,7 @@ test.each([
 ])('a spending option whose %s is unknown is refused', (field, entity) => {
   const id = builder.createId();
 
-  expect(captureRejection(() => tickItem({ [field]: id }))).toEqual({
+  expect(captureRejection(() => markItemBought({ [field]: id }))).toEqual({
     code: 'not_found',
     entity,
     id,
@@ -122,5 +122,5 @@ test.each([
 });
 
 test('a spending option dated more than two years ahead is refused', () => {
-  expect(() => tickItem({ date: '2029-01-09' })).toThrow('date_too_far');
+  expect(() => markItemBought({ date: '2029-01-09' })).toThrow('date_too_far');
 });
