@@ -6,6 +6,7 @@ import { openSettingsStorage } from '../src/services/storage/settingsStorage';
 import { removeStoredWedding } from '../src/services/storage/weddingCatalog';
 import { createFakeMediaStore } from './fakeMediaStore';
 import { buildSampleWedding } from './sampleWedding';
+import { storeSettings } from './storedSettings';
 import { storeWedding } from './weddingBuilder';
 
 // The sample always has the same id, so loading it again replaces the earlier copy.
@@ -16,8 +17,7 @@ async function loadSampleWedding({ keyValueStorage }) {
     workspaceId: builder.workspaceId,
   });
   const activeWedding = await storeWedding(keyValueStorage, builder);
-  const { settings, saveSettings } = await openSettingsStorage(keyValueStorage);
-  await saveSettings({ ...settings, activeWedding });
+  await storeSettings({ keyValueStorage }, { activeWedding });
   await reloadAppAsync();
 }
 

@@ -3,7 +3,7 @@
 import mapValues from 'lodash/mapValues';
 import moment from 'moment';
 import { LOCAL_USER_ID } from '../../src/domain/ids';
-import { openSettingsStorage } from '../../src/services/storage/settingsStorage';
+import { storeSettings } from '../storedSettings';
 import { createScriptedCloud, suspendRequest } from './scriptedCloud';
 
 const ACCOUNT = { userId: 'rohan', email: 'rohan@example.com' };
@@ -81,8 +81,7 @@ export function prepareFamily({
     });
     Object.assign(services, { cloud }, serviceOverrides);
 
-    const { saveSettings } = await openSettingsStorage(services.keyValueStorage);
-    await saveSettings({
+    await storeSettings(services, {
       account: session === 'signedOut' ? null : ACCOUNT,
       activeWedding: session === 'open' ? { userId: ACCOUNT.userId, workspaceId } : null,
     });

@@ -3,8 +3,8 @@
 import { cleanupAsync, screen } from '@testing-library/react-native';
 import { createFakeBilling } from '../../../dev/fakeBilling';
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
+import { storeSettings } from '../../../dev/storedSettings';
 import { createFirestoreMediaStore } from '../../../src/services/media/firestoreMediaStore';
-import { openSettingsStorage } from '../../../src/services/storage/settingsStorage';
 import {
   launchApp,
   pressButton,
@@ -70,8 +70,7 @@ export function findSyncButton(label) {
 export async function launchFamilyApp({ workspaceId }, account, phone = createPhone()) {
   connectPhone(phone);
   const { services } = phone;
-  const { saveSettings } = await openSettingsStorage(services.keyValueStorage);
-  await saveSettings({
+  await storeSettings(services, {
     account: await services.cloud.signIn(account.token),
     activeWedding: { userId: account.userId, workspaceId },
   });
