@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { addDays } from './dates';
 import { categorySchema } from './entities/category';
 import { workspaceSchema } from './entities/workspace';
+import { allowNull, nameSchema } from './fieldSchemas';
 import { deriveId } from './ids';
 import { buildCreateChange, buildOperation } from './operations';
 
