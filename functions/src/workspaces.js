@@ -62,19 +62,6 @@ async function readMembership(firestore, member) {
   return buildMembership(workspace.data(), member);
 }
 
-async function readMembershipWithCounts(firestore, member) {
-  const [membership, members] = await Promise.all([
-    readMembership(firestore, member),
-    getWorkspaceReference(firestore, member.workspace_id).collection('members').get(),
-  ]);
-  const activeMembers = listByStatus(members, 'active');
-  return {
-    ...membership,
-    member_count: activeMembers.length,
-    admin_count: activeMembers.filter(({ role }) => role === 'admin').length,
-  };
-}
-
 function listByStatus(querySnapshot, status) {
   return sortBy(
     listDocumentData(querySnapshot).filter((member) => member.status === status),
@@ -88,7 +75,7 @@ export async function listMemberships(services, caller) {
   const [own, addressed] = await fetchMemberDocuments(services, caller);
   return {
     memberships: await Promise.all(
-      listByStatus(own, 'active').map((member) => readMembershipWithCounts(firestore, member)),
+      listByStatus(own, 'active').map((member) => readMembership(firestore, member)),
     ),
     invitations: await Promise.all(
       listByStatus(addressed, 'invited').map((member) => readMembership(firestore, member)),

@@ -76,7 +76,7 @@ describe('an invitation', () => {
     await inviteMember({ role: 'viewer' });
     await callInWorkspace(invitee, 'acceptInvitation', { role: 'admin' });
     expect(await callAs(invitee, 'listMemberships')).toMatchObject({
-      memberships: [{ role: 'viewer', status: 'active', member_count: 2, admin_count: 1 }],
+      memberships: [{ role: 'viewer', status: 'active' }],
       invitations: [],
     });
   });
