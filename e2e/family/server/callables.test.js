@@ -15,6 +15,7 @@ import {
   EMULATOR_PORTS,
 } from '../../../dev/emulators/addresses';
 import { callAs } from '../../../dev/emulators/server';
+import { buildFakeReceipt } from '../../../dev/functions/fakeReceipts';
 import { CALLABLES } from '../../../functions/src/callables';
 import { FUNCTIONS_REGION } from '../../../src/domain/familyLimits';
 import { createAccount, createEmail } from '../support/accounts';
@@ -80,7 +81,7 @@ describe('access', () => {
 
   beforeAll(async () => {
     family = await createFamily();
-    family.stranger = await createAccount();
+    family.nonMember = await createAccount();
     family.removed = await addMember(family, 'admin');
     await callAs(family.removed, 'leaveWorkspace', { workspace_id: family.workspaceId });
     input = {
@@ -89,7 +90,7 @@ describe('access', () => {
       role: 'admin',
       email: createEmail(),
       display_name: 'Sunita',
-      receipt: `fake-receipt:${randomUUID()}`,
+      receipt: buildFakeReceipt(randomUUID()),
       upload_id: randomUUID(),
       chunk_index: 0,
       record_count: 0,
@@ -110,7 +111,7 @@ describe('access', () => {
   });
 
   test.each(ADMIN_CALLABLES)('%s refuses everyone but an active Admin', async (name) => {
-    const callers = [family.editor, family.viewer, family.removed, family.stranger];
+    const callers = [family.editor, family.viewer, family.removed, family.nonMember];
     const outcomes = await Promise.all(
       callers.map((caller) => getOutcome(callAs(caller, name, input))),
     );

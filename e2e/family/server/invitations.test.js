@@ -135,14 +135,14 @@ describe('the member limit', () => {
     });
   });
 
-  test('admits one of several simultaneous invitations for the last seat', async () => {
+  test('admits one of several simultaneous invitations when one more member is allowed', async () => {
     await fillWorkspace(9);
     const outcomes = await listOutcomes(times(4, () => inviteMember({ email: createEmail() })));
     expect(outcomes).toEqual(['ok', 'workspace_full', 'workspace_full', 'workspace_full']);
   });
 
   test.each([[['declineInvitation']], [['acceptInvitation', 'leaveWorkspace']]])(
-    'frees a seat after %j',
+    'allows another invitation after %j',
     async (names) => {
       await fillWorkspace(9);
       await inviteMember();

@@ -23,7 +23,7 @@ import { expirePlan } from '../support/workspaces';
 const MAX_SEGMENT_COUNT = MEDIA_CHUNK_BYTES / MEDIA_SEGMENT_BYTES;
 
 describe('members', () => {
-  test.each(['stranger', 'otherAdmin', 'invited', 'removed', 'viewer', 'editor', 'admin'])(
+  test.each(['nonMember', 'otherAdmin', 'invited', 'removed', 'viewer', 'editor', 'admin'])(
     'the user "%s" cannot write their own member document',
     async (userId) => {
       const { path } = await createWorkspace();

@@ -94,7 +94,7 @@ describe.each([
 ])('while the plan is %s', (_, expiryOffsetMs, editorAccess) => {
   test.each([
     ['signedOut', {}],
-    ['stranger', AUTHOR_ACCESS],
+    ['nonMember', AUTHOR_ACCESS],
     ['otherAdmin', AUTHOR_ACCESS],
     ['invited', AUTHOR_ACCESS],
     ['removed', AUTHOR_ACCESS],

@@ -169,7 +169,7 @@ describe('an interrupted upload', () => {
   });
 });
 
-describe('a hand-made upload', () => {
+describe('a forged upload', () => {
   test('cannot edit a payment', async () => {
     const refusal = await getRefusal(uploadWith({ ...payment, amount_paise: 1 }));
     expect(refusal).toMatchObject({

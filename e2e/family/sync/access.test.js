@@ -71,7 +71,7 @@ describe('a write under "Not saved"', () => {
     expect(listRejectionCodes(editor)).toEqual([]);
   });
 
-  test('is gone for good once dismissed', async () => {
+  test('is removed permanently once dismissed', async () => {
     await editor.workspace.dismissOperation(operationId);
     await editor.restartApp();
 

@@ -25,7 +25,7 @@ function buildRejection(code, details = {}) {
   return { rejection: { code, details }, changedRecords: [], auditEntries: [], writeBytes: 0 };
 }
 
-// Never throws: an error would block the author's queue for good.
+// Never throws: an error would block the author's queue permanently.
 function applyUntrustedOperation(records, operation, context) {
   try {
     const outcome = applyOperation(records, repairStrings(operation), context);

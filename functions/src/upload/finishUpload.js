@@ -1,4 +1,4 @@
-// Checks an uploaded wedding as a whole and closes the upload for good.
+// Checks an uploaded wedding as a whole and closes the upload permanently.
 
 import { findUserPerson } from '../../../src/domain/entities/person';
 import { assertWeddingIntegrity } from '../../../src/domain/integrity/weddingIntegrity';
