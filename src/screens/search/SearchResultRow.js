@@ -1,24 +1,16 @@
 // One record among the search results.
 
 import { memo } from 'react';
-import AmountText from '../../components/AmountText';
-import IconDisc from '../../components/IconDisc';
-import ListRow from '../../components/ListRow';
+import SummaryRow from '../../components/SummaryRow';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import PendingBadge from '../family/PendingBadge';
 
-function SearchResultRow({ record, title, subtitle, amountPaise, isStruck, icon, color }) {
+function SearchResultRow({ record, ...summary }) {
   const openRecord = useOpenRecord();
   return (
-    <ListRow
-      leading={<IconDisc icon={icon} color={color} />}
-      title={title}
-      subtitle={subtitle}
-      trailing={amountPaise !== null && <AmountText paise={amountPaise} isStruck={isStruck} />}
-      onPress={() => openRecord(record)}
-    >
+    <SummaryRow {...summary} onPress={() => openRecord(record)}>
       <PendingBadge recordId={record.id} />
-    </ListRow>
+    </SummaryRow>
   );
 }
 

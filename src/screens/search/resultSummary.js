@@ -14,6 +14,6 @@ export function summarizeResult(records, record) {
     subtitle: joinDetails(subtitle, payerName),
     amountPaise,
     isStruck: 'reverses_id' in record && getLedgerState(records, record) === 'reversed',
-    ...getRecordAppearance(records, record),
+    appearance: getRecordAppearance(records, record),
   };
 }

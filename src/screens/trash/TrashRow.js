@@ -4,11 +4,9 @@ import countBy from 'lodash/countBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import AmountText from '../../components/AmountText';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import IconDisc from '../../components/IconDisc';
-import ListRow from '../../components/ListRow';
+import SummaryRow from '../../components/SummaryRow';
 import { SPACING } from '../../constants/theme';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
@@ -48,11 +46,11 @@ export default function TrashRow({ item, records, canRestore }) {
   );
   return (
     <>
-      <ListRow
-        leading={<IconDisc {...getRecordAppearance(records, record)} />}
+      <SummaryRow
+        appearance={getRecordAppearance(records, record)}
         title={title}
         subtitle={joinDetails(t(`common:entities.${record.entity}`), ...childCounts)}
-        trailing={amountPaise !== null && <AmountText paise={amountPaise} />}
+        amountPaise={amountPaise}
         onPress={() => openRecord(record)}
       />
       <Divider style={styles.divider} />

@@ -2,11 +2,9 @@
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AmountText from '../../../components/AmountText';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import IconDisc from '../../../components/IconDisc';
-import ListRow from '../../../components/ListRow';
+import SummaryRow from '../../../components/SummaryRow';
 import { SPACING } from '../../../constants/theme';
 import { getDenialCode } from '../../../domain/permissions';
 import { useClockValue } from '../../../hooks/useClock';
@@ -33,11 +31,11 @@ export default function RejectedOperationCard({ records, access, syncOp, onResen
 
   return (
     <>
-      <ListRow
-        leading={<IconDisc {...appearance} />}
+      <SummaryRow
+        appearance={appearance}
         title={title}
         subtitle={joinDetails(action, formatTimestamp(operation.at))}
-        trailing={amountPaise !== null && <AmountText paise={amountPaise} />}
+        amountPaise={amountPaise}
       />
       <View style={styles.body}>
         <AppText variant="caption" color={isAccessRestored ? 'success' : 'error'}>

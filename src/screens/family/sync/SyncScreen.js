@@ -2,16 +2,14 @@
 
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import AmountText from '../../../components/AmountText';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import IconDisc from '../../../components/IconDisc';
 import StackScreen from '../../../components/layout/StackScreen';
-import ListRow from '../../../components/ListRow';
 import MenuRow from '../../../components/MenuRow';
 import RecordList from '../../../components/RecordList';
 import RowCard from '../../../components/RowCard';
+import SummaryRow from '../../../components/SummaryRow';
 import { DETAIL_ROUTE_BY_ENTITY } from '../../../constants/recordRoutes';
 import { ENTITY_NAMES } from '../../../domain/entities';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
@@ -34,11 +32,11 @@ function PendingRow({ records, record }) {
   const openRecord = useOpenRecord();
   const { title, subtitle, amountPaise } = summarizeRecord(records, record);
   return (
-    <ListRow
-      leading={<IconDisc {...getRecordAppearance(records, record)} />}
+    <SummaryRow
+      appearance={getRecordAppearance(records, record)}
       title={title}
       subtitle={joinDetails(t(`entities.${record.entity}`), subtitle)}
-      trailing={amountPaise !== null && <AmountText paise={amountPaise} />}
+      amountPaise={amountPaise}
       onPress={record.entity in DETAIL_ROUTE_BY_ENTITY ? () => openRecord(record) : undefined}
     />
   );
