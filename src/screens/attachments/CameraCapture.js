@@ -2,9 +2,9 @@
 
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
@@ -12,6 +12,7 @@ import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import TileRow from '../../components/TileRow';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import Viewfinder from './Viewfinder';
 
 /** Open it with `openSheet`. Closes with `{ uri }`, `{ isUnavailable: true }` or null. */
@@ -20,13 +21,7 @@ export default function CameraCapture({ onClose }) {
   const { colors } = useTheme();
   const [photoUri, setPhotoUri] = useState(null);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackHandler({ onBack: () => onClose(null) });
 
   return (
     <SafeAreaView

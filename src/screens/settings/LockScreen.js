@@ -1,9 +1,8 @@
 // Covers the whole app while it is locked.
 
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -11,6 +10,7 @@ import Garland from '../../components/Garland';
 import Gradient from '../../components/Gradient';
 import Logo from '../../components/Logo';
 import { SPACING } from '../../constants/theme';
+import { useBackHandler } from '../../hooks/useBackHandler';
 
 /** With `isCoveringContent`, Android's back button is ignored, so that it cannot close a hidden form. */
 export default function LockScreen({ isCoveringContent, hasFailed, onUnlock }) {
@@ -18,11 +18,7 @@ export default function LockScreen({ isCoveringContent, hasFailed, onUnlock }) {
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
 
-  useEffect(() => {
-    if (!isCoveringContent) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, [isCoveringContent]);
+  useBackHandler({ isEnabled: isCoveringContent });
 
   return (
     <Gradient style={[StyleSheet.absoluteFill, { paddingTop: top, paddingBottom: bottom }]}>
