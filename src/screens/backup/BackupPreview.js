@@ -31,7 +31,7 @@ export default function BackupPreview({ backup }) {
       )}
       <DetailCard
         rows={[
-          { label: t('restore.weddingDate'), value: wedding_date && formatDate(wedding_date) },
+          { label: t('onboarding:weddingDate'), value: wedding_date && formatDate(wedding_date) },
           { label: t('common:totals.budget'), value: formatRupees(totals.budgetPaise) },
           { label: t('common:totals.stillOwed'), value: formatRupees(totals.outstandingPaise) },
           { label: t('common:totals.cashInHand'), value: formatRupees(totals.cashBalancePaise) },

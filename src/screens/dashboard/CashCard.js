@@ -35,7 +35,7 @@ export default function CashCard() {
         subtitle={
           lastEntry
             ? t('lastCashEntry', { day: formatDayLabel(lastEntry.date) })
-            : t('noCashEntries')
+            : t('cash:empty.viewerTitle')
         }
         trailing={
           <>

@@ -28,7 +28,7 @@ export default function OverdueDues() {
   function renderDue({ vendor, due, openPaise }) {
     const payAction = {
       label: t('common:actions.pay'),
-      'aria-label': t('payVendor', { name: vendor.name }),
+      'aria-label': t('schedule:due.payVendor', { name: vendor.name }),
       onPress: () => navigation.navigate('PaymentForm', { vendorId: vendor.id, dueId: due.id }),
     };
     return (

@@ -44,7 +44,7 @@ export default function SetupCategories({ categories }) {
   }
 
   async function handleEdit(category) {
-    const edit = await openSheet(CategoryEditSheet, { title: t('editCategory'), category });
+    const edit = await openSheet(CategoryEditSheet, { title: t('categories:edit'), category });
     if (edit) applyEdit(category, { ...edit, isIncluded: true });
   }
 

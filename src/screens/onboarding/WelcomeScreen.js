@@ -45,7 +45,7 @@ export default function WelcomeScreen() {
       <Button
         variant="textOnGradient"
         isCompact
-        label={t('restore')}
+        label={t('backup:restore.title')}
         onPress={() => navigation.navigate('Restore')}
       />
     </BrandScreen>

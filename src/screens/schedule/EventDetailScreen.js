@@ -32,7 +32,7 @@ export default function EventDetailScreen({ record: event }) {
           title={event.name}
           subtitle={joinDetails(
             event.date ? formatDayLabel(event.date) : t('events.undated'),
-            dayCount > 1 && t('events.daysToGo', { count: dayCount }),
+            dayCount > 1 && t('dashboard:daysToGo', { count: dayCount }),
             event.venue,
           )}
           spentPaise={eventTotal?.spentPaise ?? 0}

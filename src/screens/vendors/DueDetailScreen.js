@@ -39,7 +39,7 @@ export default function DueDetailScreen({ record: due }) {
           <LabeledProgress {...progress} />
         </>
       }
-      footer={status !== 'paid' && <Button label={t('recordPayment')} onPress={handlePay} />}
+      footer={status !== 'paid' && <Button label={t('payments:add')} onPress={handlePay} />}
     >
       <DetailCard
         rows={[

@@ -53,7 +53,7 @@ export default function VendorDetailScreen({ record: vendor }) {
       }
       footer={
         <Button
-          label={t('recordPayment')}
+          label={t('payments:add')}
           onPress={() => navigation.navigate('PaymentForm', { vendorId: vendor.id })}
         />
       }
