@@ -27,6 +27,7 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: [
       '<rootDir>/e2e/support/nativeMocks.js',
       '<rootDir>/e2e/support/failOnConsole.js',
+      '<rootDir>/e2e/support/failOnMissingTranslation.js',
     ],
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };
