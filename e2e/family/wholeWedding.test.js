@@ -1,0 +1,156 @@
+// One whole wedding, entered once through the rendered app and compared with independent totals.
+
+import { screen } from '@testing-library/react-native';
+import mapValues from 'lodash/mapValues';
+import { readSheet } from 'read-excel-file/universal';
+import { pressButton, pressTab } from '../support/phoneDriver';
+import { shareOpenReport } from '../support/reportFlows';
+import {
+  closePhone,
+  findSyncButton,
+  launchFamilyApp,
+  launchPhone,
+  openFromMore,
+} from './support/familyApp';
+import * as expected from './support/wholeWedding/expectedTotals';
+import { runFamilyModeSteps } from './support/wholeWedding/familyModeSteps';
+import { runFreeModeSteps } from './support/wholeWedding/freeModeSteps';
+
+const WEDDING_TIMEOUT_MS = 10 * 60_000;
+
+const FIGURES_BY_REPORT = {
+  'Budget vs actual': {
+    'Spent so far': expected.SPEND,
+    Remaining: expected.BUDGET - expected.SPEND,
+    'Still owed': expected.OUTSTANDING,
+  },
+  'Vendor dues': {
+    'Still owed': expected.OUTSTANDING,
+    'Open dues': expected.OPEN_DUES,
+    Overdue: expected.OVERDUE,
+    'Paid on dues': expected.PAID_ON_DUES,
+  },
+  'Cash ledger': { 'Cash in hand': expected.CASH_BALANCE },
+  Gold: { Value: expected.GOLD_VALUE, Payable: expected.GOLD_PAYABLE },
+  'Gift book': { 'Cash gifts': expected.CASH_GIFTS },
+  'Who paid': { 'Total put in': expected.CONTRIBUTION_TOTAL + expected.GIFTS_ADDED_TO_CASH },
+  'Full ledger': {
+    'Spent so far': expected.SPEND,
+    Payments: expected.SPEND - expected.EXPENSES,
+    Expenses: expected.EXPENSES,
+    'Cash in hand': expected.CASH_BALANCE,
+  },
+};
+
+let phone;
+let family;
+
+function formatPaise(paise) {
+  return `₹${(paise / 100).toLocaleString('en-IN', { minimumFractionDigits: paise % 100 ? 2 : 0 })}`;
+}
+
+/** Returns the amount in paise that the screen shows for each key of `amountsByLabel`. */
+function readShownAmounts(amountsByLabel) {
+  return mapValues(amountsByLabel, (_, label) => {
+    const { props } = screen.getByLabelText(new RegExp(`^${label}: ₹`));
+    const rupeesText = (props['aria-label'] ?? props.accessibilityLabel).split(': ₹')[1];
+    return Math.round(100 * Number(rupeesText.replaceAll(',', '')));
+  });
+}
+
+async function openReport(title) {
+  phone.services.sharedPdfs.length = 0;
+  phone.services.sharedFiles.length = 0;
+  await launchPhone({ phone });
+  await openFromMore('Reports');
+  await pressButton(title);
+}
+
+beforeAll(async () => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  phone = await launchPhone();
+  await runFreeModeSteps(phone);
+  family = await runFamilyModeSteps(phone);
+  await closePhone();
+}, WEDDING_TIMEOUT_MS);
+
+test('the dashboard shows the expected totals', async () => {
+  await launchPhone({ phone });
+  await findSyncButton('Up to date');
+
+  expect(readShownAmounts(expected.DASHBOARD_TOTALS)).toEqual(expected.DASHBOARD_TOTALS);
+});
+
+describe.each(Object.entries(FIGURES_BY_REPORT))('the report "%s"', (title, expectedFigures) => {
+  beforeEach(() => openReport(title));
+
+  test('shows the expected totals', () => {
+    expect(readShownAmounts(expectedFigures)).toEqual(expectedFigures);
+  });
+
+  test('prints the expected totals', async () => {
+    const { html } = await shareOpenReport('PDF', phone.services.sharedPdfs);
+
+    const text = html.replace(/(\s*<[^>]+>\s*)+/g, '|');
+    for (const [label, paise] of Object.entries(expectedFigures))
+      expect(text).toContain(`|${label}|${formatPaise(paise)}|`);
+  });
+});
+
+test.each([
+  ['Budget vs actual', 'By category', 'Spent so far', expected.SPEND_BY_CATEGORY],
+  ['Budget vs actual', 'By event', 'Spent so far', expected.SPEND_BY_EVENT],
+  ['Who paid', 'By person', 'Total put in', expected.SHARES],
+  [
+    'Who paid',
+    'By person',
+    'Repaid',
+    mapValues(expected.SHARES, (paise, name) => paise - expected.CONTRIBUTIONS[name]),
+  ],
+])(
+  'the workbook "%s" has the expected rows in sheet "%s", column "%s"',
+  async (title, sheetName, columnName, expectedAmounts) => {
+    await openReport(title);
+    const { bytes } = await shareOpenReport('Excel', phone.services.sharedFiles);
+
+    const [header, ...rows] = await readSheet(bytes.buffer, sheetName);
+    const amounts = rows.map((row) => [row[0], Math.round(100 * row[header.indexOf(columnName)])]);
+    expect(Object.fromEntries(amounts)).toMatchObject(expectedAmounts);
+  },
+);
+
+test("the venue's statement is net of its refund", async () => {
+  const paidPaise = expected.SPEND_BY_CATEGORY.Venue;
+  const expectedFigures = {
+    Paid: paidPaise,
+    'Balance to pay': expected.VENUE_CONTRACT - paidPaise,
+  };
+  await openReport('Vendor statement');
+  await pressButton('Rajmahal Lawns');
+
+  expect(readShownAmounts(expectedFigures)).toEqual(expectedFigures);
+});
+
+describe('a second phone', () => {
+  beforeEach(() => launchFamilyApp(family, family.editor));
+
+  test('shows the expected totals', () => {
+    expect(readShownAmounts(expected.DASHBOARD_TOTALS)).toEqual(expected.DASHBOARD_TOTALS);
+  });
+
+  test('has every envelope that was entered offline', async () => {
+    await openFromMore('300 gifts');
+
+    expect(
+      screen.getByLabelText(`Cash gifts · 297 envelopes: ${formatPaise(expected.CASH_GIFTS)}`),
+    ).toBeOnTheScreen();
+  });
+
+  test('opens the receipt that was attached in free mode', async () => {
+    await pressTab('Money');
+    await pressButton('Lehenga');
+    await pressButton(/^Photo .*\.jpg$/);
+
+    expect(await screen.findByRole('img', { name: /^Photo / })).toBeOnTheScreen();
+  });
+});
