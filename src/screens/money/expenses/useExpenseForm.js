@@ -1,36 +1,18 @@
 // The state and saving of the expense form.
 
 import { useTranslation } from 'react-i18next';
-import { buildExpenseChange, expenseFormSchema } from '../../../domain/expenseOperation';
-import { buildOperation, pickEditableFields } from '../../../domain/operations';
+import {
+  buildExpenseChange,
+  copyExpenseValues,
+  expenseFormSchema,
+  suggestExpenseValues,
+} from '../../../domain/expenseOperation';
+import { buildOperation } from '../../../domain/operations';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { useSubmitChanges } from '../../../hooks/useWorkspace';
-import { getRecordName } from '../../../utils/recordSummary';
 import { usePendingAttachments } from '../../attachments/usePendingAttachments';
 import { usePaymentReview } from './usePaymentReview';
-
-// A defaulted description is left blank, so that it follows a change of category.
-function copyExpenseValues(records, expense) {
-  const isDefaulted =
-    expense.description === getRecordName(records, 'category', expense.category_id);
-  return {
-    ...pickEditableFields('expense', expense),
-    description: isDefaulted ? '' : expense.description,
-  };
-}
-
-function buildNewValues(records, { categoryId, eventId, vendorId }) {
-  const vendor = records.getRecord('vendor', vendorId);
-  return {
-    amount_paise: null,
-    description: '',
-    category_id: records.getRecord('category', categoryId ?? vendor?.category_id)?.id ?? null,
-    event_id: records.getRecord('event', eventId)?.id ?? null,
-    vendor_id: vendor?.id ?? null,
-    is_on_account: vendor ? null : false,
-  };
-}
 
 /** Returns the `form`, its `pendingAttachments` and the `buildPreview` of CashNotices. */
 export function useExpenseForm(records, expense, params) {
@@ -51,7 +33,7 @@ export function useExpenseForm(records, expense, params) {
     schema: expenseFormSchema,
     defaultValues: sourceExpense
       ? copyExpenseValues(records, sourceExpense)
-      : { ...spendingDefaults, ...buildNewValues(records, params) },
+      : { ...spendingDefaults, ...suggestExpenseValues(records, params) },
     onSave: saveExpense,
     onSaved: (id, values) => closeBillForm(records, expense, values),
     successMessage: t('saved'),

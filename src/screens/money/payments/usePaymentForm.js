@@ -4,56 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { useWorkspaceStore } from '../../../contexts/WorkspaceContext';
 import { findDuplicateAdvances } from '../../../domain/duplicateAdvances';
 import { sumAmounts } from '../../../domain/money';
-import { pickEditableFields } from '../../../domain/operations';
 import {
-  buildPaymentOperation,
+  buildPaymentFormOperation,
+  copyPaymentValues,
+  suggestPaymentValues,
+} from '../../../domain/paymentFormValues';
+import {
   findOldestUnpaidDue,
   paymentFormSchema,
   suggestDueValues,
 } from '../../../domain/paymentOperation';
-import { listLinkableExpenses } from '../../../domain/vendorBills';
-import { calculateShortfall } from '../../../domain/vendorCredit';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { useSubmitChanges } from '../../../hooks/useWorkspace';
 import { usePendingAttachments } from '../../attachments/usePendingAttachments';
 import { useDuplicateAdvancePrompt } from '../advances/useDuplicateAdvancePrompt';
-
-function copyPaymentValues(records, payment) {
-  const due = records.getRecord('due', payment.due_id);
-  return {
-    ...pickEditableFields('payment', payment),
-    due_id: due && !due.deleted_at ? due.id : null,
-    expense_ids: records.findRecords('expense', 'payment_id', payment.id).map(({ id }) => id),
-  };
-}
-
-function buildNewValues(records, { vendorId, dueId, eventId, expenseId }) {
-  const due = records.getRecord('due', dueId) ?? findOldestUnpaidDue(records, vendorId);
-  const expense = records.getRecord('expense', expenseId);
-  return {
-    vendor_id: records.getRecord('vendor', due?.vendor_id ?? vendorId)?.id ?? null,
-    event_id: records.getRecord('event', eventId ?? expense?.event_id)?.id ?? null,
-    reference: '',
-    note: '',
-    expense_ids: [],
-    ...suggestDueValues(records, due),
-    ...(expense && {
-      amount_paise: calculateShortfall(records, expense, null) || expense.amount_paise,
-      expense_ids: [expense.id],
-    }),
-  };
-}
-
-function buildFormOperation(records, id, values, duplicateAdvances = []) {
-  return buildPaymentOperation(records, id, values, {
-    isSplitAcrossDues: values.is_split && values.due_id !== null,
-    linkedExpenses: listLinkableExpenses(records, values.vendor_id).filter((expense) =>
-      values.expense_ids.includes(expense.id),
-    ),
-    confirmedPaymentIds: duplicateAdvances.map(({ firstPayment }) => firstPayment.id),
-  });
-}
 
 /**
  * Returns the `form`, its `pendingAttachments`, the `buildPreview` of CashNotices, and
@@ -73,7 +38,7 @@ export function usePaymentForm(records, params) {
     if (duplicates.length > 0 && !(await confirmDuplicateAdvance(records, values, duplicates)))
       return false;
     // Another device may have paid a due while the prompt was open, so the records are read again.
-    const { changes } = buildFormOperation(store.getState().records, id, values, duplicates);
+    const { changes } = buildPaymentFormOperation(store.getState().records, id, values, duplicates);
     await submitChanges(...changes, ...pendingAttachments.buildChanges('payment', id));
     rememberSpending(values);
     return true;
@@ -86,7 +51,7 @@ export function usePaymentForm(records, params) {
       is_split: true,
       ...(copiedPayment
         ? copyPaymentValues(records, copiedPayment)
-        : buildNewValues(records, params)),
+        : suggestPaymentValues(records, params)),
     },
     onSave: savePayment,
     successMessage: t('saved'),
@@ -127,6 +92,6 @@ export function usePaymentForm(records, params) {
     if (!event_id) setField('event_id', expenses[0].event_id);
   }
 
-  const buildPreview = (values) => buildFormOperation(records, form.recordId, values);
+  const buildPreview = (values) => buildPaymentFormOperation(records, form.recordId, values);
   return { form, pendingAttachments, buildPreview, selectVendor, selectDue, selectBills };
 }
