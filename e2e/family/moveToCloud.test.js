@@ -6,7 +6,7 @@ import { createPaidWorkspace } from '../../dev/emulators/seeding';
 import { serverServices } from '../../dev/emulators/server';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { extendPlan } from '../../functions/src/plan';
-import { unavailableBilling } from '../../src/platform/billing';
+import { unavailableBilling } from '../../src/services/billing';
 import { pressButton, pressTab } from '../support/phoneDriver';
 import { createAccount } from './support/accounts';
 import {

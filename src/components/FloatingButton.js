@@ -6,6 +6,7 @@ import { RADII, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Gradient from './Gradient';
 import Icon from './Icon';
+import { useShell } from './layout/ShellContext';
 import { useBottomInset } from './layout/useBottomInset';
 import Touchable from './Touchable';
 
@@ -13,6 +14,10 @@ import Touchable from './Touchable';
 export default function FloatingButton({ label, description, onPress }) {
   const { shadows } = useTheme();
   const bottom = useBottomInset() + SPACING.lg;
+  const { frames } = useShell();
+  if (frames?.MainAction)
+    return <frames.MainAction label={label} description={description} onPress={onPress} />;
+
   // The shadow is on a wrapper, because the gradient's layer clips its own on iOS.
   return (
     <View style={[styles.container, { bottom, boxShadow: shadows.raised }]}>

@@ -5,7 +5,9 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
 import { RADII, SPACING } from '../constants/theme';
+import { useShell } from './layout/ShellContext';
 import { useBottomInset } from './layout/useBottomInset';
+import { useGutterProps } from './layout/useGutterProps';
 
 const FLOATING_BUTTON_CLEARANCE = 84;
 // FlashList otherwise holds the first visible row in place, which hides a row added above it.
@@ -65,6 +67,10 @@ export default function RecordList({
     [sections, items],
   );
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE;
+  const { frames } = useShell();
+  const SummaryColumns = hero && frames?.SummaryColumns;
+  const gutterProps = useGutterProps();
+  const { style, contentContainerStyle } = SummaryColumns ? {} : gutterProps;
 
   function renderCell({ item: { type, section, item, index } }) {
     if (type === 'header') return <View style={styles.cell}>{renderSectionHeader(section)}</View>;
@@ -78,7 +84,13 @@ export default function RecordList({
     );
   }
 
-  return (
+  const summary = (
+    <>
+      {hero}
+      {header && <View style={[styles.cell, styles.block]}>{header}</View>}
+    </>
+  );
+  const list = (
     <FlashList
       data={cells}
       renderItem={renderCell}
@@ -89,19 +101,16 @@ export default function RecordList({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingBottom }}
-      ListHeaderComponent={
-        <>
-          {hero}
-          {header && <View style={[styles.cell, styles.block]}>{header}</View>}
-        </>
-      }
+      style={style}
+      contentContainerStyle={{ paddingBottom, ...contentContainerStyle }}
+      ListHeaderComponent={SummaryColumns ? null : summary}
       ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
       ListFooterComponent={
         footer ? <View style={[styles.cell, styles.block]}>{footer}</View> : null
       }
     />
   );
+  return SummaryColumns ? <SummaryColumns summary={summary}>{list}</SummaryColumns> : list;
 }
 
 const styles = StyleSheet.create({

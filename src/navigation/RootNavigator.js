@@ -5,18 +5,14 @@ import { useApp } from '../hooks/useApp';
 import RecoveryScreen from '../screens/backup/RecoveryScreen';
 import DownloadingScreen from '../screens/family/DownloadingScreen';
 import LaunchScreen from '../screens/onboarding/LaunchScreen';
-import WelcomeScreen from '../screens/onboarding/WelcomeScreen';
-import WelcomeNavigator from './WelcomeNavigator';
-import WorkspaceNavigator from './WorkspaceNavigator';
 
-const START_SCREEN_BY_STATUS = {
-  welcome: WelcomeScreen,
-  downloading: DownloadingScreen,
-  unreadable: RecoveryScreen,
-};
+const START_SCREEN_BY_STATUS = { downloading: DownloadingScreen, unreadable: RecoveryScreen };
 
-/** Switching weddings remounts the navigator, so no screen outlives its records. */
-export default function RootNavigator() {
+/**
+ * The phone app and the web client each pass their own first screen and navigators.
+ * Switching weddings remounts the navigator, so no screen outlives its records.
+ */
+export default function RootNavigator({ WelcomeScreen, WelcomeNavigator, WorkspaceNavigator }) {
   const status = useApp((state) => state.status);
   const workspaceStore = useApp((state) => state.workspaceStore);
   const { userId, workspaceId } = workspaceStore?.getState().wedding ?? {};
@@ -24,7 +20,9 @@ export default function RootNavigator() {
 
   if (status === 'loading') return <LaunchScreen />;
   if (status !== 'ready')
-    return <WelcomeNavigator key={key} StartScreen={START_SCREEN_BY_STATUS[status]} />;
+    return (
+      <WelcomeNavigator key={key} StartScreen={START_SCREEN_BY_STATUS[status] ?? WelcomeScreen} />
+    );
 
   return (
     <WorkspaceContext key={key} value={workspaceStore}>

@@ -1,10 +1,10 @@
 // The phone's services of family mode. None of them touches the network before a sign-in starts.
 
 import { readFirebaseConfig } from '../config/firebaseConfig';
+import { unavailableBilling } from '../services/billing';
 import { createFirebaseCloud } from '../services/firebase/firebaseCloud';
 import { createFirestoreMediaStore } from '../services/media/firestoreMediaStore';
 import { getAuthPersistence } from './authPersistence';
-import { unavailableBilling } from './billing';
 import { connectivity } from './connectivity';
 
 /**

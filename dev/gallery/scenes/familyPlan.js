@@ -1,6 +1,6 @@
 // Gallery scenes of the offer, the purchase and the move to the cloud, for a local wedding.
 
-import { unavailableBilling } from '../../../src/platform/billing';
+import { unavailableBilling } from '../../../src/services/billing';
 import { getTimestampInDays, prepareFamily } from '../familyServices';
 import { createRefusingCallable, suspendRequest } from '../scriptedCloud';
 

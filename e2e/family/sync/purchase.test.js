@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import moment from 'moment';
 import { callAs } from '../../../dev/emulators/server';
-import { unavailableBilling } from '../../../src/platform/billing';
+import { unavailableBilling } from '../../../src/services/billing';
 import { createAccount } from '../support/accounts';
 import { dropRequest, dropResponse } from '../support/SimulatedNetwork';
 import { startDevice, stopDevices, waitUntil } from '../support/TestDevice';

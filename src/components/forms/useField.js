@@ -24,7 +24,7 @@ export function useReturnKeyProps(nextField) {
   const { setFocus } = useFormContext();
   const handleSave = useContext(SaveContext);
   const { isDesktop } = useShell();
-  if (isDesktop && handleSave) return { submitBehavior: 'submit', onSubmitEditing: handleSave };
+  if (isDesktop && handleSave) return { blurOnSubmit: false, onSubmitEditing: handleSave };
   if (!nextField) return { returnKeyType: 'done' };
   return {
     returnKeyType: 'next',

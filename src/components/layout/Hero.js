@@ -9,7 +9,8 @@ const OVERSCROLL_HEIGHT = 600;
 
 /** Its content uses the `onGradient` colours. The shell's banner follows it. */
 export default function Hero({ children }) {
-  const { banner } = useShell();
+  const { banner, frames } = useShell();
+  if (frames?.Hero) return <frames.Hero>{children}</frames.Hero>;
   return (
     <View style={styles.container}>
       <Gradient isHorizontal style={styles.overscroll} />

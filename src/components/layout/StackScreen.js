@@ -11,10 +11,20 @@ import { useShell } from './ShellContext';
 import TopBar from './TopBar';
 import { useBottomInset } from './useBottomInset';
 
-/** Takes the props of TopBar. With `isGradient`, start the content with a Hero. */
+/**
+ * Takes the props of TopBar. With `isGradient`, start the content with a Hero.
+ * `isWide` lets a desktop shell use the whole window.
+ */
 export default function StackScreen({ footer, children, ...topBarProps }) {
-  const { banner } = useShell();
+  const { banner, frames } = useShell();
   const bottomInset = useBottomInset();
+  if (frames)
+    return (
+      <frames.Screen footer={footer} {...topBarProps}>
+        {children}
+      </frames.Screen>
+    );
+
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen hasGradientTop={topBarProps.isGradient}>

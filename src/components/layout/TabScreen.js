@@ -11,7 +11,14 @@ import { useShell } from './ShellContext';
 /** `actions` are the props of IconButtons; falsy ones are skipped. `toolbar` stays under the title. */
 export default function TabScreen({ title, actions = [], toolbar, children }) {
   const { top } = useSafeAreaInsets();
-  const { banner } = useShell();
+  const { banner, frames } = useShell();
+  if (frames)
+    return (
+      <frames.Screen title={title} actions={actions} toolbar={toolbar}>
+        {children}
+      </frames.Screen>
+    );
+
   return (
     <Screen>
       <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import { useShell } from '../../components/layout/ShellContext';
 import StackScreen from '../../components/layout/StackScreen';
 import LoadingState from '../../components/LoadingState';
 import { useServices } from '../../contexts/AppContext';
@@ -68,6 +69,7 @@ export default function AttachmentViewerScreen({ record: attachment }) {
   const { t } = useTranslation('attachments');
   const navigation = useNavigation();
   const { fileStore, shareFile } = useServices();
+  const { isDesktop } = useShell();
   const { showFailure } = useNotices();
   const { confirmAndTrash } = useTrash();
   const records = useRecords();
@@ -90,11 +92,12 @@ export default function AttachmentViewerScreen({ record: attachment }) {
 
   return (
     <StackScreen
+      isWide
       title={attachment.name}
       actions={[
         file.status === 'ready' && {
-          icon: 'share-variant-outline',
-          label: t('share'),
+          icon: isDesktop ? 'download' : 'share-variant-outline',
+          label: t(isDesktop ? 'web:download' : 'share'),
           onPress: handleShare,
         },
         canTrash && {

@@ -1,6 +1,7 @@
-// Shares a message through the system share sheet.
+// Shares a message through the system share sheet, or the clipboard on a desktop.
 
 import { useTranslation } from 'react-i18next';
+import { useShell } from '../../components/layout/ShellContext';
 import { useServices } from '../../contexts/AppContext';
 import { useNotices } from '../../hooks/useNotices';
 
@@ -8,6 +9,11 @@ import { useNotices } from '../../hooks/useNotices';
 export function useShareText() {
   const { t } = useTranslation('family');
   const { shareText } = useServices();
-  const { showFailure } = useNotices();
-  return (text) => shareText(text).catch(() => showFailure(t('errors.unknown')));
+  const { showSuccess, showFailure } = useNotices();
+  const { isDesktop } = useShell();
+  return (text) =>
+    shareText(text).then(
+      () => isDesktop && showSuccess(t('web:copied')),
+      () => showFailure(t('errors.unknown')),
+    );
 }

@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
+import { useShell } from '../../components/layout/ShellContext';
 import { SPACING } from '../../constants/theme';
 import { useServices } from '../../contexts/AppContext';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
@@ -21,13 +22,23 @@ const ICONS_BY_FORMAT = {
 export default function ExportButtons({ report, formats }) {
   const { t } = useTranslation('reports');
   const services = useServices();
-  const { showFailure } = useNotices();
+  const { showSuccess, showFailure } = useNotices();
+  const { isDesktop } = useShell();
   const { runAction, runningAction: busyFormat } = useExclusiveAction();
 
   async function exportReport(format) {
     // Writing a large report blocks the thread, so the busy state renders first.
     await yieldToEventLoop();
-    await shareReport(services, report, format).catch(() => showFailure(t('exportFailed')));
+    await shareReport(services, report, format).then(
+      () => isDesktop && format === 'text' && showSuccess(t('web:copied')),
+      () => showFailure(t('exportFailed')),
+    );
+  }
+
+  function getLabelProps(format) {
+    if (isDesktop) return { label: t(`web:export.${format}`) };
+    const label = t(`formats.${format}`);
+    return { label, 'aria-label': t('shareAs', { formatName: label }) };
   }
 
   return (
@@ -37,8 +48,7 @@ export default function ExportButtons({ report, formats }) {
           key={format}
           variant={index === 0 ? 'primary' : 'tonal'}
           icon={ICONS_BY_FORMAT[format]}
-          label={t(`formats.${format}`)}
-          aria-label={t('shareAs', { formatName: t(`formats.${format}`) })}
+          {...getLabelProps(format)}
           isBusy={busyFormat === format}
           style={styles.button}
           onPress={() => runAction(format, () => exportReport(format))}

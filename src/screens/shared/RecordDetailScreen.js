@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Hero from '../../components/layout/Hero';
 import ScrollScreen from '../../components/layout/ScrollScreen';
+import { useShell } from '../../components/layout/ShellContext';
 import StackScreen from '../../components/layout/StackScreen';
 import RecordList from '../../components/RecordList';
 import { usePermissions } from '../../hooks/usePermissions';
@@ -36,6 +37,7 @@ export default function RecordDetailScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canEdit, canEditEntity } = usePermissions();
+  const { frames } = useShell();
   const { confirmAndTrash } = useTrash();
   const isEditable = canEditEntity(record.entity) && Boolean(formRoute) && !record.deleted_at;
 
@@ -80,6 +82,13 @@ export default function RecordDetailScreen({
           footer={attachmentsAndHistory}
         />
       </StackScreen>
+    );
+  }
+  if (frames?.Detail) {
+    return (
+      <frames.Detail hero={hero} side={attachmentsAndHistory} {...frameProps}>
+        {details}
+      </frames.Detail>
     );
   }
   return (

@@ -8,6 +8,11 @@ import { groupByDay } from '../../../utils/daySections';
 
 const NO_FILTERS = {};
 
+/** Returns the filters that a route's `params` stand for. */
+export function toSpendingFilters({ categoryId, eventId, vendorId }) {
+  return { category_id: categoryId, event_id: eventId, vendor_id: vendorId };
+}
+
 /**
  * `entity` is expense or payment, and `initialFilters` are those of `listSpending`. A filtered
  * expense list also holds the matching payments, so that its total is the actual spend.

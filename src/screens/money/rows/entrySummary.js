@@ -15,7 +15,7 @@ import { getRecordName, getRecordTitle } from '../../../utils/recordSummary';
 import { joinDetails } from '../../../utils/text';
 
 const REFUND_APPEARANCE = { icon: 'cash-refund', color: 'green' };
-const CASH_APPEARANCE = {
+export const CASH_APPEARANCE = {
   withdrawal: { icon: 'cash-plus', color: 'green' },
   deposit: { icon: 'bank', color: 'neutral' },
   spend: { icon: 'cash-minus', color: 'orange' },

@@ -2,18 +2,15 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import AppText from '../../../components/AppText';
 import ListSectionHeader from '../../../components/ListSectionHeader';
 import NoMatchState from '../../../components/NoMatchState';
 import { formatRupees } from '../../../domain/money';
 import { summarizeGifts } from '../../../domain/registerTotals';
 import { formatDayLabel } from '../../../utils/dateFormats';
-import { joinDetails } from '../../../utils/text';
 import RegisterScreen from '../RegisterScreen';
-import CashGiftTotal from './CashGiftTotal';
 import GiftFilters from './GiftFilters';
 import GiftRow from './GiftRow';
+import GiftSummary from './GiftSummary';
 import NoGiftsState from './NoGiftsState';
 import { useGiftList } from './useGiftList';
 
@@ -40,17 +37,7 @@ export default function GiftsScreen() {
       namespace="gifts"
       hasRecords={hasGifts}
       onAdd={() => navigation.navigate('GiftForm', { eventId: getEvent(filters.eventId)?.id })}
-      hero={
-        <View>
-          <CashGiftTotal summary={summary} />
-          <AppText variant="caption" color="onGradient">
-            {joinDetails(
-              t('goldCount', { count: summary.countByType.gold }),
-              t('itemCount', { count: summary.countByType.item }),
-            )}
-          </AppText>
-        </View>
-      }
+      hero={<GiftSummary summary={summary} />}
       header={<GiftFilters giftList={giftList} />}
       sections={giftList.sections}
       renderSectionHeader={renderDayHeader}

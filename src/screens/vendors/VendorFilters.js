@@ -1,0 +1,32 @@
+// The search field and filter chips of the vendor list.
+
+import { useTranslation } from 'react-i18next';
+import ChoiceChips from '../../components/ChoiceChips';
+import SearchField from '../../components/SearchField';
+import { VENDOR_FILTERS } from '../../domain/vendorList';
+
+/** `vendorList` is the result of `useVendorList`. */
+export default function VendorFilters({ vendorList }) {
+  const { t } = useTranslation('vendors');
+  const { countVendors, query, setQuery, filter, setFilter } = vendorList;
+  const options = Object.keys(VENDOR_FILTERS).map((value) => ({
+    value,
+    label: t(`filters.${value}`, { count: countVendors(value) }),
+  }));
+  return (
+    <>
+      <SearchField
+        label={t('search', { count: countVendors('all') })}
+        value={query}
+        onChange={setQuery}
+      />
+      <ChoiceChips
+        isScrollable
+        label={t('filterLabel')}
+        options={options}
+        value={filter}
+        onChange={setFilter}
+      />
+    </>
+  );
+}
