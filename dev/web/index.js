@@ -1,0 +1,11 @@
+// The web client's development entry point: the browser's own services, with the emulators.
+
+import '../../web/configureZod';
+import { registerRootComponent } from 'expo';
+import { createBrowserServices } from '../../web/platform/browserServices';
+import WebApp from '../../web/WebApp';
+import { createEmulatorCloud } from '../emulatorCloud';
+
+const services = createBrowserServices(createEmulatorCloud);
+
+registerRootComponent(() => <WebApp services={services} />);

@@ -1,0 +1,117 @@
+// Receipts, downloads, printing and import.
+
+import { readFile } from 'node:fs/promises';
+import { read as readWorkbook, utils as sheetUtils } from 'xlsx';
+import { getByRole, openSection, pressButton } from '../../dev/web/webSession';
+import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { MAX_IMAGE_SIDE_PX } from '../../src/services/attachments/imageSize';
+import { createFamily } from '../family/support/workspaces';
+import { openWedding } from './support/browsers';
+import { chooseFile } from './support/steps';
+
+let family;
+let page;
+let expensePath;
+
+async function createPng(width, height) {
+  const dataUrl = await page.evaluate(
+    (size) => Object.assign(document.createElement('canvas'), size).toDataURL(),
+    { width, height },
+  );
+  return Buffer.from(dataUrl.split(',')[1], 'base64');
+}
+
+async function attachFile(file) {
+  await page.goto(expensePath);
+  await chooseFile(page, () => pressButton(page, 'Files'), file);
+}
+
+beforeAll(async () => {
+  const wedding = createWeddingBuilder();
+  const expense = wedding.createRecord('expense', {
+    description: 'Marigolds',
+    amount_paise: 4250_50,
+  });
+  expensePath = `/expenses/${expense.id}`;
+  family = await createFamily({ wedding, roles: ['viewer'] });
+  page = await openWedding(family.admin);
+});
+
+test('an uploaded receipt is downscaled and opens in another member’s browser', async () => {
+  await attachFile({
+    name: 'Bill.png',
+    mimeType: 'image/png',
+    buffer: await createPng(3000, 1500),
+  });
+  const viewerPage = await openWedding(family.viewer, expensePath);
+
+  await pressButton(viewerPage, /Bill\.jpg/);
+
+  const image = viewerPage.getByAltText('Bill.jpg');
+  const width = await image.evaluate((element) =>
+    element.decode().then(() => element.naturalWidth),
+  );
+  expect(width).toBe(MAX_IMAGE_SIDE_PX);
+  await expect(viewerPage).toBeAccessible();
+  await viewerPage.context().close();
+});
+
+test('a PDF opens in the page', async () => {
+  await attachFile({ name: 'Contract.pdf', mimeType: 'application/pdf', buffer: await page.pdf() });
+
+  await pressButton(page, /Contract\.pdf/);
+
+  await expect(page.locator('iframe[src^="blob:"]')).toBeVisible();
+});
+
+test('a file that is not a photo or a PDF is refused', async () => {
+  await attachFile({ name: 'Bill.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('<html>') });
+
+  await expect(page.getByText(/could not be read as a photo or a PDF/)).toBeVisible();
+});
+
+test('a report downloads as an Excel workbook with numeric amounts', async () => {
+  await page.goto('/reports/ledger');
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Download Excel'),
+  ]);
+
+  const { Sheets } = readWorkbook(await readFile(await download.path()));
+  const rows = Object.values(Sheets).flatMap((sheet) =>
+    sheetUtils.sheet_to_json(sheet, { header: 1 }),
+  );
+  expect(download.suggestedFilename()).toMatch(/\.xlsx$/);
+  expect(rows).toContainEqual(expect.arrayContaining(['Marigolds', 4250.5]));
+});
+
+test('a report is printed as its own document', async () => {
+  await page.goto('/reports/ledger');
+  await page.evaluate(() => {
+    window.printedText = new Promise((resolve) => {
+      const listenForPrint = ({ target }) =>
+        target.contentWindow?.addEventListener('beforeprint', () =>
+          resolve(target.contentDocument.body.textContent),
+        );
+      document.addEventListener('load', listenForPrint, true);
+    });
+  });
+
+  await pressButton(page, 'Print or save PDF');
+
+  expect(await page.evaluate(() => window.printedText)).toMatch(/Marigolds.*₹4,250\.50/s);
+});
+
+test('Import reads a CSV file that is picked in the browser', async () => {
+  const buffer = Buffer.from('Date,Description,Amount\n2024-11-05,Dhol players,5100\n');
+  await openSection(page, 'Import');
+
+  await chooseFile(page, () => pressButton(page, /^Choose/), {
+    name: 'Kharcha.csv',
+    mimeType: 'text/csv',
+    buffer,
+  });
+
+  await expect(page.getByText('Dhol players')).toBeVisible();
+});

@@ -1,0 +1,43 @@
+// Steps and queries that the web tests share.
+
+import { fillExpense, getByRole } from '../../../dev/web/webSession';
+import { readRecords } from '../../family/support/workspaces';
+
+/** Adds an expense from the page header, saving it with Enter. */
+export async function addExpense(page, description, rupees) {
+  await fillExpense(page, description, rupees);
+  await page.keyboard.press('Enter');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+/** Turns the browser's network off, and waits until the app shows that. */
+export async function disconnectNetwork(page) {
+  await page.context().setOffline(true);
+  await getByRole(page, 'button', 'Sync: Offline').waitFor();
+}
+
+/** Returns the locator of the table rows that contain `text`. */
+export function getRow(page, text) {
+  return page.getByRole('row').filter({ hasText: text });
+}
+
+/** Resolves to the titles of the rendered table rows, in order. */
+export function listRowTitles(page) {
+  return page.getByRole('table').getByRole('link').allTextContents();
+}
+
+/** Resolves to the descriptions of the expenses that the server has stored. */
+export async function listServerExpenses(workspaceId) {
+  return (await readRecords(workspaceId)).listAll('expense').map(({ description }) => description);
+}
+
+/** Runs `openPicker` and answers the file picker with `file`, `{ name, mimeType, buffer }`. */
+export async function chooseFile(page, openPicker, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
+  await chooser.setFiles(file);
+}
+
+/** Resolves to everything in the origin's localStorage and IndexedDB, as text. */
+export async function readBrowserStorage(page) {
+  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
+}

@@ -1,0 +1,69 @@
+// The cash ledger as a table, with the balance after each entry.
+
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ENTITY_APPEARANCE } from '../../src/constants/appearance';
+import { getCashEffect } from '../../src/domain/ledgerSums';
+import CashHeader from '../../src/screens/money/cash/CashHeader';
+import { useCashLedger } from '../../src/screens/money/cash/useCashLedger';
+import LedgerEmptyState from '../../src/screens/money/lists/LedgerEmptyState';
+import { CASH_APPEARANCE, describeEntry } from '../../src/screens/money/rows/entrySummary';
+import { formatShortDate } from '../../src/utils/dateFormats';
+import { joinDetails } from '../../src/utils/text';
+import { buildCashColumns } from '../tables/columns';
+import DataTable from '../tables/DataTable';
+import { listLargestParts } from './breakdown';
+import TablePage from './TablePage';
+import TableSummary from './TableSummary';
+
+function listPartsByKind(rows) {
+  return listLargestParts(
+    rows,
+    ({ entry }) => entry.reversed_kind ?? entry.kind,
+    ({ entry }) => getCashEffect(entry),
+  );
+}
+
+/** Sorting moves rows, and each keeps the balance that followed it in the ledger. */
+export default function CashPage() {
+  const { t } = useTranslation();
+  const { records, rows, balancePaise } = useCashLedger();
+  const columns = useMemo(() => buildCashColumns(records, t), [records, t]);
+  const parts = useMemo(() => listPartsByKind(rows), [rows]);
+  const pageTitle = t('sections.cash');
+
+  function describeKind(kind) {
+    return { label: t(`cash:kinds.${kind}`), color: CASH_APPEARANCE[kind].color };
+  }
+
+  function describeItem(row, isCompact) {
+    const { appearance, title, subtitle, badge, ...amountProps } = describeEntry(
+      records,
+      row.entry,
+    );
+    return {
+      record: row.entry,
+      appearance,
+      title,
+      subtitle: isCompact
+        ? joinDetails(formatShortDate(row.entry.date), !badge && subtitle)
+        : subtitle,
+      badge,
+      amountProps,
+      secondaryPaise: isCompact ? row.balancePaise : undefined,
+    };
+  }
+
+  return (
+    <TablePage title={pageTitle}>
+      <TableSummary parts={parts} describeKey={describeKind}>
+        <CashHeader balancePaise={balancePaise} />
+      </TableSummary>
+      {rows.length > 0 ? (
+        <DataTable label={pageTitle} items={rows} columns={columns} describeItem={describeItem} />
+      ) : (
+        <LedgerEmptyState namespace="cash" icon={ENTITY_APPEARANCE.cash_entry.icon} />
+      )}
+    </TablePage>
+  );
+}

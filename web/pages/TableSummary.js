@@ -1,0 +1,54 @@
+// The total above a table and, in a wide window, what it is made of.
+
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AmountText from '../../src/components/AmountText';
+import Card from '../../src/components/Card';
+import LegendItem from '../../src/components/LegendItem';
+import ProgressBar from '../../src/components/ProgressBar';
+import { SPACING } from '../../src/constants/theme';
+import { useBreakpoints } from '../layout/useBreakpoints';
+
+/** `parts` come from `listLargestParts`, and `describeKey(key)` returns a part's `{ label, color }`. */
+export default function TableSummary({ parts, describeKey, children }) {
+  const { t } = useTranslation('web');
+  const { hasColumns } = useBreakpoints();
+  const segments = parts.map(({ key, paise, isRemainder }) => ({
+    ...(isRemainder ? { label: t('remainder'), color: 'neutral' } : describeKey(key)),
+    paise,
+    value: Math.abs(paise),
+  }));
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.total}>{children}</View>
+      {hasColumns && parts.length > 0 && (
+        <Card style={styles.breakdown}>
+          <ProgressBar parts={segments} total={0} height={12} />
+          <View style={styles.legend}>
+            {segments.map(({ label, color, paise }, index) => (
+              <View key={index} style={styles.legendItem}>
+                <LegendItem label={label} color={color} />
+                <AmountText paise={paise} />
+              </View>
+            ))}
+          </View>
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  // A grid stretches the total's card to the height of the breakdown.
+  total: { flex: 2, minWidth: 320, display: 'grid', gap: SPACING.md },
+  breakdown: { flex: 3, justifyContent: 'center', paddingHorizontal: SPACING.screen },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
+  },
+  legendItem: { flexGrow: 1, minWidth: 104, maxWidth: 200 },
+});

@@ -1,0 +1,27 @@
+// The geometry that a table's header and rows share.
+
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../src/constants/theme';
+
+/** Returns whether `column` is aligned right. */
+export function isAmountColumn({ type }) {
+  return type === 'amount' || type === 'secondaryAmount';
+}
+
+// An amount's column grows rather than truncating it.
+const AMOUNT_STYLE = { minWidth: 104, alignItems: 'flex-end' };
+
+/** `row`, and the style of each column type. */
+export const tableStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  date: { width: 92 },
+  title: { flex: 3 },
+  text: { flex: 1 },
+  amount: AMOUNT_STYLE,
+  secondaryAmount: AMOUNT_STYLE,
+});
