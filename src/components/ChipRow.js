@@ -2,15 +2,18 @@
 
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
+import { useShell } from './layout/ShellContext';
 
 /** With `isScrollable`, the line extends past the screen's padding to its edges. */
 export default function ChipRow({ isScrollable, children, ...viewProps }) {
+  // A mouse cannot swipe, so a desktop wraps the chips.
+  const isOneLine = !useShell().isDesktop && isScrollable;
   const row = (
-    <View style={[styles.row, isScrollable ? styles.line : styles.wrapped]} {...viewProps}>
+    <View style={[styles.row, isOneLine ? styles.line : styles.wrapped]} {...viewProps}>
       {children}
     </View>
   );
-  if (!isScrollable) return row;
+  if (!isOneLine) return row;
   return (
     <ScrollView
       horizontal

@@ -19,5 +19,13 @@ export default function MessageScreen({ children }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.screen },
+  content: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 560,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.screen,
+  },
 });

@@ -83,8 +83,11 @@ export function useFilePicker() {
   const pickFiles = async (source) =>
     (await runAction(source, () => pickAndStoreFiles(source))) ?? [];
 
-  const sources = SOURCES.filter(({ serviceName }) => services[serviceName]).map(
-    ({ value, icon }) => ({ value, icon, label: t(`sources.${value}`) }),
-  );
+  const availableSources = SOURCES.filter(({ serviceName }) => services[serviceName]);
+  const sources = availableSources.map(({ value, icon }) => ({
+    value,
+    icon,
+    label: t(availableSources.length > 1 ? `sources.${value}` : 'sources.only'),
+  }));
   return { sources, activeSource, pickFiles };
 }

@@ -14,12 +14,16 @@ import { useApp } from '../../hooks/useApp';
 import { useNotices } from '../../hooks/useNotices';
 import { useSetting } from '../../hooks/useSettings';
 import { shareRawData } from '../../services/backup/rawExport';
+import AccountCard from '../family/account/AccountCard';
 import { describeFailure } from './describeFailure';
 import OtherWeddings from './OtherWeddings';
 import TaskProgress from './TaskProgress';
 import { useBackupTask } from './useBackupTask';
 
-/** Offers a retry, a restore from a backup, and an export of the raw data. */
+/**
+ * Offers a retry, a restore from a backup, and an export of the raw data. A client without local
+ * weddings offers sign-out instead of a restore, which erases its copy for a new download.
+ */
 export default function RecoveryScreen() {
   const { t } = useTranslation('backup');
   const navigation = useNavigation();
@@ -64,12 +68,14 @@ export default function RecoveryScreen() {
         </Card>
       ) : (
         <RowCard>
-          <MenuRow
-            icon="backup-restore"
-            title={t('restore.title')}
-            subtitle={t('recovery.restoreDetail')}
-            onPress={() => navigation.navigate('Restore')}
-          />
+          {services.canStoreLocalWeddings && (
+            <MenuRow
+              icon="backup-restore"
+              title={t('restore.title')}
+              subtitle={t('recovery.restoreDetail')}
+              onPress={() => navigation.navigate('Restore')}
+            />
+          )}
           <MenuRow
             icon="export-variant"
             title={t('recovery.export')}
@@ -78,7 +84,7 @@ export default function RecoveryScreen() {
           />
         </RowCard>
       )}
-      <OtherWeddings />
+      {services.canStoreLocalWeddings ? <OtherWeddings /> : <AccountCard />}
     </MessageScreen>
   );
 }

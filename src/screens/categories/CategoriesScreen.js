@@ -19,7 +19,8 @@ import { useRecords } from '../../hooks/useWorkspace';
 
 const ALLOCATION_KEY_BY_SIGN = { '-1': 'overAllocated', 0: 'fullyAllocated', 1: 'unallocated' };
 
-function AllocationCard({ records }) {
+/** The sum of the category budgets, compared with the wedding's budget. */
+export function AllocationCard({ records }) {
   const { t } = useTranslation('categories');
   const budgetPaise = records.getWorkspace().budget_paise;
   const allocatedPaise = sumCategoryBudgets(records);
