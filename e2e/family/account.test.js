@@ -3,12 +3,12 @@
 import { screen } from '@testing-library/react-native';
 import { createWeddingBuilder, storeWedding } from '../../dev/weddingBuilder';
 import { listStoredWeddings } from '../../src/services/storage/weddingCatalog';
+import { openFromMore } from '../support/appFlows';
 import { pressButton } from '../support/phoneDriver';
 import {
   createPhone,
   findSyncButton,
   launchFamilyApp,
-  openFromMore,
   queueOfflineExpense,
   signInByCode,
 } from './support/familyApp';

@@ -1,9 +1,10 @@
 // The eleventh person cannot be invited.
 
 import { screen } from '@testing-library/react-native';
+import { openFromMore } from '../support/appFlows';
 import { pressButton } from '../support/phoneDriver';
 import { createEmail } from './support/accounts';
-import { launchFamilyApp, openFromMore, submitInvitation } from './support/familyApp';
+import { launchFamilyApp, submitInvitation } from './support/familyApp';
 import { addMember, createFamily, readCollection } from './support/workspaces';
 
 async function openWorkspaceWithMembers(memberCount) {

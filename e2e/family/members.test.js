@@ -4,9 +4,10 @@ import { screen } from '@testing-library/react-native';
 import { callAs } from '../../dev/emulators/server';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { listStoredWeddings } from '../../src/services/storage/weddingCatalog';
+import { openFromMore } from '../support/appFlows';
 import { pressButton, pressRadio, typeText } from '../support/phoneDriver';
 import { createEmail } from './support/accounts';
-import { launchFamilyApp, openFromMore, submitInvitation } from './support/familyApp';
+import { launchFamilyApp, submitInvitation } from './support/familyApp';
 import { createFamily, readCollection } from './support/workspaces';
 
 async function openWorkspaceAs(role, wedding) {

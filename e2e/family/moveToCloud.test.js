@@ -7,6 +7,7 @@ import { serverServices } from '../../dev/emulators/server';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { extendPlan } from '../../functions/src/plan';
 import { unavailableBilling } from '../../src/services/billing';
+import { openFromMore } from '../support/appFlows';
 import { pressButton, pressTab } from '../support/phoneDriver';
 import { createAccount } from './support/accounts';
 import {
@@ -14,7 +15,6 @@ import {
   createPhone,
   findSyncButton,
   launchPhone,
-  openFromMore,
   restartPhone,
   signInByCode,
 } from './support/familyApp';

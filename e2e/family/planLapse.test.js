@@ -1,8 +1,9 @@
 // A lapsed plan and its renewal, through the rendered app.
 
 import { screen, waitFor } from '@testing-library/react-native';
+import { openFromMore } from '../support/appFlows';
 import { pressButton, waitUntilGone } from '../support/phoneDriver';
-import { addExpense, findSyncButton, launchFamilyApp, openFromMore } from './support/familyApp';
+import { addExpense, findSyncButton, launchFamilyApp } from './support/familyApp';
 import { createFamily, expirePlan, readRecords } from './support/workspaces';
 
 const READ_ONLY_BANNER = /^Read-only since /;

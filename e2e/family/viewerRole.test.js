@@ -4,9 +4,10 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { callAs } from '../../dev/emulators/server';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { openFromMore } from '../support/appFlows';
 import { pressButton, pressTab, waitUntilGone } from '../support/phoneDriver';
 import { buildCreation, stampChanges } from './support/batches';
-import { launchFamilyApp, openFromMore } from './support/familyApp';
+import { launchFamilyApp } from './support/familyApp';
 import { createFamily, readRecords } from './support/workspaces';
 
 const WRITE_CONTROL_LABELS = [

@@ -3,15 +3,10 @@
 import { screen } from '@testing-library/react-native';
 import mapValues from 'lodash/mapValues';
 import { readSheet } from 'read-excel-file/universal';
+import { openFromMore } from '../support/appFlows';
 import { pressButton, pressTab } from '../support/phoneDriver';
 import { shareOpenReport } from '../support/reportFlows';
-import {
-  closePhone,
-  findSyncButton,
-  launchFamilyApp,
-  launchPhone,
-  openFromMore,
-} from './support/familyApp';
+import { closePhone, findSyncButton, launchFamilyApp, launchPhone } from './support/familyApp';
 import * as expected from './support/wholeWedding/expectedTotals';
 import { runFamilyModeSteps } from './support/wholeWedding/familyModeSteps';
 import { runFreeModeSteps } from './support/wholeWedding/freeModeSteps';

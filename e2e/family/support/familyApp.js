@@ -9,7 +9,6 @@ import {
   launchApp,
   pressButton,
   pressRadio,
-  pressTab,
   runAndSettle,
   typeText,
 } from '../../support/phoneDriver';
@@ -90,12 +89,6 @@ export async function requestCode(email) {
 /** On the sign-in screen, signs in with the code that is e-mailed to `email`. */
 export async function signInByCode(email) {
   await typeText('6-digit code', await requestCode(email));
-}
-
-/** Opens the row `name` of the More tab. */
-export async function openFromMore(name) {
-  await pressTab('More');
-  await pressButton(name);
 }
 
 /** From the dashboard, submits an expense of `amountText` under Clothes. */

@@ -2,6 +2,7 @@
 
 import { screen } from '@testing-library/react-native';
 import { callAs } from '../../../../dev/emulators/server';
+import { openFromMore } from '../../../support/appFlows';
 import { openDashboard, reverseOpenEntry } from '../../../support/moneyFlows';
 import {
   pressButton,
@@ -14,7 +15,7 @@ import {
 } from '../../../support/phoneDriver';
 import { shareOpenReport } from '../../../support/reportFlows';
 import { createAccount, createEmail } from '../accounts';
-import { findSyncButton, openFromMore, restartPhone, signInByCode } from '../familyApp';
+import { findSyncButton, restartPhone, signInByCode } from '../familyApp';
 import { startDevice } from '../TestDevice';
 import { expirePlan } from '../workspaces';
 import { fillFields, importFile } from './commonSteps';

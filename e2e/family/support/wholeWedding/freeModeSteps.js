@@ -3,6 +3,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildSamplePhoto } from '../../../../dev/sampleFiles';
 import { addDays, getToday } from '../../../../src/domain/dates';
+import { openFromMore } from '../../../support/appFlows';
 import { openDashboard } from '../../../support/moneyFlows';
 import {
   pressButton,
@@ -13,7 +14,6 @@ import {
   selectOption,
   typeText,
 } from '../../../support/phoneDriver';
-import { openFromMore } from '../familyApp';
 import { fillFields, importFile } from './commonSteps';
 import { buildVendorFile } from './spreadsheets';
 
