@@ -3,6 +3,7 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { Share } from 'react-native';
+import { PDF_MIME } from '../domain/entities/attachment';
 
 // A4 in points; the library's default is US Letter. Android takes only integers.
 const PAGE_SIZE = { width: 595, height: 842 };
@@ -18,7 +19,7 @@ export function createPrintServices({ shareFile }) {
       const printedFile = new File(uri);
       const bytes = await printedFile.bytes();
       printedFile.delete();
-      await shareFile({ name, mime: 'application/pdf', bytes });
+      await shareFile({ name, mime: PDF_MIME, bytes });
     },
 
     shareText: (text) => Share.share({ message: text }),

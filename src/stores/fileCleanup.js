@@ -1,10 +1,11 @@
 // Deletes the files that an earlier run left behind. After a failure, the next launch retries.
 
+import { ATTACHMENT_DIRECTORY } from '../domain/entities/attachment';
 import { deleteOrphanedFiles } from '../services/attachments/orphanedFiles';
 
 async function listCandidatePaths({ fileStore, deleteStaleCacheFiles }) {
   const [paths] = await Promise.all([
-    fileStore.listFiles('attachments'),
+    fileStore.listFiles(ATTACHMENT_DIRECTORY),
     deleteStaleCacheFiles?.(),
   ]);
   return paths;

@@ -1,7 +1,7 @@
 // Attachment files in IndexedDB, by relative path.
 
 import { createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval';
-import { PDF_MIME } from '../../src/services/attachments/fileIntake';
+import { PDF_MIME } from '../../src/domain/entities/attachment';
 
 const store = createStore('toran-files', 'files');
 const objectUrlsByPath = new Map();

@@ -4,7 +4,9 @@ import { z } from 'zod';
 import { allowNull, idSchema, nameSchema } from '../fieldSchemas';
 import { MAX_ATTACHMENT_BYTES } from '../limits';
 
-const ATTACHMENT_MIME_TYPES = ['image/jpeg', 'application/pdf'];
+export const JPEG_MIME = 'image/jpeg';
+export const PDF_MIME = 'application/pdf';
+export const ATTACHMENT_DIRECTORY = 'attachments';
 
 const OWNER_ENTITIES = [
   'person',
@@ -27,7 +29,7 @@ const attachmentSchema = z.object({
   owner_type: z.enum(OWNER_ENTITIES),
   owner_id: idSchema,
   name: nameSchema,
-  mime: z.enum(ATTACHMENT_MIME_TYPES),
+  mime: z.enum([JPEG_MIME, PDF_MIME]),
   size_bytes: z.int().positive().max(MAX_ATTACHMENT_BYTES),
   // The MediaStore key, set once the upload has finished.
   remote_key: allowNull(nameSchema),
@@ -41,5 +43,5 @@ export const attachmentRules = {
 
 /** Returns the path of an attachment's file, relative to the documents directory. */
 export function getAttachmentPath({ id, mime }) {
-  return `attachments/${id}.${mime === 'application/pdf' ? 'pdf' : 'jpg'}`;
+  return `${ATTACHMENT_DIRECTORY}/${id}.${mime === PDF_MIME ? 'pdf' : 'jpg'}`;
 }

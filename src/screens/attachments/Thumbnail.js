@@ -8,8 +8,7 @@ import { useTheme } from 'react-native-paper';
 import Icon from '../../components/Icon';
 import { RADII } from '../../constants/theme';
 import { useServices } from '../../contexts/AppContext';
-import { getAttachmentPath } from '../../domain/entities/attachment';
-import { PDF_MIME } from '../../services/attachments/fileIntake';
+import { getAttachmentPath, PDF_MIME } from '../../domain/entities/attachment';
 
 const THUMBNAIL_SIZE = 52;
 

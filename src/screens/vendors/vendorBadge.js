@@ -1,5 +1,6 @@
 // The status of a vendor in a list or table.
 
+import { DUE_STATUS_APPEARANCE } from '../../constants/statusAppearance';
 import { countDaysBetween } from '../../domain/dates';
 import { isVendorOverdue, isVendorSettled } from '../../domain/vendorList';
 import { formatShortDate } from '../../utils/dateFormats';
@@ -11,7 +12,7 @@ export function getVendorBadge(account, today, t) {
   if (isVendorSettled(account))
     return { tone: 'success', icon: 'check', label: t('vendors:settled') };
   if (isVendorOverdue(account, today))
-    return { tone: 'error', icon: 'alert-circle', label: t('common:dueStatus.overdue') };
+    return { ...DUE_STATUS_APPEARANCE.overdue, label: t('common:dueStatus.overdue') };
   if (!account.nextDueBalance) return null;
 
   const dueDate = account.nextDueBalance.due.due_date;

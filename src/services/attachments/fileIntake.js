@@ -2,11 +2,10 @@
 
 import { strFromU8 } from 'fflate';
 import CodedError from '../../domain/CodedError';
-import { getAttachmentPath } from '../../domain/entities/attachment';
+import { getAttachmentPath, JPEG_MIME, PDF_MIME } from '../../domain/entities/attachment';
 import { MAX_ATTACHMENT_BYTES, MAX_NAME_LENGTH } from '../../domain/limits';
 import { buildCreateChange } from '../../domain/operations';
 
-export const PDF_MIME = 'application/pdf';
 export const PICKABLE_MIME_TYPES = ['image/*', PDF_MIME];
 
 // PDF readers accept the signature anywhere in the first kilobyte.
@@ -55,7 +54,7 @@ export async function storePickedFile({ fileStore, compressImage, createId }, pi
   const bytes = await readContents(pickedFile).catch(rejectWith('unsupported'));
   assertSizeLimit(name, bytes.length);
 
-  const mime = isPdf ? PDF_MIME : 'image/jpeg';
+  const mime = isPdf ? PDF_MIME : JPEG_MIME;
   const file = {
     id: createId(),
     name: buildAttachmentName(name, mime),

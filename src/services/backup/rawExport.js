@@ -2,6 +2,7 @@
 
 import partition from 'lodash/partition';
 import { getToday } from '../../domain/dates';
+import { ATTACHMENT_DIRECTORY } from '../../domain/entities/attachment';
 import { extractIds, LOCAL_USER_ID } from '../../domain/ids';
 import { parseWeddingKey } from '../storage/storageFormat';
 import { ZIP_MIME } from './backupFormat';
@@ -44,7 +45,11 @@ export async function shareRawData(services, { accountUserId, ...options }) {
   const [items, otherItems] = partition(await readWeddingItems(keyValueStorage), ({ key }) =>
     [LOCAL_USER_ID, accountUserId].includes(parseWeddingKey(key).userId),
   );
-  const paths = excludeOtherFiles(await fileStore.listFiles('attachments'), items, otherItems);
+  const paths = excludeOtherFiles(
+    await fileStore.listFiles(ATTACHMENT_DIRECTORY),
+    items,
+    otherItems,
+  );
 
   async function writeContents(writeChunk) {
     const zip = createZipWriter(writeChunk);
