@@ -3,6 +3,7 @@
 import maxBy from 'lodash/maxBy';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import AmountText from '../../components/AmountText';
 import Badge from '../../components/Badge';
 import IconDisc from '../../components/IconDisc';
@@ -28,27 +29,28 @@ export default function CashCard() {
 
   return (
     <RowCard>
-      <ListRow
-        aria-label={`${title}: ${formatRupees(cashBalancePaise)}`}
-        leading={<IconDisc {...ENTITY_APPEARANCE.cash_entry} icon="wallet" />}
-        title={title}
-        subtitle={
-          lastEntry
-            ? t('lastCashEntry', { day: formatDayLabel(lastEntry.date) })
-            : t('cash:empty.viewerTitle')
-        }
-        trailing={
-          <>
-            <AmountText
-              paise={cashBalancePaise}
-              variant="subheading"
-              color={isBelowZero ? 'error' : 'text'}
-            />
-            {isBelowZero && <Badge tone="error" icon="alert-circle" label={t('cashBelowZero')} />}
-          </>
-        }
-        onPress={() => openSection('cash')}
-      />
+      <View role="group" aria-label={`${title}: ${formatRupees(cashBalancePaise)}`}>
+        <ListRow
+          leading={<IconDisc {...ENTITY_APPEARANCE.cash_entry} icon="wallet" />}
+          title={title}
+          subtitle={
+            lastEntry
+              ? t('lastCashEntry', { day: formatDayLabel(lastEntry.date) })
+              : t('cash:empty.viewerTitle')
+          }
+          trailing={
+            <>
+              <AmountText
+                paise={cashBalancePaise}
+                variant="subheading"
+                color={isBelowZero ? 'error' : 'text'}
+              />
+              {isBelowZero && <Badge tone="error" icon="alert-circle" label={t('cashBelowZero')} />}
+            </>
+          }
+          onPress={() => openSection('cash')}
+        />
+      </View>
     </RowCard>
   );
 }

@@ -48,7 +48,7 @@ function Bars({ categoryTotals, stepPaise, columnWidth }) {
     ];
   });
   return (
-    <View aria-hidden style={[styles.bars, { marginLeft: pairGap / 2 }]}>
+    <View aria-hidden inert style={[styles.bars, { marginLeft: pairGap / 2 }]}>
       <BarChart
         data={bars}
         width={columnWidth * categoryTotals.length}
