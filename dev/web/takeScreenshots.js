@@ -13,11 +13,13 @@ import {
   getByRole,
   openSection,
   pressButton,
+  showPath,
   signIn,
   waitForSync,
 } from './webSession';
 
 const RENDER_SETTLE_MS = 300;
+const LOADING_TEXT = /…$/;
 
 const { values: options, positionals: namePrefixes } = parseArgs({
   allowPositionals: true,
@@ -67,8 +69,9 @@ async function captureScenes(context) {
 
   for (const { name, path } of listScenes(wedding.records)) {
     if (!isRequested(name)) continue;
-    await page.goto(`/${path}`);
+    await showPath(page, path);
     await page.getByRole('heading').first().waitFor();
+    await page.getByText(LOADING_TEXT).first().waitFor({ state: 'hidden' });
     await captureVariants(page, name);
   }
 

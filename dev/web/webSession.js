@@ -50,3 +50,11 @@ export async function fillExpense(page, description, rupees) {
   await getByRole(page, 'radio', 'Catering').click();
   await fillField(page, 'Description', description);
 }
+
+/** Shows `path` through a history entry, which is much faster than loading the page again. */
+export function showPath(page, path) {
+  return page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/${path}`);
+}

@@ -6,7 +6,7 @@ import { createFamily, expirePlan } from '../family/support/workspaces';
 import { closeBrowsers, openWedding } from './support/browsers';
 import { getRow } from './support/steps';
 
-const EDIT_CONTROL_NAME = /^(Add|Edit|Record|Withdraw|Move to trash|Files)/;
+const EDIT_CONTROL_NAME = /^(Add|Edit|Record|Withdraw|Move to trash|Attach)/;
 
 let family;
 let page;

@@ -23,7 +23,7 @@ async function createPng(width, height) {
 
 async function attachFile(file) {
   await page.goto(expensePath);
-  await chooseFile(page, () => pressButton(page, 'Files'), file);
+  await chooseFile(page, () => pressButton(page, 'Attach a photo or PDF'), file);
 }
 
 beforeAll(async () => {

@@ -81,3 +81,15 @@ test('an expense entered offline is sent after reconnecting', async () => {
 
   expect(await listServerExpenses(family.workspaceId)).toContain('Taxi at the venue');
 });
+
+test('an expense entered offline is still there after a reload without a network', async () => {
+  await page.goto('/expenses');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await waitForSync(page);
+  await disconnectNetwork(page);
+  await addExpense(page, 'Tea for the band', 350);
+
+  await page.reload();
+
+  await expect(getRow(page, 'Tea for the band').getByText('Not sent yet')).toBeVisible();
+});

@@ -4,6 +4,7 @@ import unionBy from 'lodash/unionBy';
 import { WORKSPACE_ROUTES } from '../../src/navigation/routes';
 import CalendarPage from '../pages/CalendarPage';
 import CashPage from '../pages/CashPage';
+import CategoriesPage from '../pages/CategoriesPage';
 import DashboardPage from '../pages/DashboardPage';
 import GiftsPage from '../pages/GiftsPage';
 import NotFoundPage from '../pages/NotFoundPage';
@@ -20,6 +21,7 @@ const PAGE_ROUTES = [
   { name: 'Cash', component: CashPage, path: 'cash' },
   { name: 'Vendors', component: VendorsPage, path: 'vendors' },
   { name: 'People', component: PeoplePage, path: 'people' },
+  { name: 'Categories', component: CategoriesPage, path: 'categories' },
   { name: 'Calendar', component: CalendarPage, path: 'calendar' },
   { name: 'Tasks', component: TasksPage, path: 'tasks' },
   { name: 'Events', component: EventsPage, path: 'events' },

@@ -32,8 +32,10 @@ export default function CashPage() {
   const parts = useMemo(() => listPartsByKind(rows), [rows]);
   const pageTitle = t('sections.cash');
 
-  function describeKind(kind) {
-    return { label: t(`cash:kinds.${kind}`), color: CASH_APPEARANCE[kind].color };
+  // The whole bar is the cash withdrawn: what is still in hand, then what has left.
+  function describeKind(kind, paise) {
+    const value = kind === 'withdrawal' ? balancePaise : -paise;
+    return { label: t(`cash:kinds.${kind}`), color: CASH_APPEARANCE[kind].color, value };
   }
 
   function describeItem(row, isCompact) {

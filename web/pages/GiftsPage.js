@@ -5,7 +5,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import GradientCard from '../../src/components/GradientCard';
 import NoMatchState from '../../src/components/NoMatchState';
-import { AVATAR_COLORS } from '../../src/constants/appearance';
 import GiftFilters from '../../src/screens/registers/gifts/GiftFilters';
 import GiftSummary from '../../src/screens/registers/gifts/GiftSummary';
 import { GIFT_TYPE_APPEARANCE } from '../../src/screens/registers/gifts/giftTypes';
@@ -15,7 +14,7 @@ import { formatShortDate } from '../../src/utils/dateFormats';
 import { joinDetails } from '../../src/utils/text';
 import { buildGiftColumns } from '../tables/columns';
 import DataTable from '../tables/DataTable';
-import { listLargestParts } from './breakdown';
+import { describeEventPart, listLargestParts } from './breakdown';
 import FilterBar from './FilterBar';
 import TablePage from './TablePage';
 import TableSummary from './TableSummary';
@@ -48,13 +47,6 @@ export default function GiftsPage() {
   const parts = useMemo(() => listCashByEvent(gifts), [gifts]);
   const title = t('gifts:title');
 
-  function describeEvent(eventId) {
-    const events = records.listAll('event');
-    const index = events.findIndex(({ id }) => id === eventId);
-    if (index === -1) return { label: t('noEvent'), color: 'brown' };
-    return { label: events[index].name, color: AVATAR_COLORS[index % AVATAR_COLORS.length] };
-  }
-
   function handleAdd() {
     navigation.navigate('GiftForm', { eventId: records.getRecord('event', filters.eventId)?.id });
   }
@@ -71,7 +63,7 @@ export default function GiftsPage() {
       title={title}
       addAction={{ label: t('gifts:addShort'), description: t('gifts:add'), onPress: handleAdd }}
     >
-      <TableSummary parts={parts} describeKey={describeEvent}>
+      <TableSummary parts={parts} describeKey={(eventId) => describeEventPart(records, eventId)}>
         <GradientCard>
           <GiftSummary summary={giftList.summary} />
         </GradientCard>

@@ -9,7 +9,7 @@ import SpendingTotal from '../../src/screens/money/lists/SpendingTotal';
 import { useAddAction } from '../../src/screens/money/lists/useAddAction';
 import { toSpendingFilters, useSpendingList } from '../../src/screens/money/lists/useSpendingList';
 import SpendingTable from '../tables/SpendingTable';
-import { describeCategoryPart, listLargestParts } from './breakdown';
+import { describeCategoryPart, describeEventPart, listLargestParts } from './breakdown';
 import TablePage from './TablePage';
 import TableSummary from './TableSummary';
 
@@ -19,11 +19,13 @@ function SpendingPage({ entity, initialFilters }) {
   const { records, entries, isEmpty } = list;
   const { label: description, onPress } = useAddAction(list);
   const title = t(`sections.${entity}s`);
-  const parts = useMemo(
-    () =>
-      listLargestParts(entries, (entry) => getSpendingCategoryId(records, entry), getListedPaise),
-    [records, entries],
-  );
+  const isSplitByEvent = Boolean(list.filters.category_id || list.filters.vendor_id);
+  const describePart = isSplitByEvent ? describeEventPart : describeCategoryPart;
+  const parts = useMemo(() => {
+    const getKey = (entry) =>
+      isSplitByEvent ? entry.event_id : getSpendingCategoryId(records, entry);
+    return listLargestParts(entries, getKey, getListedPaise);
+  }, [records, entries, isSplitByEvent]);
 
   return (
     <TablePage
@@ -32,10 +34,7 @@ function SpendingPage({ entity, initialFilters }) {
     >
       {!isEmpty && (
         <>
-          <TableSummary
-            parts={parts}
-            describeKey={(categoryId) => describeCategoryPart(records, categoryId)}
-          >
+          <TableSummary parts={parts} describeKey={(key) => describePart(records, key)}>
             <SpendingTotal list={list} />
           </TableSummary>
           <SpendingFilters list={list} />

@@ -9,14 +9,17 @@ import ProgressBar from '../../src/components/ProgressBar';
 import { SPACING } from '../../src/constants/theme';
 import { useBreakpoints } from '../layout/useBreakpoints';
 
-/** `parts` come from `listLargestParts`, and `describeKey(key)` returns a part's `{ label, color }`. */
+/**
+ * `parts` come from `listLargestParts`. `describeKey(key, paise)` returns a part's `label` and
+ * `color`, and may override its `value`, which is its length in the bar.
+ */
 export default function TableSummary({ parts, describeKey, children }) {
   const { t } = useTranslation('web');
   const { hasColumns } = useBreakpoints();
   const segments = parts.map(({ key, paise, isRemainder }) => ({
-    ...(isRemainder ? { label: t('remainder'), color: 'neutral' } : describeKey(key)),
     paise,
-    value: Math.abs(paise),
+    value: paise,
+    ...(isRemainder ? { label: t('remainder'), color: 'neutral' } : describeKey(key, paise)),
   }));
 
   return (

@@ -2,7 +2,8 @@
 
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import { CATEGORY_APPEARANCE } from '../../src/constants/appearance';
+import { AVATAR_COLORS, CATEGORY_APPEARANCE } from '../../src/constants/appearance';
+import i18n from '../../src/i18n';
 
 const MAX_PART_COUNT = 5;
 
@@ -29,4 +30,12 @@ export function listLargestParts(items, getKey, getPaise) {
 export function describeCategoryPart(records, categoryId) {
   const { name, appearance } = records.getRecord('category', categoryId);
   return { label: name, color: CATEGORY_APPEARANCE[appearance].color };
+}
+
+/** Returns the `{ label, color }` of the part whose key is `eventId`, which may be null. */
+export function describeEventPart(records, eventId) {
+  const events = records.listAll('event');
+  const index = events.findIndex(({ id }) => id === eventId);
+  if (index === -1) return { label: i18n.t('noEvent'), color: 'brown' };
+  return { label: events[index].name, color: AVATAR_COLORS[index % AVATAR_COLORS.length] };
 }

@@ -9,13 +9,13 @@ import TableRow from './TableRow';
 import { getNextSort, sortItems } from './tableSort';
 import { useVisibleRows } from './useVisibleRows';
 
-const ROW_HEIGHT = 56;
+const ROW_HEIGHT = 58;
 
 /**
  * @typedef {object} Column
  * @property {string} key
  * @property {string} label
- * @property {string} type title, text, date, amount or secondaryAmount.
+ * @property {string} type title, text, date, progress, amount or secondaryAmount.
  * @property {Function} getValue Returns the item's value to show and sort by, or null.
  * @property {number} [minTableWidth] The column is left out of a narrower table.
  */

@@ -3,10 +3,8 @@
 import { useLinkProps } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import AmountText from '../../src/components/AmountText';
 import AppText from '../../src/components/AppText';
 import Badge from '../../src/components/Badge';
 import IconDisc from '../../src/components/IconDisc';
@@ -14,8 +12,8 @@ import { DETAIL_ROUTE_BY_ENTITY } from '../../src/constants/recordRoutes';
 import { SPACING } from '../../src/constants/theme';
 import UploadBadge from '../../src/screens/attachments/UploadBadge';
 import PendingBadge from '../../src/screens/family/PendingBadge';
-import { formatShortDate } from '../../src/utils/dateFormats';
 import { tableStyles } from './tableStyles';
+import ValueCell from './ValueCell';
 
 function TitleCell({ summary: { record, appearance, title, subtitle, badge }, href }) {
   return (
@@ -40,26 +38,6 @@ function TitleCell({ summary: { record, appearance, title, subtitle, badge }, hr
   );
 }
 
-function ValueCell({ type, value, amountProps }) {
-  // Subscribes to the language, in which a date is formatted.
-  useTranslation();
-  if (value === null) return <AppText color="textSecondary">–</AppText>;
-  if (type === 'amount') return <AmountText paise={value} {...amountProps} />;
-  if (type === 'secondaryAmount')
-    return (
-      <AmountText paise={value} variant="body" color={value < 0 ? 'error' : 'textSecondary'} />
-    );
-  return (
-    <AppText
-      color={type === 'date' ? 'textSecondary' : 'text'}
-      numberOfLines={2}
-      style={styles.text}
-    >
-      {type === 'date' ? formatShortDate(value) : value}
-    </AppText>
-  );
-}
-
 function TableRow({ summary, cells, rowIndex, height }) {
   const { colors } = useTheme();
   const { entity, id } = summary.record;
@@ -79,7 +57,7 @@ function TableRow({ summary, cells, rowIndex, height }) {
           {type === 'title' ? (
             <TitleCell summary={summary} href={href} />
           ) : (
-            <ValueCell type={type} value={value} amountProps={summary.amountProps} />
+            <ValueCell type={type} value={value} summary={summary} />
           )}
           {type === 'amount' && summary.secondaryPaise !== undefined && (
             <ValueCell type="secondaryAmount" value={summary.secondaryPaise} />
@@ -98,5 +76,4 @@ const styles = StyleSheet.create({
   titleCell: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titleLines: { flex: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6, overflow: 'hidden' },
-  text: { fontSize: 14, lineHeight: 19 },
 });

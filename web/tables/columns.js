@@ -1,4 +1,4 @@
-// The columns of each table. Every function takes the wedding's `records` and i18next's `t`.
+// The columns of each table. `t` is i18next's function for the default namespace.
 
 import { getCashEffect } from '../../src/domain/ledgerSums';
 import { getListedPaise, getSpendingCategoryId } from '../../src/domain/spendingList';
@@ -82,5 +82,28 @@ export function buildVendorColumns(records, t) {
     ['totals.total', 'secondaryAmount', ({ committedPaise }) => committedPaise, 700],
     ['dueStatus.paid', 'secondaryAmount', ({ paidPaise }) => paidPaise, MIN_FULL_TABLE_WIDTH],
     ['totals.stillOwed', 'amount', ({ outstandingPaise }) => outstandingPaise],
+  ]);
+}
+
+/** For the rows of `listCategoryTotals`. A category with no budget has only its spending. */
+export function buildCategoryColumns(t) {
+  const requireBudget =
+    (getValue) =>
+    ({ category, spentPaise }) =>
+      category.budget_paise > 0 ? getValue(category.budget_paise, spentPaise) : null;
+  return buildColumns(t, [
+    ['entities.category', 'title', ({ category }) => category.name],
+    [
+      'web:columns.used',
+      'progress',
+      requireBudget((budgetPaise, spentPaise) => spentPaise / budgetPaise),
+    ],
+    ['totals.budget', 'secondaryAmount', requireBudget((budgetPaise) => budgetPaise)],
+    ['totals.spent', 'amount', ({ spentPaise }) => spentPaise],
+    [
+      'totals.remaining',
+      'secondaryAmount',
+      requireBudget((budgetPaise, spentPaise) => budgetPaise - spentPaise),
+    ],
   ]);
 }

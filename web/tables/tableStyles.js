@@ -20,8 +20,9 @@ export const tableStyles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   date: { width: 92 },
-  title: { flex: 3 },
+  title: { flex: 3.5 },
   text: { flex: 1 },
+  progress: { flex: 2 },
   amount: AMOUNT_STYLE,
   secondaryAmount: AMOUNT_STYLE,
 });
