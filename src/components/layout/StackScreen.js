@@ -18,6 +18,7 @@ import { useBottomInset } from './useBottomInset';
 export default function StackScreen({ footer, children, ...topBarProps }) {
   const { banner, frames } = useShell();
   const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
   if (frames)
     return (
       <frames.Screen footer={footer} {...topBarProps}>
@@ -25,7 +26,6 @@ export default function StackScreen({ footer, children, ...topBarProps }) {
       </frames.Screen>
     );
 
-  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen hasGradientTop={topBarProps.isGradient}>
       <TopBar {...topBarProps} />

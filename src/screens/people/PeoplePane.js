@@ -19,8 +19,7 @@ function ReimbursementSection({ children }) {
   const navigation = useNavigation();
   const { canEdit } = usePermissions();
   const action = {
-    label: t('common:actions.add'),
-    'aria-label': t('repayment.add'),
+    label: t('repayment.add'),
     onPress: () => navigation.navigate('ReimbursementForm'),
   };
   return (

@@ -8,7 +8,7 @@ import { VENDOR_FILTERS } from '../../domain/vendorList';
 /** `vendorList` is the result of `useVendorList`. */
 export default function VendorFilters({ vendorList }) {
   const { t } = useTranslation('vendors');
-  const { countVendors, query, setQuery, filter, setFilter } = vendorList;
+  const { countVendors, filters, setFilter } = vendorList;
   const options = Object.keys(VENDOR_FILTERS).map((value) => ({
     value,
     label: t(`filters.${value}`, { count: countVendors(value) }),
@@ -17,15 +17,15 @@ export default function VendorFilters({ vendorList }) {
     <>
       <SearchField
         label={t('search', { count: countVendors('all') })}
-        value={query}
-        onChange={setQuery}
+        value={filters.query}
+        onChange={(query) => setFilter('query', query)}
       />
       <ChoiceChips
         isScrollable
         label={t('filterLabel')}
         options={options}
-        value={filter}
-        onChange={setFilter}
+        value={filters.status}
+        onChange={(status) => setFilter('status', status)}
       />
     </>
   );

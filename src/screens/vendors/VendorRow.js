@@ -7,7 +7,6 @@ import Badge from '../../components/Badge';
 import IconDisc from '../../components/IconDisc';
 import ProgressRow from '../../components/ProgressRow';
 import { CATEGORY_APPEARANCE } from '../../constants/appearance';
-import { DUE_STATUS_APPEARANCE } from '../../constants/statusAppearance';
 import { isVendorOverdue } from '../../domain/vendorList';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { formatShortDate } from '../../utils/dateFormats';

@@ -8,6 +8,7 @@ import TabScreen from '../../components/layout/TabScreen';
 import NoMatchState from '../../components/NoMatchState';
 import RecordList from '../../components/RecordList';
 import { useSheets } from '../../components/sheets/SheetContext';
+import { VENDOR_SORT_KEYS } from '../../domain/vendorList';
 import { usePermissions } from '../../hooks/usePermissions';
 import NoVendorsState from './NoVendorsState';
 import { useVendorList } from './useVendorList';

@@ -1,7 +1,6 @@
 // The gift book: every gift by day, under the cash total of those that match the filters.
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import ListSectionHeader from '../../../components/ListSectionHeader';
 import NoMatchState from '../../../components/NoMatchState';
 import { formatRupees } from '../../../domain/money';
@@ -26,7 +25,6 @@ function renderDayHeader({ key: date, items }) {
 
 /** A new gift starts with the event that the list is filtered by. */
 export default function GiftsScreen() {
-  const { t } = useTranslation('gifts');
   const navigation = useNavigation();
   const giftList = useGiftList();
   const { records, summary, filters, hasGifts } = giftList;
