@@ -1,6 +1,6 @@
 // Reads and writes the open wedding, in free and family mode alike.
 
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspaceStore } from '../contexts/WorkspaceContext';
@@ -19,10 +19,18 @@ export function useWorkspace(selector) {
  */
 export function useRecords() {
   const store = useWorkspaceStore();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  // With useIsFocused, every hidden tab would render whenever a stacked screen opens or closes.
   const subscribeWhileFocused = useCallback(
-    (listener) => (isFocused ? store.subscribe(listener) : () => {}),
-    [store, isFocused],
+    (listener) => {
+      const unsubscribeFromStore = store.subscribe(() => navigation.isFocused() && listener());
+      const unsubscribeFromFocus = navigation.addListener('focus', listener);
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromFocus();
+      };
+    },
+    [store, navigation],
   );
   return useSyncExternalStore(subscribeWhileFocused, () => store.getState().records);
 }

@@ -52,7 +52,8 @@ export default function TasksPane() {
   const { canEdit } = schedule;
   const hasTasks = countByFilter.all > 0;
   const handleAdd = () => navigation.navigate('TaskForm');
-  const emptyStateProps = hasTasks
+  const isFiltered = hasTasks && filter !== 'all';
+  const emptyStateProps = isFiltered
     ? {
         title: t(`tasks.noMatch.${filter}`),
         action: {
