@@ -2,12 +2,11 @@
 
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ENTITY_APPEARANCE } from '../../src/constants/appearance';
 import { getCashEffect } from '../../src/domain/ledgerSums';
 import CashHeader from '../../src/screens/money/cash/CashHeader';
 import { useCashLedger } from '../../src/screens/money/cash/useCashLedger';
-import LedgerEmptyState from '../../src/screens/money/lists/LedgerEmptyState';
 import { CASH_APPEARANCE, describeEntry } from '../../src/screens/money/rows/entrySummary';
+import EmptyListState from '../../src/screens/shared/EmptyListState';
 import { formatShortDate } from '../../src/utils/dateFormats';
 import { joinDetails } from '../../src/utils/text';
 import { buildCashColumns } from '../tables/columns';
@@ -64,7 +63,7 @@ export default function CashPage() {
       {rows.length > 0 ? (
         <DataTable label={pageTitle} items={rows} columns={columns} describeItem={describeItem} />
       ) : (
-        <LedgerEmptyState namespace="cash" icon={ENTITY_APPEARANCE.cash_entry.icon} />
+        <EmptyListState entity="cash_entry" textKey="cash:empty" />
       )}
     </TablePage>
   );

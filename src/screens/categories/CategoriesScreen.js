@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import BudgetRow from '../../components/BudgetRow';
-import EmptyState from '../../components/EmptyState';
 import FloatingButton from '../../components/FloatingButton';
 import GradientCard from '../../components/GradientCard';
 import HeadlineAmount from '../../components/HeadlineAmount';
@@ -16,6 +15,7 @@ import { listCategoryTotals, sumCategoryBudgets } from '../../domain/totals';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useRecords } from '../../hooks/useWorkspace';
+import EmptyListState from '../shared/EmptyListState';
 
 const ALLOCATION_KEY_BY_SIGN = { '-1': 'overAllocated', 0: 'fullyAllocated', 1: 'unallocated' };
 
@@ -68,11 +68,10 @@ export default function CategoriesScreen() {
           />
         )}
         empty={
-          <EmptyState
-            icon="shape"
-            title={t(canEditWedding ? 'empty.title' : 'empty.viewerTitle')}
-            message={t('empty.message')}
-            action={canEditWedding && { label: t('add'), icon: 'plus', onPress: handleAdd }}
+          <EmptyListState
+            entity="category"
+            textKey="categories:empty"
+            addAction={{ label: t('add'), onPress: handleAdd }}
           />
         }
       />

@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AmountText from '../../components/AmountText';
 import BudgetRow from '../../components/BudgetRow';
-import EmptyState from '../../components/EmptyState';
 import FloatingButton from '../../components/FloatingButton';
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
@@ -18,6 +17,7 @@ import { useRecords } from '../../hooks/useWorkspace';
 import { formatDayLabel } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 import PendingBadge from '../family/PendingBadge';
+import EmptyListState from '../shared/EmptyListState';
 
 function EventRow({ event, spentPaise }) {
   const { t } = useTranslation('schedule');
@@ -68,11 +68,10 @@ export default function EventsPane() {
         getKey={({ event }) => event?.id ?? NONE_FILTER_VALUE}
         renderRow={(row) => (row.event ? <EventRow {...row} /> : <NoEventRow {...row} />)}
         empty={
-          <EmptyState
-            icon={ENTITY_APPEARANCE.event.icon}
-            title={t(canEditWedding ? 'events.empty.title' : 'events.empty.viewerTitle')}
-            message={t('events.empty.message')}
-            action={canEditWedding && { label: t('events.add'), icon: 'plus', onPress: handleAdd }}
+          <EmptyListState
+            entity="event"
+            textKey="schedule:events.empty"
+            addAction={{ label: t('events.add'), onPress: handleAdd }}
           />
         }
       />

@@ -10,6 +10,7 @@ import LabeledProgress from '../../components/LabeledProgress';
 import ListSectionHeader from '../../components/ListSectionHeader';
 import RecordList from '../../components/RecordList';
 import { ENTITY_APPEARANCE } from '../../constants/appearance';
+import EmptyListState from '../shared/EmptyListState';
 import TaskRow from './TaskRow';
 import { useSchedule } from './useSchedule';
 import { useTaskList } from './useTaskList';
@@ -53,20 +54,23 @@ export default function TasksPane() {
   const hasTasks = countByFilter.all > 0;
   const handleAdd = () => navigation.navigate('TaskForm');
   const isFiltered = hasTasks && filter !== 'all';
-  const emptyStateProps = isFiltered
-    ? {
-        title: t(`tasks.noMatch.${filter}`),
-        action: {
-          label: t('common:actions.clearFilters'),
-          variant: 'tonal',
-          onPress: () => setFilter('all'),
-        },
-      }
-    : {
-        title: t(canEdit ? 'tasks.empty.title' : 'tasks.empty.viewerTitle'),
-        message: t(canEdit ? 'tasks.empty.message' : 'tasks.empty.viewerMessage'),
-        action: canEdit && { label: t('tasks.add'), icon: 'plus', onPress: handleAdd },
-      };
+  const emptyState = hasTasks ? (
+    <EmptyState
+      icon={ENTITY_APPEARANCE.task.icon}
+      title={t(`tasks.noMatch.${filter}`)}
+      action={{
+        label: t('common:actions.clearFilters'),
+        variant: 'tonal',
+        onPress: () => setFilter('all'),
+      }}
+    />
+  ) : (
+    <EmptyListState
+      entity="task"
+      textKey="schedule:tasks.empty"
+      addAction={{ label: t('tasks.add'), onPress: handleAdd }}
+    />
+  );
 
   return (
     <>
@@ -85,7 +89,7 @@ export default function TasksPane() {
             />
           )
         }
-        empty={<EmptyState icon={ENTITY_APPEARANCE.task.icon} {...emptyStateProps} />}
+        empty={emptyState}
       />
       {canEdit && hasTasks && (
         <FloatingButton

@@ -3,9 +3,8 @@
 import { useTranslation } from 'react-i18next';
 import ListSectionHeader from '../../../components/ListSectionHeader';
 import RecordList from '../../../components/RecordList';
-import { ENTITY_APPEARANCE } from '../../../constants/appearance';
 import { formatDayLabel } from '../../../utils/dateFormats';
-import LedgerEmptyState from '../lists/LedgerEmptyState';
+import EmptyListState from '../../shared/EmptyListState';
 import { describeEntry } from '../rows/entrySummary';
 import LedgerRow from '../rows/LedgerRow';
 import CashHeader from './CashHeader';
@@ -27,7 +26,7 @@ export default function CashPane() {
       )}
       renderRow={(row) => <LedgerRow {...row} summary={describeEntry(ledger.records, row.entry)} />}
       header={<CashHeader balancePaise={ledger.balancePaise} />}
-      empty={<LedgerEmptyState namespace="cash" icon={ENTITY_APPEARANCE.cash_entry.icon} />}
+      empty={<EmptyListState entity="cash_entry" textKey="cash:empty" />}
     />
   );
 }

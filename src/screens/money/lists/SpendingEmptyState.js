@@ -1,30 +1,13 @@
 // What the Expenses or Payments list shows when it has no rows.
 
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import NoMatchState from '../../../components/NoMatchState';
-import { ENTITY_APPEARANCE } from '../../../constants/appearance';
-import LedgerEmptyState from './LedgerEmptyState';
+import EmptyListState from '../../shared/EmptyListState';
 import { useAddAction } from './useAddAction';
 
 /** `list` is the result of `useSpendingList`. */
 export default function SpendingEmptyState({ list }) {
-  const { t } = useTranslation('expenses');
-  const navigation = useNavigation();
   const addAction = useAddAction(list);
-  const isExpense = list.entity === 'expense';
+  const textKey = list.entity === 'expense' ? 'expenses:empty' : 'payments:empty';
   if (list.isFiltered) return <NoMatchState onClear={list.clearFilters} />;
-  return (
-    <LedgerEmptyState
-      namespace={isExpense ? 'expenses' : 'payments'}
-      icon={ENTITY_APPEARANCE[list.entity].icon}
-      action={{ ...addAction, icon: 'plus' }}
-      secondaryAction={
-        isExpense && {
-          label: t('import'),
-          onPress: () => navigation.navigate('Import', { kind: 'expense' }),
-        }
-      }
-    />
-  );
+  return <EmptyListState entity={list.entity} textKey={textKey} addAction={addAction} />;
 }

@@ -2,21 +2,17 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import LedgerEmptyState from '../../money/lists/LedgerEmptyState';
+import EmptyListState from '../../shared/EmptyListState';
 
 /** Offers to add a gift or to import a list. */
 export default function NoGiftsState() {
   const { t } = useTranslation('gifts');
   const navigation = useNavigation();
   return (
-    <LedgerEmptyState
-      namespace="gifts"
-      icon="gift"
-      action={{ label: t('add'), icon: 'plus', onPress: () => navigation.navigate('GiftForm') }}
-      secondaryAction={{
-        label: t('import'),
-        onPress: () => navigation.navigate('Import', { kind: 'gift' }),
-      }}
+    <EmptyListState
+      entity="gift"
+      textKey="gifts:empty"
+      addAction={{ label: t('add'), onPress: () => navigation.navigate('GiftForm') }}
     />
   );
 }

@@ -22,7 +22,7 @@ import { sortNewestFirst } from '../../../utils/daySections';
 import { joinDetails } from '../../../utils/text';
 import { formatWeight } from '../../../utils/weightText';
 import PendingBadge from '../../family/PendingBadge';
-import LedgerEmptyState from '../../money/lists/LedgerEmptyState';
+import EmptyListState from '../../shared/EmptyListState';
 import RegisterScreen from '../RegisterScreen';
 
 const PurchaseRow = memo(function PurchaseRow({ purchase, jeweller }) {
@@ -117,10 +117,10 @@ export default function GoldScreen() {
         />
       )}
       empty={
-        <LedgerEmptyState
-          namespace="gold"
-          icon="gold"
-          action={{ label: t('add'), icon: 'plus', onPress: handleAdd }}
+        <EmptyListState
+          entity="gold_purchase"
+          textKey="gold:empty"
+          addAction={{ label: t('add'), onPress: handleAdd }}
         />
       }
     />

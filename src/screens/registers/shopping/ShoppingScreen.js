@@ -14,7 +14,7 @@ import { summarizeShopping } from '../../../domain/registerTotals';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { useRecords } from '../../../hooks/useWorkspace';
 import PendingBadge from '../../family/PendingBadge';
-import LedgerEmptyState from '../../money/lists/LedgerEmptyState';
+import EmptyListState from '../../shared/EmptyListState';
 import RegisterScreen from '../RegisterScreen';
 import { getBoughtProgress } from './shoppingText';
 import ShoppingTotals from './ShoppingTotals';
@@ -61,10 +61,10 @@ export default function ShoppingScreen() {
         />
       )}
       empty={
-        <LedgerEmptyState
-          namespace="shopping"
-          icon="shopping"
-          action={{ label: t('add'), icon: 'plus', onPress: handleAdd }}
+        <EmptyListState
+          entity="shopping_list"
+          textKey="shopping:empty"
+          addAction={{ label: t('add'), onPress: handleAdd }}
         />
       }
     />
