@@ -124,6 +124,22 @@ test('a payment with no due shows as paid outside the schedule', async () => {
   expect(screen.getByText('Paid outside the schedule')).toBeOnTheScreen();
 });
 
+test.each([
+  [9_00_000, 1],
+  [7_00_000, 0],
+])(
+  'after ₹2,00,000 paid outside the schedule, a due of ₹%i shows %i already-paid warnings',
+  async (dueRupees, expectedCount) => {
+    const { builder } = buildWeddingWithCaterer();
+    builder.createRecord('payment', { amount_paise: 2_00_000_00 });
+    builder.createRecord('due', { label: 'Final', amount_paise: dueRupees * 100 });
+    await openCaterer(builder);
+    await pressButton('Final');
+
+    expect(screen.queryAllByText('This may already be paid')).toHaveLength(expectedCount);
+  },
+);
+
 test('the overdue filter leaves only vendors with a missed due', async () => {
   const { builder, vendor } = buildWeddingWithCaterer();
   builder.createRecord('due', { vendor_id: vendor.id, due_date: addDays(getToday(), -3) });

@@ -58,6 +58,11 @@ export function calculateSchedulableAmount(records, vendor) {
   return Math.max(0, vendor.contract_amount_paise - scheduledPaise - unscheduledPaise);
 }
 
+/** True when payments outside the schedule leave `account` owing less than its dues show as open. */
+export function hasOverstatedDues({ dueBalances, unscheduledPaise, outstandingPaise }) {
+  return unscheduledPaise > 0 && sumBy(dueBalances, 'openPaise') > outstandingPaise;
+}
+
 /** Returns by how much the vendor's payments plus `amountPaise` exceed a non-zero committed amount. */
 export function calculateOverpayment(records, vendor, amountPaise) {
   const { committedPaise, paidPaise } = getVendorBalance(records, vendor);

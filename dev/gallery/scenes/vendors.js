@@ -4,6 +4,14 @@ import { createWeddingBuilder } from '../../weddingBuilder';
 
 const OPEN_CATERER = ['Vendors', 'Annapurna Caterers'];
 
+function buildWeddingWithUnlinkedPayment() {
+  const builder = createWeddingBuilder();
+  builder.createRecord('vendor', { name: 'Annapurna Caterers' });
+  builder.createRecord('payment', { amount_paise: 2_00_000_00 });
+  builder.createRecord('due', { label: 'Final payment', amount_paise: 9_00_000_00 });
+  return builder;
+}
+
 export default [
   { name: 'vendors-empty', buildWedding: createWeddingBuilder, steps: ['Vendors'] },
   { name: 'vendors-list', steps: ['Vendors'] },
@@ -28,6 +36,16 @@ export default [
     ],
   },
   { name: 'vendors-due-detail', steps: [...OPEN_CATERER, 'Second instalment'] },
+  {
+    name: 'vendors-due-possibly-paid',
+    buildWedding: buildWeddingWithUnlinkedPayment,
+    steps: [...OPEN_CATERER, 'Final payment'],
+  },
+  {
+    name: 'vendors-due-overpayment',
+    buildWedding: buildWeddingWithUnlinkedPayment,
+    steps: [...OPEN_CATERER, 'Record payment'],
+  },
   {
     name: 'vendors-due-form',
     steps: [...OPEN_CATERER, 'Add due', { label: 'Amount', text: '150000' }],

@@ -2,12 +2,14 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import DetailCard from '../../components/DetailCard';
 import HeadlineAmount from '../../components/HeadlineAmount';
 import LabeledProgress from '../../components/LabeledProgress';
 import HeroTitle from '../../components/layout/HeroTitle';
-import { getDueBalance } from '../../domain/vendorAccounts';
+import { formatRupees } from '../../domain/money';
+import { getDueBalance, getVendorAccount, hasOverstatedDues } from '../../domain/vendorAccounts';
 import { useRecords } from '../../hooks/useWorkspace';
 import { formatDate } from '../../utils/dateFormats';
 import SpendingSections from '../money/SpendingSections';
@@ -22,6 +24,7 @@ export default function DueDetailScreen({ record: due }) {
   const records = useRecords();
   const { buildLinkRow } = useDetailRows(records);
   const vendor = records.getRecord('vendor', due.vendor_id);
+  const account = getVendorAccount(records, vendor);
   const { paidPaise, openPaise, status } = getDueBalance(records, due);
   const progress = usePaidProgress(paidPaise, due.amount_paise);
   const handlePay = () =>
@@ -41,6 +44,15 @@ export default function DueDetailScreen({ record: due }) {
       }
       footer={status !== 'paid' && <Button label={t('payments:add')} onPress={handlePay} />}
     >
+      {status !== 'paid' && !due.deleted_at && hasOverstatedDues(account) && (
+        <Banner
+          tone="warning"
+          title={t('due.possiblyPaid.title')}
+          message={t('due.possiblyPaid.message', {
+            amount: formatRupees(account.unscheduledPaise),
+          })}
+        />
+      )}
       <DetailCard
         rows={[
           buildLinkRow('vendor', vendor.id),
