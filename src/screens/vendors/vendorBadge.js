@@ -1,7 +1,6 @@
 // The status of a vendor in a list or table.
 
 import { DUE_STATUS_APPEARANCE } from '../../constants/statusAppearance';
-import { DUE_STATUS_APPEARANCE } from '../../constants/statusAppearance';
 import { countDaysBetween } from '../../domain/dates';
 import { isVendorOverdue, isVendorSettled } from '../../domain/vendorList';
 import { formatShortDate } from '../../utils/dateFormats';
