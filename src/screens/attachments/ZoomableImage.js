@@ -63,6 +63,7 @@ export default function ZoomableImage({ uri, label }) {
           <Image
             accessible
             role="img"
+            aria-label={label}
             accessibilityLabel={label}
             source={{ uri }}
             contentFit="contain"
