@@ -54,7 +54,7 @@ export default function TasksPane() {
   const hasTasks = countByFilter.all > 0;
   const handleAdd = () => navigation.navigate('TaskForm');
   const isFiltered = hasTasks && filter !== 'all';
-  const emptyState = hasTasks ? (
+  const emptyState = isFiltered ? (
     <EmptyState
       icon={ENTITY_APPEARANCE.task.icon}
       title={t(`tasks.noMatch.${filter}`)}
