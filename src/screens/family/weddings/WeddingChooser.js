@@ -28,12 +28,6 @@ export default function WeddingChooser() {
 
   const hasNoFamilyWedding =
     !error && invitations?.length === 0 && !choices.some(({ isFamily }) => isFamily);
-  const noFamilyWeddingProps = {
-    icon: 'email-outline',
-    title: t('weddings.noneTitle'),
-    message: t('weddings.noneMessage', { email: account?.email }),
-    action: { label: t('weddings.checkAgain'), isBusy: isLoading, onPress: reloadMemberships },
-  };
   const NoFamilyWedding = choices.length > 0 ? Banner : EmptyState;
 
   function handleInvitationFailure(message) {
@@ -59,7 +53,18 @@ export default function WeddingChooser() {
           onFailure={handleInvitationFailure}
         />
       ))}
-      {hasNoFamilyWedding && <NoFamilyWedding {...noFamilyWeddingProps} />}
+      {hasNoFamilyWedding && (
+        <NoFamilyWedding
+          icon="email-outline"
+          title={t('weddings.noneTitle')}
+          message={t('weddings.noneMessage', { email: account.email })}
+          action={{
+            label: t('weddings.checkAgain'),
+            isBusy: isLoading,
+            onPress: reloadMemberships,
+          }}
+        />
+      )}
       {isLoading && !memberships && choices.length === 0 && (
         <LoadingState message={t('weddings.loading')} />
       )}
