@@ -2,6 +2,7 @@
 
 import { registerRootComponent } from 'expo';
 import { useStore } from 'zustand';
+import { Dimensions } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import App from '../../App';
 import i18n from '../../src/i18n';
@@ -31,7 +32,9 @@ window.toranGallery = {
       ),
     })),
 
-  async showScene({ name, hasExtremeValues }) {
+  async showScene({ name, hasExtremeValues, fontScale = 1 }) {
+    // A browser has no system text size, so layouts that read it are given the imitated one.
+    Object.assign(Dimensions.get('window'), { fontScale });
     const scene = scenes.find((candidate) => candidate.name === name);
     const { buildWedding = buildSampleWedding, prepareServices } = scene;
     const services = createFakeServices();

@@ -61,6 +61,7 @@ async function captureScene(page, scene) {
   await page.evaluate((request) => window.toranGallery.showScene(request), {
     name: scene.name,
     hasExtremeValues: options.extreme,
+    fontScale: Number(options['text-scale']),
   });
   await page.waitForTimeout(RENDER_SETTLE_MS);
   for (const step of scene.steps) await performStep(page, step);

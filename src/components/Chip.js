@@ -7,7 +7,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** `hasMenu` adds the arrow of a chip that opens a list of options. Without `label`, pass `aria-label`. */
+/** `hasMenu` adds the arrow of a chip that opens a list of options. */
 export default function Chip({ label, icon, isSelected = false, hasMenu, ...touchableProps }) {
   const { colors } = useTheme();
   const color = isSelected ? 'primary' : 'text';
@@ -22,11 +22,10 @@ export default function Chip({ label, icon, isSelected = false, hasMenu, ...touc
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
-      {Boolean(label) && (
-        <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
-          {label}
-        </AppText>
-      )}
+
+      <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
       {hasMenu && <Icon name="chevron-down" size={17} color={color} />}
     </Touchable>
   );

@@ -3,8 +3,8 @@
 import Chip from './Chip';
 import ChipRow from './ChipRow';
 
-/** `options` are `{ value, label, icon? }`; `children` follow the last chip. */
-export default function ChoiceChips({ label, options, value, onChange, isScrollable, children }) {
+/** `options` are `{ value, label, icon? }`. */
+export default function ChoiceChips({ label, options, value, onChange, isScrollable }) {
   return (
     <ChipRow role="radiogroup" aria-label={label} isScrollable={isScrollable}>
       {options.map((option) => (
@@ -18,7 +18,6 @@ export default function ChoiceChips({ label, options, value, onChange, isScrolla
           onPress={() => onChange(option.value)}
         />
       ))}
-      {children}
     </ChipRow>
   );
 }

@@ -1,10 +1,12 @@
 // One row of a card or list.
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+const MIN_TEXT_WIDTH = 108;
 
 /**
  * `leading` (a disc) and `trailing` (an amount, a badge) are part of the pressable area, and
@@ -23,6 +25,7 @@ export default function ListRow({
   children,
   ...touchableProps
 }) {
+  const { fontScale } = useWindowDimensions();
   const Body = touchableProps.onPress ? Touchable : View;
   return (
     <View style={[styles.row, control && styles.rowWithControl, action && styles.rowWithAction]}>
@@ -33,7 +36,7 @@ export default function ListRow({
       >
         {leading}
         <View style={styles.content}>
-          <View style={styles.text}>
+          <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
               {title}
             </AppText>
@@ -75,6 +78,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 108, alignItems: 'flex-start' },
+  text: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
   trailing: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
 });

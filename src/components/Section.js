@@ -21,7 +21,7 @@ export default function Section({ title, action, children }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.xs },
+  section: { marginTop: SPACING.xs },
   header: {
     minHeight: 40,
     flexDirection: 'row',

@@ -8,11 +8,12 @@ import { RADII, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-function ToastMessage({ icon, tone, message }) {
+function ToastMessage({ icon, tone, message, onTouchEnd }) {
   const { colors, shadows } = useTheme();
   return (
     <View
       role="status"
+      onTouchEnd={onTouchEnd}
       style={[
         styles.toast,
         { backgroundColor: colors.surface, borderColor: colors.border, boxShadow: shadows.raised },
@@ -27,9 +28,10 @@ function ToastMessage({ icon, tone, message }) {
 }
 
 const TOAST_TYPES = {
-  success: ({ text1 }) =>
-    text1 && <ToastMessage icon="check-circle" tone="success" message={text1} />,
-  error: ({ text1 }) => text1 && <ToastMessage icon="alert-circle" tone="error" message={text1} />,
+  success: ({ text1, hide }) =>
+    text1 && <ToastMessage icon="check-circle" tone="success" message={text1} onTouchEnd={hide} />,
+  error: ({ text1, hide }) =>
+    text1 && <ToastMessage icon="alert-circle" tone="error" message={text1} onTouchEnd={hide} />,
 };
 
 /** Render it once, after the navigator. */

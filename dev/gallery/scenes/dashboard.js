@@ -22,8 +22,8 @@ function buildWeddingWithoutCategories() {
 }
 
 export default [
-  { name: 'home-dashboard' },
-  { name: 'home-dashboard-full', height: 1800 },
+  { name: 'home-dashboard', steps: ['Dismiss'] },
+  { name: 'home-dashboard-full', height: 2000 },
   { name: 'home-dashboard-new', buildWedding: createWeddingBuilder, height: 1400 },
   { name: 'home-dashboard-over-budget', buildWedding: buildOverBudgetWedding },
   { name: 'home-wedding-form', steps: ['Meera & Arjun'] },

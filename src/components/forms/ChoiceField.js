@@ -4,19 +4,17 @@ import ChoiceChips from '../ChoiceChips';
 import FieldGroup from './FieldGroup';
 import { useField } from './useField';
 
-/** With `isOptional`, pressing the selected chip clears the field. */
-export default function ChoiceField({ name, label, hint, options, isOptional, children }) {
+/** Takes the props of FieldGroup. With `isOptional`, pressing the selected chip clears the field. */
+export default function ChoiceField({ name, label, options, isOptional, ...groupProps }) {
   const { value, setValue, error } = useField(name);
   return (
-    <FieldGroup label={label} error={error} hint={hint}>
+    <FieldGroup label={label} error={error} {...groupProps}>
       <ChoiceChips
         label={label}
         options={options}
         value={value}
         onChange={(choice) => setValue(isOptional && choice === value ? null : choice)}
-      >
-        {children}
-      </ChoiceChips>
+      />
     </FieldGroup>
   );
 }

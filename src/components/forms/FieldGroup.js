@@ -3,15 +3,19 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import AppText from '../AppText';
+import Button from '../Button';
 import FieldMessage from './FieldMessage';
 
-/** For fields that are not a single framed input, such as chips or a tile grid. */
-export default function FieldGroup({ label, error, hint, children }) {
+/** For chips or a tile grid. `action` holds the props of a Button beside the label. */
+export default function FieldGroup({ label, error, hint, action, children }) {
   return (
     <View style={styles.group}>
-      <AppText variant="captionStrong" color="textSecondary">
-        {label}
-      </AppText>
+      <View style={[styles.header, action && styles.headerWithAction]}>
+        <AppText variant="captionStrong" color="textSecondary" style={styles.label}>
+          {label}
+        </AppText>
+        {action && <Button variant="text" isCompact {...action} />}
+      </View>
       {children}
       <FieldMessage error={error} hint={hint} />
     </View>
@@ -20,4 +24,7 @@ export default function FieldGroup({ label, error, hint, children }) {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  headerWithAction: { marginVertical: -SPACING.sm, marginRight: -SPACING.lg },
+  label: { flex: 1 },
 });

@@ -25,12 +25,16 @@ export default function HeroAmountField({
   const returnKeyProps = useReturnKeyProps(nextField);
   const words = useAmountWords(value);
   const font = useFittedFont(amountProps.value, 'display');
-  const fieldLabel = label ?? t('fields.amount');
   return (
     <View style={styles.field}>
+      {Boolean(label) && (
+        <AppText variant="caption" color="onGradient">
+          {label}
+        </AppText>
+      )}
       <TextInput
         ref={inputRef}
-        aria-label={fieldLabel}
+        aria-label={label ?? t('fields.amount')}
         autoFocus={autoFocus}
         allowFontScaling={false}
         placeholderTextColor={colors.gradientTrack}
@@ -45,7 +49,7 @@ export default function HeroAmountField({
         </View>
       ) : (
         <AppText variant="caption" color="onGradient" align="center">
-          {words ?? fieldLabel}
+          {words ?? t('fields.amount')}
         </AppText>
       )}
     </View>

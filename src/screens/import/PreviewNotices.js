@@ -46,7 +46,7 @@ export default function PreviewNotices({ notices, entries, settings, onChange })
           names: formatNames(names),
           date: date && formatDate(date),
         })}
-        action={onPress && { label: t(`noticeActions.${code}`), variant: 'text', onPress }}
+        action={onPress && { label: t(`noticeActions.${code}`), onPress }}
       />
     );
   }

@@ -1,14 +1,13 @@
 // A form field that shows every relative as a chip: "Paid by" unless told otherwise.
 
 import { useTranslation } from 'react-i18next';
-import Chip from '../../components/Chip';
 import ChoiceField from '../../components/forms/ChoiceField';
 import { useField } from '../../components/forms/useField';
 import { useRecordPicker } from '../../hooks/useRecordPicker';
 import { useRecords } from '../../hooks/useWorkspace';
 import { listSortedRecords } from '../../utils/recordOptions';
 
-/** A trashed person stays in the row while selected. The last chip adds a person. */
+/** A trashed person stays in the row while selected. */
 export default function PersonChipsField({ name = 'payer_id', label, isOptional = true, hint }) {
   const { t } = useTranslation();
   const records = useRecords();
@@ -32,8 +31,7 @@ export default function PersonChipsField({ name = 'payer_id', label, isOptional 
       hint={hint}
       options={people.map((person) => ({ value: person.id, label: person.name }))}
       isOptional={isOptional}
-    >
-      <Chip icon="plus" aria-label={t('create.person')} onPress={handleAdd} />
-    </ChoiceField>
+      action={{ icon: 'plus', label: t('create.person'), onPress: handleAdd }}
+    />
   );
 }
