@@ -22,6 +22,11 @@ export function spellRupees(paise, language) {
   );
 }
 
+/** Turns a typed `decimalSeparator` into a point: some regions' keypads have only a comma. */
+export function replaceTypedSeparator(previousText, nextText, decimalSeparator) {
+  return nextText === previousText + decimalSeparator ? `${previousText}.` : nextText;
+}
+
 /**
  * Returns the text to show after an edit. A keystroke moves the separators, so they are regrouped;
  * pasted text keeps its own, so that an ambiguous "12,50" is refused instead of reinterpreted.

@@ -2,7 +2,9 @@
 
 import { useLayoutEffect, useRef, useState } from 'react';
 import { formatRupees } from '../../domain/money';
-import { readAmountText, regroupAmountText } from '../../utils/amountText';
+import { readAmountText, regroupAmountText, replaceTypedSeparator } from '../../utils/amountText';
+
+const DEVICE_DECIMAL_SEPARATOR = (0.5).toLocaleString()[1];
 
 /** Returns TextInput props. `paise` is null while the field is empty and NaN while it is invalid. */
 export function useAmountInput(paise, onChange) {
@@ -16,7 +18,8 @@ export function useAmountInput(paise, onChange) {
     latestTextRef.current = text;
   });
 
-  function handleChangeText(nextText) {
+  function handleChangeText(inputText) {
+    const nextText = replaceTypedSeparator(text, inputText, DEVICE_DECIMAL_SEPARATOR);
     const regroupedText = regroupAmountText(latestTextRef.current, nextText);
     latestTextRef.current = nextText;
     setTypedText(regroupedText);

@@ -1,6 +1,11 @@
 // Amounts as they are typed and spelled out.
 
-import { readAmountText, regroupAmountText, spellRupees } from '../amountText';
+import {
+  readAmountText,
+  regroupAmountText,
+  replaceTypedSeparator,
+  spellRupees,
+} from '../amountText';
 
 function typeCharacters(characters) {
   return [...characters].reduce((text, character) => regroupAmountText(text, text + character), '');
@@ -20,6 +25,13 @@ test('deleting the last digit regroups the rest', () => {
 
 test('a pasted amount with an ambiguous comma is not reinterpreted', () => {
   expect(readAmountText(regroupAmountText('', '12,50'))).toBeNaN();
+});
+
+test.each([
+  [',', '₹12.'],
+  ['.', '₹12,'],
+])('with the decimal separator "%s", a comma typed after ₹12 gives "%s"', (separator, expected) => {
+  expect(replaceTypedSeparator('₹12', '₹12,', separator)).toBe(expected);
 });
 
 test('an empty field has no value', () => {
