@@ -6,14 +6,15 @@ import Banner from '../../../components/Banner';
 import { formatRupees } from '../../../domain/money';
 import { calculateOverpayment } from '../../../domain/vendorAccounts';
 
-/** Reads `vendor_id` and `amount_paise` from the surrounding form. */
-export default function OverpaymentNotice({ records }) {
+/** Reads `vendor_id` and `amount_paise` from the surrounding form, which saves `paymentId`. */
+export default function OverpaymentNotice({ records, paymentId }) {
   const { t } = useTranslation('payments');
   const [vendorId, amountPaise] = useWatch({ name: ['vendor_id', 'amount_paise'] });
   const vendor = records.getRecord('vendor', vendorId);
   const excessPaise =
     vendor && amountPaise > 0 && calculateOverpayment(records, vendor, amountPaise);
-  if (!excessPaise) return null;
+  // The form stays visible while it closes, when `records` already counts its amount.
+  if (!excessPaise || records.getRecord('payment', paymentId)) return null;
   return (
     <Banner
       tone="warning"

@@ -35,7 +35,7 @@ export default function PaymentFormScreen({ params }) {
     >
       <CashNotices buildPreview={buildPreview} />
       <PaymentVendorField records={records} onSelect={selectVendor} />
-      <OverpaymentNotice records={records} />
+      <OverpaymentNotice records={records} paymentId={form.recordId} />
       <ModeField />
       <PaymentDueField records={records} onSelect={selectDue} />
       <RowCard>
