@@ -1,5 +1,7 @@
 // Jest projects: unit tests on Node, and whole-app flows under the iOS and Android presets.
 
+const { availableParallelism } = require('node:os');
+
 process.env.TZ = 'Asia/Kolkata';
 
 const UNTRANSPILED_PACKAGES = [
@@ -35,6 +37,9 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest would use one worker on two cores, and a flow test often waits for timers.
+  maxWorkers: Math.max(3, availableParallelism() - 1),
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'unit',

@@ -1,6 +1,6 @@
 // Jest projects that need the Firebase emulators. `npm run test:family` starts and stops them.
 
-const { projects, ...baseConfig } = require('./jest.config');
+const { projects, testTimeout } = require('./jest.config');
 
 process.env.METADATA_SERVER_DETECTION = 'none';
 // Keeps Node's fetch under jest-expo, which would otherwise install one backed by a native module.
@@ -14,7 +14,7 @@ const NODE_BUILD_MODULES = ['app', 'auth', 'firestore', 'functions']
 const phoneProject = projects.find(({ displayName }) => displayName === 'ios');
 
 module.exports = {
-  ...baseConfig,
+  testTimeout,
   projects: [
     {
       displayName: 'node',
