@@ -1,9 +1,12 @@
-// What a save renders again, through the rendered app.
+// What a save or a new day renders again, through the rendered app.
 
 import { screen, within } from '@testing-library/react-native';
 import difference from 'lodash/difference';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { addDays, toLocalDate } from '../../src/domain/dates';
+import { buildDeleteChange, buildOperation } from '../../src/domain/operations';
 import { launchAndOpen } from '../support/appFlows';
+import { changeAppState } from '../support/appState';
 import { buildWeddingWithVendor, openMoneySection } from '../support/moneyFlows';
 import {
   launchApp,
@@ -105,6 +108,17 @@ test('completing a task renders no other row', async () => {
   expect(difference(renderedRows, ['Row 2'])).toEqual([]);
 });
 
+test('restoring a record renders no other row of the trash', async () => {
+  const builder = buildWeddingWithRows('expense', (description) => ({ description }));
+  builder.submitOperation(
+    buildOperation(...builder.records.listAll('expense').map(buildDeleteChange)),
+  );
+  await launchAndOpen(builder, 'Trash');
+
+  expect(await listRenderedRows(() => pressButton('Restore Row 2'))).toEqual([]);
+  expect(screen.queryByText('Row 2')).toBeNull();
+});
+
 test('saving an expense renders nothing in a hidden tab', async () => {
   const builder = buildWeddingWithVendor();
   builder.createRecord('expense');
@@ -118,4 +132,14 @@ test('saving an expense renders nothing in a hidden tab', async () => {
   await pressTab('Money');
 
   expect(await listRenderedTexts(() => hiddenTexts, addExpense)).toEqual([]);
+});
+
+test('an open list relabels today as yesterday on the next day', async () => {
+  const builder = buildWeddingWithRows('expense', (description) => ({ description }));
+  await openMoneySection(builder, 'Expenses');
+  const tomorrowMs = toLocalDate(addDays(builder.today, 1)).getTime();
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(tomorrowMs);
+  await changeAppState('background', 'active').finally(() => nowSpy.mockRestore());
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });

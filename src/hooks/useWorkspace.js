@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useWorkspaceStore } from '../contexts/WorkspaceContext';
 import { findUserPerson } from '../domain/entities/person';
 import { buildOperation } from '../domain/operations';
+import { useToday } from './useClock';
 
 /** Returns `selector(state)` of the open wedding's store. */
 export function useWorkspace(selector) {
@@ -20,6 +21,8 @@ export function useWorkspace(selector) {
 export function useRecords() {
   const store = useWorkspaceStore();
   const navigation = useNavigation();
+  // Screens show the dates of records as "Today" or "Yesterday", which change at midnight.
+  useToday();
   // With useIsFocused, every hidden tab would render whenever a stacked screen opens or closes.
   const subscribeWhileFocused = useCallback(
     (listener) => {

@@ -1,6 +1,7 @@
 // Every category with its budget and spending.
 
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import BudgetRow from '../../components/BudgetRow';
@@ -39,11 +40,25 @@ export function AllocationCard({ records }) {
   );
 }
 
+const CategoryRow = memo(function CategoryRow({ category, spentPaise }) {
+  const { t } = useTranslation();
+  const openRecord = useOpenRecord();
+  return (
+    <BudgetRow
+      appearance={CATEGORY_APPEARANCE[category.appearance]}
+      title={category.name}
+      subtitle={category.deleted_at && t('trash.inTrash')}
+      spentPaise={spentPaise}
+      budgetPaise={category.budget_paise}
+      onPress={() => openRecord(category)}
+    />
+  );
+});
+
 /** A trashed category is listed while it has spending, so that the rows add up to the total spent. */
 export default function CategoriesScreen() {
   const { t } = useTranslation('categories');
   const navigation = useNavigation();
-  const openRecord = useOpenRecord();
   const records = useRecords();
   const { canEditWedding } = usePermissions();
   const categoryTotals = listCategoryTotals(records);
@@ -57,16 +72,7 @@ export default function CategoriesScreen() {
         items={categoryTotals}
         getKey={({ category }) => category.id}
         header={hasCategories && <AllocationCard records={records} />}
-        renderRow={({ category, spentPaise }) => (
-          <BudgetRow
-            appearance={CATEGORY_APPEARANCE[category.appearance]}
-            title={category.name}
-            subtitle={category.deleted_at && t('common:trash.inTrash')}
-            spentPaise={spentPaise}
-            budgetPaise={category.budget_paise}
-            onPress={() => openRecord(category)}
-          />
-        )}
+        renderRow={(categoryTotal) => <CategoryRow {...categoryTotal} />}
         empty={
           <EmptyListState
             entity="category"

@@ -1,7 +1,8 @@
 // A pair of bars per category: its budget and its spending.
 
+import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
@@ -36,7 +37,7 @@ function AxisLabels({ stepPaise }) {
   );
 }
 
-function Bars({ categoryTotals, stepPaise, columnWidth }) {
+const Bars = memo(function Bars({ categoryTotals, stepPaise, columnWidth }) {
   const { colors } = useTheme();
   const pairGap = columnWidth - 2 * BAR_WIDTH - BAR_GAP;
   const bars = categoryTotals.flatMap(({ category, spentPaise }) => {
@@ -71,7 +72,7 @@ function Bars({ categoryTotals, stepPaise, columnWidth }) {
       />
     </View>
   );
-}
+}, isEqual);
 
 /** Each pair of bars lies under one button, which calls `onPress(category)`. */
 export default function CategoryChart({ categoryTotals, onPress }) {

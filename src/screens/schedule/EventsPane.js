@@ -1,6 +1,7 @@
 // Every function in date order, with its spending against its budget.
 
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AmountText from '../../components/AmountText';
 import BudgetRow from '../../components/BudgetRow';
@@ -19,10 +20,9 @@ import { joinDetails } from '../../utils/text';
 import PendingBadge from '../family/PendingBadge';
 import EmptyListState from '../shared/EmptyListState';
 
-function EventRow({ event, spentPaise }) {
+const EventRow = memo(function EventRow({ event, spentPaise, dateText }) {
   const { t } = useTranslation('schedule');
   const openRecord = useOpenRecord();
-  const dateText = event.date ? formatDayLabel(event.date) : t('events.undated');
   return (
     <BudgetRow
       appearance={ENTITY_APPEARANCE.event}
@@ -35,7 +35,7 @@ function EventRow({ event, spentPaise }) {
       <PendingBadge recordId={event.id} />
     </BudgetRow>
   );
-}
+});
 
 function NoEventRow({ spentPaise }) {
   const { t } = useTranslation('schedule');
@@ -60,13 +60,19 @@ export default function EventsPane() {
   const hasEvents = eventTotals.some(({ event }) => event);
   const handleAdd = () => navigation.navigate('EventForm');
 
+  function renderRow({ event, spentPaise }) {
+    if (!event) return <NoEventRow spentPaise={spentPaise} />;
+    const dateText = event.date ? formatDayLabel(event.date) : t('events.undated');
+    return <EventRow event={event} spentPaise={spentPaise} dateText={dateText} />;
+  }
+
   return (
     <>
       <RecordList
         hasSeparateCards
         items={hasEvents ? eventTotals : []}
         getKey={({ event }) => event?.id ?? NONE_FILTER_VALUE}
-        renderRow={(row) => (row.event ? <EventRow {...row} /> : <NoEventRow {...row} />)}
+        renderRow={renderRow}
         empty={
           <EmptyListState
             entity="event"

@@ -1,6 +1,8 @@
 // One trashed record: who deleted it, when, and what returns with it.
 
 import countBy from 'lodash/countBy';
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -35,19 +37,18 @@ function RestoreButton({ record, title }) {
   );
 }
 
-/** `item` comes from `listTrashItems`. */
-export default function TrashRow({ item, records, canRestore }) {
+const TrashRowContent = memo(function TrashRowContent({ record, summary, canRestore }) {
   const { t } = useTranslation('activity');
   const openRecord = useOpenRecord();
-  const { record, children, trashedParent } = item;
-  const { title, amountPaise } = summarizeRecord(records, record);
-  const childCounts = Object.entries(countBy(children, 'entity')).map(([entity, count]) =>
+  const { appearance, title, amountPaise, countByEntity, actorName, timeText, parentTitle } =
+    summary;
+  const childCounts = Object.entries(countByEntity).map(([entity, count]) =>
     t(`trash.children.${entity}`, { count }),
   );
   return (
     <>
       <SummaryRow
-        appearance={getRecordAppearance(records, record)}
+        appearance={appearance}
         title={title}
         subtitle={joinDetails(t(`common:entities.${record.entity}`), ...childCounts)}
         amountPaise={amountPaise}
@@ -57,23 +58,37 @@ export default function TrashRow({ item, records, canRestore }) {
       <View style={styles.footer}>
         <View style={styles.footerText}>
           <AppText variant="captionStrong" color="textSecondary">
-            {t('history.delete', { name: getActorName(records, record.deleted_by) })}
+            {t('history.delete', { name: actorName })}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {formatTimestamp(record.deleted_at)}
+            {timeText}
           </AppText>
-          {canRestore && trashedParent && (
+          {canRestore && parentTitle !== null && (
             <AppText variant="caption" color="warning">
-              {t('trash.restoreParentFirst', { title: getRecordTitle(records, trashedParent) })}
+              {t('trash.restoreParentFirst', { title: parentTitle })}
             </AppText>
           )}
         </View>
-        {canRestore && !trashedParent && (
+        {canRestore && parentTitle === null && (
           <RestoreButton key={record.id} record={record} title={title} />
         )}
       </View>
     </>
   );
+}, isEqual);
+
+/** `item` comes from `listTrashItems`. */
+export default function TrashRow({ item, records, canRestore }) {
+  const { record, children, trashedParent } = item;
+  const summary = {
+    ...summarizeRecord(records, record),
+    appearance: getRecordAppearance(records, record),
+    countByEntity: countBy(children, 'entity'),
+    actorName: getActorName(records, record.deleted_by),
+    timeText: formatTimestamp(record.deleted_at),
+    parentTitle: trashedParent && getRecordTitle(records, trashedParent),
+  };
+  return <TrashRowContent record={record} summary={summary} canRestore={canRestore} />;
 }
 
 const styles = StyleSheet.create({
