@@ -18,8 +18,16 @@ const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 /**
  * `options` are `{ value, label, subtitle?, icon?, color? }`; closes with the chosen one.
  * `createLabel` adds a button that closes with `{ isCreate: true, query }`.
+ * The return key chooses the only match of a search, which a dialog focuses on opening.
  */
-export default function OptionSheet({ title, options, selectedValue, createLabel, onClose }) {
+export default function OptionSheet({
+  title,
+  options,
+  selectedValue,
+  createLabel,
+  isDialog,
+  onClose,
+}) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = options.filter(({ label }) =>
@@ -50,7 +58,13 @@ export default function OptionSheet({ title, options, selectedValue, createLabel
     <SheetContent title={title} onClose={onClose} isScrollable={false}>
       {options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH && (
         <View style={styles.block}>
-          <SearchField label={t('actions.search')} value={query} onChange={setQuery} />
+          <SearchField
+            label={t('actions.search')}
+            value={query}
+            onChange={setQuery}
+            autoFocus={isDialog}
+            onSubmitEditing={() => matches.length === 1 && onClose(matches[0])}
+          />
         </View>
       )}
       <FlatList

@@ -26,12 +26,22 @@ export default function SheetModal({ label, isDialog, renderContent, onClosed })
     setOutcome((previous) => previous ?? { result });
   }
 
+  // The library's own backdrop is focusable, so it would take a dialog's first keyboard focus.
+  const dialogBackdrop = (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={() => handleClose(null)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+    />
+  );
+
   return (
     <Modal
       isVisible={outcome === null}
       coverScreen={isDialog}
       aria-label={label}
       deviceHeight={frame.height}
+      customBackdrop={isDialog ? dialogBackdrop : null}
       backdropColor={colors.backdrop}
       backdropOpacity={0.55}
       animationIn={isDialog ? 'fadeIn' : 'slideInUp'}

@@ -33,11 +33,11 @@ export default function SheetProvider({ DatePicker, isDialog = false, children }
       openSheet,
       askConfirmation: async (props) => (await openSheet(ConfirmationSheet, props)) === true,
       askText: (props) => openSheet(TextSheet, props),
-      chooseOption: (props) => openSheet(OptionSheet, props),
+      chooseOption: (props) => openSheet(OptionSheet, { ...props, isDialog }),
       chooseDate: (props) => openSheet(DatePicker, { ...props, mode: 'date' }),
       chooseTime: (props) => openSheet(DatePicker, { ...props, mode: 'time' }),
     };
-  }, [DatePicker]);
+  }, [DatePicker, isDialog]);
 
   const { key, Component, props, resolve } = request ?? {};
   return (
