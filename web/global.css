@@ -31,6 +31,6 @@
 @media (hover: hover) {
   :is(button, nav a, [role='radio'], [role='checkbox'], [role='tab']):not([aria-disabled]):hover,
   [role='row']:has(a):hover {
-    background-image: linear-gradient(color-mix(in srgb, var(--text) 5%, transparent) 0 0);
+    background-image: linear-gradient(color-mix(in srgb, var(--primary) 6%, transparent) 0 0);
   }
 }

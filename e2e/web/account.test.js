@@ -4,9 +4,14 @@ import { getByRole, openSection, pressButton, signIn } from '../../dev/web/webSe
 import { callAs } from '../../dev/emulators/server';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { createEmail } from '../family/support/accounts';
-import { createFamily } from '../family/support/workspaces';
+import { addMember, createFamily } from '../family/support/workspaces';
 import { closeBrowsers, openBrowser, openWedding } from './support/browsers';
-import { addExpense, disconnectNetwork, readBrowserStorage } from './support/steps';
+import {
+  addExpense,
+  corruptStoredWedding,
+  disconnectNetwork,
+  readBrowserStorage,
+} from './support/steps';
 
 let family;
 let vendor;
@@ -61,4 +66,17 @@ test('signing out erases the wedding and the session from the browser', async ()
 
   expect(await readBrowserStorage(page)).not.toMatch(/Raja Band|@example\.com/);
   expect(new URL(page.url()).pathname).toBe('/');
+});
+
+test('a damaged copy is downloaded again after signing out and in', async () => {
+  const member = await addMember(family, 'editor', 'Mummy');
+  const page = await openWedding(member, '/vendors');
+  await corruptStoredWedding(page, family.workspaceId);
+  await page.reload();
+
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await signIn(page, member.email);
+
+  await expect(getByRole(page, 'link', 'Raja Band')).toBeVisible();
 });

@@ -2,7 +2,7 @@
 
 import { readFile } from 'node:fs/promises';
 import { read as readWorkbook, utils as sheetUtils } from 'xlsx';
-import { getByRole, openSection, pressButton } from '../../dev/web/webSession';
+import { openSection, pressButton } from '../../dev/web/webSession';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { MAX_IMAGE_SIDE_PX } from '../../src/services/attachments/imageSize';
 import { createFamily } from '../family/support/workspaces';

@@ -78,6 +78,20 @@ test('a reload keeps the record and the history behind it', async () => {
   await expect(getByRole(page, 'table', 'Gift book')).toBeVisible();
 });
 
+test('Back closes the confirmation of the page that it leaves', async () => {
+  await page.goto('/gifts');
+  await getRow(page, /Guest \d/)
+    .first()
+    .click();
+  await pressButton(page, 'Move to trash');
+  await page.getByRole('dialog').waitFor();
+
+  await page.goBack();
+
+  await expect(getByRole(page, 'table', 'Gift book')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a phone-only screen has no URL', async () => {
   await page.goto('/Backup');
 
@@ -137,6 +151,19 @@ test('a date typed in the picker fills the form without saving it', async () => 
   await page.keyboard.press('Enter');
 
   await expect(getByRole(page, 'button', 'Date: Tue 5 Nov 2024')).toBeVisible();
+});
+
+test('a long list of options is answered from the keyboard, and the focus comes back', async () => {
+  await page.goto('/edit/vendor');
+  await pressButton(page, /^Category: /);
+  await page.getByRole('searchbox').waitFor();
+
+  await page.keyboard.type('musi');
+  await page.keyboard.press('Enter');
+
+  await expect(
+    getByRole(page, 'button', 'Category: Music').and(page.locator(':focus')),
+  ).toBeVisible();
 });
 
 test('at 360 px the drawer opens a section, whose table fits the window', async () => {

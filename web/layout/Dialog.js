@@ -15,7 +15,7 @@ const FRAMES = { Screen: DialogScreen };
 
 /** An inactive dialog is hidden but stays mounted, so its input is kept. */
 export default function Dialog({ label, isActive, onClose, children }) {
-  const { colors, shadows } = useTheme();
+  const { colors, shadows, dark } = useTheme();
   const isFullScreen = useWindowDimensions().width < DIALOG_WIDTH;
   const pageShell = useShell();
   const shell = useMemo(() => ({ ...pageShell, isDesktop: true, frames: FRAMES }), [pageShell]);
@@ -32,13 +32,16 @@ export default function Dialog({ label, isActive, onClose, children }) {
       aria-label={label}
       isActive={isActive}
       isHidden={!isActive}
-      style={!isFullScreen && styles.centered}
+      style={!isFullScreen && styles.overlay}
     >
       <Backdrop />
       <View
         style={[
           isFullScreen ? styles.fullScreen : styles.panel,
-          { backgroundColor: colors.background, boxShadow: shadows.raised },
+          {
+            backgroundColor: colors.background,
+            boxShadow: dark ? `0 0 0 1px ${colors.border}` : shadows.raised,
+          },
         ]}
       >
         <ShellContext value={shell}>{children}</ShellContext>
@@ -48,7 +51,8 @@ export default function Dialog({ label, isActive, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  centered: { alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  // Anchored at the top, so that fields do not move when the form's height changes.
+  overlay: { alignItems: 'center', paddingHorizontal: SPACING.xl, paddingVertical: '5vh' },
   fullScreen: { flex: 1 },
   panel: {
     width: '100%',

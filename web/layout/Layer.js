@@ -12,10 +12,21 @@ export default function Layer({ isActive, isHidden, style, ...viewProps }) {
   const lastFocusedRef = useRef(null);
 
   useEffect(() => {
+    if (!isActive) return undefined;
     const layer = layerRef.current;
-    if (!isActive || layer.contains(document.activeElement)) return;
-    const target = layer.contains(lastFocusedRef.current) ? lastFocusedRef.current : layer;
-    target.focus({ preventScroll: true });
+
+    function restoreFocus() {
+      const target = layer.contains(lastFocusedRef.current) ? lastFocusedRef.current : layer;
+      target.focus({ preventScroll: true });
+    }
+
+    if (!layer.contains(document.activeElement)) restoreFocus();
+    // A sheet is a child of the body. One that had an autofocused field closes with nothing focused.
+    const observer = new MutationObserver(() => {
+      if (document.activeElement === document.body) restoreFocus();
+    });
+    observer.observe(document.body, { childList: true });
+    return () => observer.disconnect();
   }, [isActive]);
 
   function handleFocus({ target }) {

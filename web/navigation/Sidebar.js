@@ -13,7 +13,8 @@ import { usePermissions } from '../../src/hooks/usePermissions';
 import { SIDEBAR_WIDTH, useBreakpoints } from '../layout/useBreakpoints';
 import { SECTION_GROUPS } from './sections';
 
-const POINTER_LINK_HEIGHT = 36;
+// Shrinks so that every link fits a short laptop screen; 140 px are the logo and dividers.
+const POINTER_LINK_HEIGHT = `clamp(28px, (100vh - 140px) / ${SECTION_GROUPS.flat().length}, 38px)`;
 
 function SectionLink({ section, isCurrent, onNavigate }) {
   const { t } = useTranslation();

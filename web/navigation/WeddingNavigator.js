@@ -19,6 +19,7 @@ import { useBreakpoints } from '../layout/useBreakpoints';
 import { formatDocumentTitle } from './documentTitle';
 import { PageStack } from './PageStack';
 import SidebarShell from './SidebarShell';
+import { useCloseModalOnHistoryChange } from './useCloseModalOnHistoryChange';
 import { findRoute, WEB_ROUTES } from './webRoutes';
 
 const LINKING = {
@@ -46,6 +47,7 @@ export default function WeddingNavigator() {
   const navigationRef = useNavigationContainerRef();
   const workspaceStore = useWorkspaceStore();
   const { hasColumns } = useBreakpoints();
+  useCloseModalOnHistoryChange(navigationRef);
 
   const shell = useMemo(
     () => ({

@@ -45,13 +45,13 @@ export default function TableSummary({ parts, describeKey, children }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   // A grid stretches the total's card to the height of the breakdown.
-  total: { flex: 2, minWidth: 320, display: 'grid', gap: SPACING.md },
+  total: { flex: 2, minWidth: 320, display: 'grid', alignContent: 'stretch', gap: SPACING.md },
   breakdown: { flex: 3, justifyContent: 'center', paddingHorizontal: SPACING.screen },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.md,
+    columnGap: SPACING.xl,
     rowGap: SPACING.sm,
   },
-  legendItem: { flexGrow: 1, minWidth: 104, maxWidth: 200 },
+  legendItem: { minWidth: 'max(84px, 14%)' },
 });

@@ -2,6 +2,7 @@
 
 import Constants from 'expo-constants';
 import { browserLocalPersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
 import { Linking } from 'react-native';
 import { readFirebaseConfig } from '../../src/config/firebaseConfig';
 import { unavailableBilling } from '../../src/services/billing';
@@ -21,6 +22,8 @@ function copyText(text) {
 
 /** Returns the services of WebApp. `createCloud` takes the options of `createFirebaseCloud`. */
 export function createBrowserServices(createCloud) {
+  // Firestore logs being offline as an error. The app shows that state itself.
+  setLogLevel('silent');
   const cloud = createCloud({
     config: readFirebaseConfig(),
     // Its storage events keep an inactive tab's session current; the IndexedDB persistence polls.

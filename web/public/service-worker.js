@@ -1,5 +1,4 @@
 // Answers from the cache that platform/offlineFiles.js fills, when the network cannot.
-/* global self */
 
 async function fetchWithFallback(request) {
   try {

@@ -12,7 +12,7 @@ import { DETAIL_ROUTE_BY_ENTITY } from '../../src/constants/recordRoutes';
 import { SPACING } from '../../src/constants/theme';
 import UploadBadge from '../../src/screens/attachments/UploadBadge';
 import PendingBadge from '../../src/screens/family/PendingBadge';
-import { tableStyles } from './tableStyles';
+import { getCellStyle, tableStyles } from './tableStyles';
 import ValueCell from './ValueCell';
 
 function TitleCell({ summary: { record, appearance, title, subtitle, badge }, href }) {
@@ -53,7 +53,7 @@ function TableRow({ summary, cells, rowIndex, height }) {
       style={[tableStyles.row, styles.row, { height, borderColor: colors.border }]}
     >
       {cells.map(({ key, type, value }) => (
-        <View key={key} role="cell" style={tableStyles[type]}>
+        <View key={key} role="cell" style={getCellStyle(type, cells.length)}>
           {type === 'title' ? (
             <TitleCell summary={summary} href={href} />
           ) : (

@@ -9,7 +9,12 @@ export function isAmountColumn({ type }) {
 }
 
 // An amount's column grows rather than truncating it.
-const AMOUNT_STYLE = { minWidth: 104, alignItems: 'flex-end' };
+const AMOUNT_STYLE = { minWidth: 112, alignItems: 'flex-end' };
+
+/** Returns the style of a cell. Beside the title alone, an amount takes only the width it needs. */
+export function getCellStyle(type, columnCount) {
+  return [tableStyles[type], columnCount === 2 && tableStyles.compactCell];
+}
 
 /** `row`, and the style of each column type. */
 export const tableStyles = StyleSheet.create({
@@ -25,4 +30,5 @@ export const tableStyles = StyleSheet.create({
   progress: { flex: 2 },
   amount: AMOUNT_STYLE,
   secondaryAmount: AMOUNT_STYLE,
+  compactCell: { minWidth: 0 },
 });

@@ -41,3 +41,16 @@ export async function chooseFile(page, openPicker, file) {
 export async function readBrowserStorage(page) {
   return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
+
+/** Overwrites each stored value of the wedding `workspaceId` with invalid JSON. */
+export function corruptStoredWedding(page, workspaceId) {
+  return page.evaluate(async (id) => {
+    const getResult = (request) =>
+      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+    const database = await getResult(indexedDB.open('toran'));
+    const store = database.transaction('values', 'readwrite').objectStore('values');
+    for (const key of await getResult(store.getAllKeys()))
+      if (key.includes(id)) store.put('{', key);
+    await new Promise((resolve) => store.transaction.addEventListener('complete', resolve));
+  }, workspaceId);
+}

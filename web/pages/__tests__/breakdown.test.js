@@ -1,6 +1,6 @@
 // The parts of a table's total.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import { listLargestParts } from '../breakdown';
 

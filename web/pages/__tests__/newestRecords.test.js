@@ -1,6 +1,6 @@
 // The selection of the dashboard's latest spending.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sortNewestFirst } from '../../../src/utils/daySections';
 import { selectNewest } from '../newestRecords';
 
