@@ -33,11 +33,12 @@ export function performStep(page, step) {
 /** Imitates the system text size. Headings and labels of 11 px are capped, as they are in the app. */
 export function scaleText(page, textScale) {
   return page.evaluate((scale) => {
-    const elements = [...document.querySelectorAll('[dir]:not([aria-hidden]), input, textarea')];
+    const elements = [...document.querySelectorAll('[dir], [dir] span, input, textarea')];
     const sizes = elements.map((element) => parseFloat(getComputedStyle(element).fontSize));
     elements.forEach((element, index) => {
       const size = sizes[index];
-      if (size > 28) return;
+      const isIcon = getComputedStyle(element).fontFamily.includes('material');
+      if (size > 28 || isIcon) return;
       const isCapped = size >= 18 || size <= 11 || element.closest('[role=tab]');
       element.style.fontSize = `${size * (isCapped ? Math.min(scale, 1.2) : scale)}px`;
       element.style.lineHeight = '1.4';

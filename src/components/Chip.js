@@ -1,6 +1,6 @@
 // A pill for a choice, a filter or a compact field.
 
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/theme';
 import AppText from './AppText';
@@ -10,6 +10,7 @@ import Touchable from './Touchable';
 /** `hasMenu` adds the arrow of a chip that opens a list of options. */
 export default function Chip({ label, icon, isSelected = false, hasMenu, ...touchableProps }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const color = isSelected ? 'primary' : 'text';
   const colorStyle = isSelected
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
@@ -23,7 +24,12 @@ export default function Chip({ label, icon, isSelected = false, hasMenu, ...touc
     >
       {icon && <Icon name={icon} size={17} color={color} />}
 
-      <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        numberOfLines={Math.ceil(fontScale)}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {hasMenu && <Icon name="chevron-down" size={17} color={color} />}

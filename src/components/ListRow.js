@@ -7,11 +7,12 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 const MIN_TEXT_WIDTH = 108;
+const MAX_LINE_COUNT = 3;
 
 /**
  * `leading` (a disc) and `trailing` (an amount, a badge) are part of the pressable area, and
  * `children` go under the subtitle. `control` (before) and `action` (after) are separate buttons.
- * When space runs out, `trailing` wraps under the text, so an amount is never truncated.
+ * Below `minTextWidth`, `trailing` wraps under the text, so an amount is never truncated.
  */
 export default function ListRow({
   leading,
@@ -22,10 +23,12 @@ export default function ListRow({
   control,
   action,
   hasChevron,
+  minTextWidth = MIN_TEXT_WIDTH,
   children,
   ...touchableProps
 }) {
   const { fontScale } = useWindowDimensions();
+  const maxLineCount = Math.ceil(MAX_LINE_COUNT * fontScale);
   const Body = touchableProps.onPress ? Touchable : View;
   return (
     <View style={[styles.row, control && styles.rowWithControl, action && styles.rowWithAction]}>
@@ -36,12 +39,12 @@ export default function ListRow({
       >
         {leading}
         <View style={styles.content}>
-          <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-            <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
+          <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
+            <AppText variant="bodyStrong" color={titleColor} numberOfLines={maxLineCount}>
               {title}
             </AppText>
             {Boolean(subtitle) && (
-              <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+              <AppText variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
                 {subtitle}
               </AppText>
             )}

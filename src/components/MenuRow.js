@@ -10,6 +10,7 @@ export default function MenuRow({ icon, title, value, isDestructive, ...rowProps
     <ListRow
       leading={<Icon name={icon} size={24} color={isDestructive ? 'error' : 'primary'} />}
       title={title}
+      minTextWidth={76}
       titleColor={isDestructive ? 'error' : 'text'}
       trailing={
         Boolean(value) && (

@@ -1,15 +1,16 @@
 // A line of equally wide tiles, buttons or fields.
 
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 
-/** `minCellWidth` lets the line wrap when its cells would be narrower than that. */
+/** The line wraps when a cell would be narrower than `minCellWidth` times the system text size. */
 export default function TileRow({ minCellWidth = 0, children }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} style={[styles.cell, { flexBasis: minCellWidth }]}>
+        <View key={child.key} style={[styles.cell, { flexBasis: minCellWidth * fontScale }]}>
           {child}
         </View>
       ))}

@@ -24,7 +24,7 @@ export default function FieldGroup({ label, error, hint, action, children }) {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   headerWithAction: { marginVertical: -SPACING.sm, marginRight: -SPACING.lg },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,21 +2,26 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import AppText from '../AppText';
 import Gradient from '../Gradient';
 import IconButton from '../IconButton';
 
+const MIN_CENTERED_WIDTH = 360;
+
 /** `actions` are the props of IconButtons; falsy ones are skipped. `isModal` shows close for back. */
 export default function TopBar({ title, actions = [], isGradient, isModal }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const color = isGradient ? 'onGradient' : 'text';
   const visibleActions = actions.filter(Boolean);
-  const sideStyle = { minWidth: MIN_TOUCH_SIZE * Math.max(1, visibleActions.length) };
+  // Equal sides centre the title; on a narrow screen it needs that space.
+  const sideButtonCount = width < MIN_CENTERED_WIDTH ? 1 : Math.max(1, visibleActions.length);
+  const sideStyle = { minWidth: MIN_TOUCH_SIZE * sideButtonCount };
 
   const bar = (
     <View style={[styles.bar, { paddingTop: top + SPACING.xs }]}>

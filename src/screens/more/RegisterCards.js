@@ -2,7 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconDisc from '../../components/IconDisc';
@@ -34,13 +34,12 @@ function RegisterCard({ route, entity, title, summary }) {
 /** The cards wrap when the system text is large. */
 export default function RegisterCards() {
   const { t } = useTranslation('more');
-  const { fontScale } = useWindowDimensions();
   const records = useRecords();
   const { milligrams } = summarizeGold(records.listActive('gold_purchase'));
   const { boughtCount, itemCount } = summarizeShopping(records.listActive('shopping_item'));
   const giftCount = records.listActive('gift').length;
   return (
-    <TileRow minCellWidth={MIN_CARD_WIDTH * fontScale}>
+    <TileRow minCellWidth={MIN_CARD_WIDTH}>
       <RegisterCard
         route="Gold"
         entity="gold_purchase"

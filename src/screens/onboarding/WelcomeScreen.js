@@ -2,6 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Button from '../../components/Button';
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
@@ -9,6 +10,8 @@ import RowCard from '../../components/RowCard';
 import SessionExpiredBanner from '../family/SessionExpiredBanner';
 import BrandScreen from './BrandScreen';
 
+// On a shorter screen the features would push the buttons out of view.
+const MIN_HEIGHT_WITH_FEATURES = 720;
 const FEATURES = [
   { key: 'advance', icon: 'shield-check', color: 'indigo' },
   { key: 'registers', icon: 'gold', color: 'gold' },
@@ -19,19 +22,22 @@ const FEATURES = [
 export default function WelcomeScreen() {
   const { t } = useTranslation('onboarding');
   const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <BrandScreen>
       <SessionExpiredBanner />
-      <RowCard>
-        {FEATURES.map(({ key, ...appearance }) => (
-          <ListRow
-            key={key}
-            leading={<IconDisc {...appearance} size={38} />}
-            title={t(`features.${key}.title`)}
-            subtitle={t(`features.${key}.subtitle`)}
-          />
-        ))}
-      </RowCard>
+      {height >= MIN_HEIGHT_WITH_FEATURES * fontScale && (
+        <RowCard>
+          {FEATURES.map(({ key, ...appearance }) => (
+            <ListRow
+              key={key}
+              leading={<IconDisc {...appearance} size={38} />}
+              title={t(`features.${key}.title`)}
+              subtitle={t(`features.${key}.subtitle`)}
+            />
+          ))}
+        </RowCard>
+      )}
       <Button
         variant="accent"
         label={t('start')}

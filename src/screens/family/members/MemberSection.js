@@ -41,6 +41,7 @@ function MemberRow({ member, busyMemberId, onPress }) {
       leading={<Avatar name={name} />}
       title={isSelf ? t('members.self', { name }) : name}
       subtitle={member.email}
+      minTextWidth={140}
       trailing={
         busyMemberId === member.id ? (
           <ActivityIndicator size={20} aria-label={t('common:loading')} />
