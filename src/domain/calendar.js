@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { weakMapMemoize } from 'reselect';
-import { getDueBalance } from './vendorAccounts';
+import { getDueBalance, getVendorBalance } from './vendorAccounts';
 
 const DATE_FIELD_BY_ENTITY = { due: 'due_date', event: 'date', task: 'deadline' };
 
@@ -43,10 +43,12 @@ export function listCalendarDays(records) {
   );
 }
 
-/** Returns whether `record` is a paid due or a finished task. */
+/** Returns whether `record` is a finished task, a paid due, or a due of a vendor who is owed nothing. */
 export function isCompleted(records, record) {
-  if (record.entity === 'due') return getDueBalance(records, record).status === 'paid';
-  return record.status === 'done';
+  if (record.entity !== 'due') return record.status === 'done';
+  if (getDueBalance(records, record).status === 'paid') return true;
+  const vendor = records.getRecord('vendor', record.vendor_id);
+  return getVendorBalance(records, vendor).outstandingPaise === 0;
 }
 
 /** Returns whether `record` is a due or task that someone still has to act on. */

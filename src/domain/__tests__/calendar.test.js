@@ -36,6 +36,18 @@ test('records with no date are not on the calendar', () => {
   expect(listCalendarDays(builder.records)).toEqual([]);
 });
 
+test('the due of a vendor who was paid in full outside the schedule is not upcoming', () => {
+  const vendor = builder.createRecord('vendor', { contract_amount_paise: 50_000_00 });
+  builder.createRecord('due', {
+    vendor_id: vendor.id,
+    amount_paise: 50_000_00,
+    due_date: TOMORROW,
+  });
+  builder.createRecord('payment', { vendor_id: vendor.id, amount_paise: 50_000_00 });
+
+  expect(listUpcomingRecords(builder.records, TODAY, 5)).toEqual([]);
+});
+
 test('the dues of a trashed vendor leave the calendar', () => {
   const vendor = builder.createRecord('vendor');
   builder.createRecord('due', { vendor_id: vendor.id });
