@@ -1,7 +1,5 @@
 // One day of the month grid, with a dot for each kind of record on it.
 
-import isEqual from 'lodash/isEqual';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import AppText from '../../components/AppText';
@@ -12,9 +10,10 @@ import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 const DISC_SIZE = 44;
 const DOT_SIZE = 6;
 
-function CalendarDay({ marking, onPress }) {
+/** The `dayComponent` of a Calendar. `marking` is `{ label, entities, isSelected, isToday }`. */
+export default function CalendarDay({ date, marking, onPress }) {
   const { colors } = useTheme();
-  const { date, label, entities, isSelected, isToday } = marking;
+  const { label, entities, isSelected, isToday } = marking;
   const getContentColor = (color) => (isSelected ? 'onPrimary' : color);
   const discStyle = {
     backgroundColor: isSelected ? colors.primary : colors.surface,
@@ -28,7 +27,7 @@ function CalendarDay({ marking, onPress }) {
           color={getContentColor(isToday ? 'primary' : 'text')}
           maxFontSizeMultiplier={1.2}
         >
-          {Number(date.slice(-2))}
+          {date.day}
         </AppText>
         <View style={styles.dots}>
           {entities.map((entity) => (
@@ -45,9 +44,6 @@ function CalendarDay({ marking, onPress }) {
     </Touchable>
   );
 }
-
-/** `marking` is `{ date, label, entities, isSelected, isToday }` and is compared by value. */
-export default memo(CalendarDay, isEqual);
 
 const styles = StyleSheet.create({
   day: {

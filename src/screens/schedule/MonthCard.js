@@ -3,6 +3,7 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-calendars';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -12,13 +13,38 @@ import { ENTITY_APPEARANCE } from '../../constants/appearance';
 import { SPACING } from '../../constants/theme';
 import { CALENDAR_ENTITIES, listMonthDays } from '../../domain/calendar';
 import { formatWithPattern } from '../../utils/dateFormats';
-import MonthGrid from './MonthGrid';
+import CalendarDay from './CalendarDay';
 import { useDayMarkings } from './useDayMarkings';
 
 const SWIPE_DISTANCE = 24;
+// The library reads its theme once, so every colour comes from the card and from CalendarDay.
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 function formatMonth(month) {
   return formatWithPattern(month, 'MMMM YYYY');
+}
+
+function WeekdayHeader() {
+  const { i18n } = useTranslation();
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {moment
+        .localeData(i18n.language)
+        .weekdaysShort()
+        .map((name) => (
+          <AppText
+            key={name}
+            variant="label"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.flexible}
+          >
+            {name}
+          </AppText>
+        ))}
+    </View>
+  );
 }
 
 function Legend() {
@@ -40,7 +66,7 @@ function Legend() {
 export default function MonthCard({ records, today, selectedDate, onSelectDate }) {
   const { t } = useTranslation('schedule');
   const month = selectedDate.slice(0, 7);
-  const markings = useDayMarkings({ records, month, today, selectedDate });
+  const markedDates = useDayMarkings({ records, month, today, selectedDate });
 
   function changeMonth(monthCount) {
     const nextMonth = moment(month).add(monthCount, 'months').locale('en').format('YYYY-MM');
@@ -49,6 +75,7 @@ export default function MonthCard({ records, today, selectedDate, onSelectDate }
     AccessibilityInfo.announceForAccessibility(formatMonth(nextMonth));
   }
 
+  // The library's `enableSwipeMonths` does nothing with a `customHeader`.
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
@@ -85,7 +112,16 @@ export default function MonthCard({ records, today, selectedDate, onSelectDate }
       </View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false}>
-          <MonthGrid markings={markings} onSelectDate={onSelectDate} />
+          <Calendar
+            key={month}
+            current={selectedDate}
+            hideExtraDays
+            theme={CALENDAR_THEME}
+            markedDates={markedDates}
+            customHeader={WeekdayHeader}
+            dayComponent={CalendarDay}
+            onDayPress={({ dateString }) => onSelectDate(dateString)}
+          />
         </View>
       </GestureDetector>
       <Legend />
@@ -97,6 +133,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: SPACING.xs, paddingBottom: SPACING.md },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   flexible: { flex: 1 },
+  weekdays: { flexDirection: 'row', paddingBottom: SPACING.xs },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,7 +15,7 @@ function listMonthDates(month) {
   );
 }
 
-/** Returns the `marking` of CalendarDay for every date of `month`. */
+/** Returns the `markedDates` of a Calendar: the `marking` of CalendarDay for every date of `month`. */
 export function useDayMarkings({ records, month, today, selectedDate }) {
   const { t } = useTranslation('schedule');
   const dayByDate = keyBy(listMonthDays(records, month), 'key');
@@ -31,8 +31,8 @@ export function useDayMarkings({ records, month, today, selectedDate }) {
       ...entities.map((entity) => t(`calendar.counts.${entity}`, { count: countByEntity[entity] })),
       isSelected && t('calendar.selected'),
     ];
-    return { date, label: labelParts.filter(Boolean).join(', '), entities, isSelected, isToday };
+    return { label: labelParts.filter(Boolean).join(', '), entities, isSelected, isToday };
   }
 
-  return listMonthDates(month).map(buildMarking);
+  return Object.fromEntries(listMonthDates(month).map((date) => [date, buildMarking(date)]));
 }
