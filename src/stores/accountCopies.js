@@ -3,7 +3,7 @@
 import difference from 'lodash/difference';
 import differenceWith from 'lodash/differenceWith';
 import sumBy from 'lodash/sumBy';
-import { getAttachmentPath } from '../domain/entities/attachment';
+import { ATTACHMENT_DIRECTORY, getAttachmentPath } from '../domain/entities/attachment';
 import { listUnsentAttachments } from '../services/media/attachmentFiles';
 import { StoredDataError } from '../services/storage/storageFormat';
 import { isSameWedding, listStoredWeddings } from '../services/storage/weddingCatalog';
@@ -47,15 +47,17 @@ export async function countUnsentEntries({ fileStore }, appStore, weddings) {
 }
 
 /** Resolves to the paths of the attachments of `weddings` that no other stored wedding can need. */
-export async function listExclusiveFiles({ keyValueStorage }, appStore, weddings) {
+export async function listExclusiveFiles({ keyValueStorage, fileStore }, appStore, weddings) {
+  const storedWeddings = await listStoredWeddings(keyValueStorage);
+  const otherWeddings = differenceWith(storedWeddings, weddings, isSameWedding);
+  // This includes the files of an unreadable wedding and of a form that was never saved.
+  if (otherWeddings.length === 0) return fileStore.listFiles(ATTACHMENT_DIRECTORY);
+
   const paths = (await readStates(appStore, weddings)).flatMap(listAttachmentPaths);
   if (paths.length === 0) return [];
 
-  const storedWeddings = await listStoredWeddings(keyValueStorage);
   const otherReplicas = await Promise.all(
-    differenceWith(storedWeddings, weddings, isSameWedding).map((wedding) =>
-      openReplica(keyValueStorage, wedding).catch(ignoreUnreadable),
-    ),
+    otherWeddings.map((wedding) => openReplica(keyValueStorage, wedding).catch(ignoreUnreadable)),
   );
   if (otherReplicas.includes(null)) return [];
   const neededPaths = otherReplicas.flatMap((replica) => {
