@@ -11,6 +11,7 @@ import {
   corruptStoredWedding,
   disconnectNetwork,
   readBrowserStorage,
+  signOut,
 } from './support/steps';
 
 let family;
@@ -59,10 +60,7 @@ test('signing out erases the wedding and the session from the browser', async ()
   const page = await openWedding(family.viewer, '/settings');
   expect(await readBrowserStorage(page)).toContain('Raja Band');
 
-  await pressButton(page, 'Sign out');
-  await pressButton(page.getByRole('dialog'), 'Sign out');
-  await getByRole(page, 'button', 'Send code').waitFor();
-  await page.waitForFunction(() => localStorage.length === 0);
+  await signOut(page);
 
   expect(await readBrowserStorage(page)).not.toMatch(/Raja Band|@example\.com/);
   expect(new URL(page.url()).pathname).toBe('/');
@@ -74,8 +72,7 @@ test('a damaged copy is downloaded again after signing out and in', async () => 
   await corruptStoredWedding(page, family.workspaceId);
   await page.reload();
 
-  await pressButton(page, 'Sign out');
-  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await signOut(page);
   await signIn(page, member.email);
 
   await expect(getByRole(page, 'link', 'Raja Band')).toBeVisible();

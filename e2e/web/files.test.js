@@ -7,7 +7,7 @@ import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { MAX_IMAGE_SIDE_PX } from '../../src/services/attachments/imageSize';
 import { createFamily } from '../family/support/workspaces';
 import { openWedding } from './support/browsers';
-import { chooseFile } from './support/steps';
+import { chooseFile, readBrowserStorage, signOut } from './support/steps';
 
 let family;
 let page;
@@ -114,4 +114,15 @@ test('Import reads a CSV file that is picked in the browser', async () => {
   });
 
   await expect(page.getByText('Dhol players')).toBeVisible();
+});
+
+test('signing out erases the stored files', async () => {
+  await attachFile({ name: 'Memo.png', mimeType: 'image/png', buffer: await createPng(20, 20) });
+  await page.getByText('Memo.jpg').first().waitFor();
+  expect(await readBrowserStorage(page)).toContain('attachments/');
+
+  await openSection(page, 'Settings');
+  await signOut(page);
+
+  expect(await readBrowserStorage(page)).not.toContain('attachments/');
 });

@@ -1,27 +1,21 @@
 // Closes an open sheet or drawer when Back or Forward replaces the route that opened it.
 
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
-/** Call it above the NavigationContainer of `navigationRef`, whose listener then runs first. */
+/** Call it in the component that renders the NavigationContainer of `navigationRef`. */
 export function useCloseModalOnHistoryChange(navigationRef) {
-  useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    const getRouteKey = () => navigationRef.getCurrentRoute()?.key;
-    let previousRouteKey;
-
-    function recordRoute() {
-      previousRouteKey = getRouteKey();
-    }
+  // A layout effect, so that this listener is added, and runs, before the container's own.
+  useLayoutEffect(() => {
+    const getRouteKey = () => navigationRef.current?.getCurrentRoute()?.key;
 
     // Escape is the only way to ask react-native-web's topmost Modal to close.
-    function closeModal() {
+    function closeModal(previousRouteKey) {
       if (getRouteKey() !== previousRouteKey)
         document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' }));
     }
 
-    window.addEventListener('popstate', recordRoute, { capture: true, signal });
-    window.addEventListener('popstate', closeModal, { signal });
-    return () => controller.abort();
+    const handlePopState = () => setTimeout(closeModal, 0, getRouteKey());
+    window.addEventListener('popstate', handlePopState);
+    return () => window.removeEventListener('popstate', handlePopState);
   }, [navigationRef]);
 }

@@ -79,7 +79,7 @@ export function buildVendorColumns(records, t) {
     ['entities.vendor', 'title', ({ vendor }) => vendor.name],
     ['entities.category', 'text', getCategoryName, 860],
     ['web:columns.nextDue', 'date', getNextDueDate, MIN_FULL_TABLE_WIDTH],
-    ['totals.total', 'secondaryAmount', ({ committedPaise }) => committedPaise, 700],
+    ['totals.total', 'secondaryAmount', ({ committedPaise }) => committedPaise || null, 700],
     ['dueStatus.paid', 'secondaryAmount', ({ paidPaise }) => paidPaise, MIN_FULL_TABLE_WIDTH],
     ['totals.stillOwed', 'amount', ({ outstandingPaise }) => outstandingPaise],
   ]);

@@ -1,6 +1,6 @@
 // Steps and queries that the web tests share.
 
-import { fillExpense, getByRole } from '../../../dev/web/webSession';
+import { fillExpense, getByRole, pressButton } from '../../../dev/web/webSession';
 import { readRecords } from '../../family/support/workspaces';
 
 /** Adds an expense from the page header, saving it with Enter. */
@@ -43,14 +43,27 @@ export async function readBrowserStorage(page) {
 }
 
 /** Overwrites each stored value of the wedding `workspaceId` with invalid JSON. */
-export function corruptStoredWedding(page, workspaceId) {
-  return page.evaluate(async (id) => {
-    const getResult = (request) =>
-      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
-    const database = await getResult(indexedDB.open('toran'));
-    const store = database.transaction('values', 'readwrite').objectStore('values');
-    for (const key of await getResult(store.getAllKeys()))
-      if (key.includes(id)) store.put('{', key);
-    await new Promise((resolve) => store.transaction.addEventListener('complete', resolve));
+export async function corruptStoredWedding(page, workspaceId) {
+  const database = await page.evaluateHandle(
+    () =>
+      new Promise((resolve) => {
+        indexedDB.open('toran').onsuccess = ({ target }) => resolve(target.result);
+      }),
+  );
+  await database.evaluate((connection, id) => {
+    const store = connection.transaction('values', 'readwrite').objectStore('values');
+    store.getAllKeys().onsuccess = ({ target }) =>
+      target.result.filter((key) => key.includes(id)).forEach((key) => store.put('{', key));
+    return new Promise((resolve) =>
+      store.transaction.addEventListener('complete', () => resolve()),
+    );
   }, workspaceId);
+}
+
+/** Presses "Sign out", confirms, and waits for the session to end. */
+export async function signOut(page) {
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await getByRole(page, 'button', 'Send code').waitFor();
+  await page.waitForFunction(() => localStorage.length === 0);
 }
