@@ -31,9 +31,7 @@ export async function listAccountWeddings({ keyValueStorage }, userId) {
   return (await listStoredWeddings(keyValueStorage)).filter((wedding) => wedding.userId === userId);
 }
 
-/** Resolves to the number of operations and files in `weddings` that only this device holds. */
-export async function countUnsentEntries({ fileStore }, appStore, weddings) {
-  const states = await readStates(appStore, weddings);
+async function countUnsentInStates(fileStore, states) {
   const attachmentLists = await Promise.all(
     states.map(({ records }) => listUnsentAttachments(fileStore, records)),
   );
@@ -44,6 +42,21 @@ export async function countUnsentEntries({ fileStore }, appStore, weddings) {
     ),
     uploadCount: sumBy(attachmentLists, 'length'),
   };
+}
+
+/** Resolves to the number of operations and files in `weddings` that only this device holds. */
+export async function countUnsentEntries({ fileStore }, appStore, weddings) {
+  return countUnsentInStates(fileStore, await readStates(appStore, weddings));
+}
+
+/** Resolves to those of `weddings` that are readable and hold no unsent operation or file. */
+export async function listFullySentWeddings({ fileStore }, appStore, weddings) {
+  const sentWeddings = [];
+  for (const state of await readStates(appStore, weddings)) {
+    const { operationCount, uploadCount } = await countUnsentInStates(fileStore, [state]);
+    if (operationCount + uploadCount === 0) sentWeddings.push(state.wedding);
+  }
+  return sentWeddings;
 }
 
 /** Resolves to the paths of the attachments of `weddings` that no other stored wedding can need. */

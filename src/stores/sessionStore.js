@@ -1,7 +1,12 @@
 // The signed-in account and its memberships. Actions that need the server reject with a CloudError.
 
 import { createStore } from 'zustand/vanilla';
-import { countUnsentEntries, listAccountWeddings, listExclusiveFiles } from './accountCopies';
+import {
+  countUnsentEntries,
+  listAccountWeddings,
+  listExclusiveFiles,
+  listFullySentWeddings,
+} from './accountCopies';
 import { deleteCloudAccount } from './accountDeletion';
 import { runWhileSignedIn } from './runWhileSignedIn';
 
@@ -15,14 +20,27 @@ export function createSessionStore(services, { appStore, settingsStore }) {
   async function eraseWeddings(weddings, discardWeddings) {
     const paths = await listExclusiveFiles(services, appStore, weddings);
     await discardWeddings(weddings);
-    for (const path of paths) await fileStore.deleteFile(path);
+    await Promise.all(paths.map((path) => fileStore.deleteFile(path)));
   }
 
   // The account's weddings close before the SDK signs out, so nothing is sent as another user.
+  // Files are deleted last, so that a failure or a closed tab there cannot leave the token stored.
   async function endSession({ shouldEraseCopies = false, nextWedding } = {}) {
     const weddings = shouldEraseCopies ? await listAccountWeddings(services, getUserId()) : [];
-    await eraseWeddings(weddings, () => appStore.getState().clearAccount(weddings, nextWedding));
-    await cloud.signOut();
+    await eraseWeddings(weddings, async () => {
+      await appStore.getState().clearAccount(weddings, nextWedding);
+      await cloud.signOut();
+    });
+  }
+
+  // A deleted account can never sign out here, so a client without private storage erases now.
+  async function endExpiredSession({ userId }) {
+    const { clearAccount, closeWedding } = appStore.getState();
+    if (services.canStoreLocalWeddings) return clearAccount();
+    // Closed first, so that no operation is queued between the count and the erasure.
+    await closeWedding();
+    const weddings = await listAccountWeddings(services, userId);
+    return eraseWeddings(await listFullySentWeddings(services, appStore, weddings), clearAccount);
   }
 
   async function refreshMemberships() {
@@ -123,10 +141,7 @@ export function createSessionStore(services, { appStore, settingsStore }) {
       if (userId === account.userId) return;
       store.setState({ isExpired: true });
       // If storage fails, the next launch finds the session ended again.
-      appStore
-        .getState()
-        .clearAccount()
-        .catch(() => {});
+      endExpiredSession(account).catch(() => {});
     }),
   );
 

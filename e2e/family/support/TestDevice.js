@@ -77,6 +77,7 @@ export default class TestDevice {
       connectivity: network.connectivity,
       billing: createFakeBilling(services),
       mediaStore: createFirestoreMediaStore(services),
+      canStoreLocalWeddings: true,
       ...this.serviceOverrides,
     };
     this.stores = createStores(this.services);

@@ -7,12 +7,23 @@ import { listStoredWeddings } from '../../../src/services/storage/weddingCatalog
 import { createEmail } from '../support/accounts';
 import { startFamilyDevices } from '../support/familyDevices';
 import { readSignInCode } from '../support/mailbox';
+import { dropRequest } from '../support/SimulatedNetwork';
 import { startDevice, stopDevices, waitForConvergence, waitUntil } from '../support/TestDevice';
+
+const BROWSER_SERVICES = { canStoreLocalWeddings: false };
 
 afterEach(stopDevices);
 
 function storeLocalWedding(device) {
   return storeWedding(device.keyValueStorage, createWeddingBuilder({ name: 'Local', seed: 2 }));
+}
+
+async function restartWithExpiredSession(device) {
+  await device.killApp();
+  device.network.storedUser = null;
+  await device.startApp();
+  await waitUntil(() => device.session.account === null && device.app.status === 'welcome');
+  await device.app.waitUntilIdle();
 }
 
 describe('a device with no account', () => {
@@ -113,11 +124,12 @@ describe('an offline device with an unsent expense and receipt', () => {
     await expect(editor.app.openWedding(editorWedding)).rejects.toThrow('is not signed in');
   });
 
-  test('keeps them when Firebase has ended the session', async () => {
-    await editor.killApp();
-    editor.network.storedUser = null;
-    await editor.startApp();
-    await waitUntil(() => editor.app.status === 'welcome');
+  test.each([
+    ['a phone', {}],
+    ['a browser', BROWSER_SERVICES],
+  ])('keeps them in %s when Firebase has ended the session', async (clientName, services) => {
+    editor.serviceOverrides = services;
+    await restartWithExpiredSession(editor);
     expect(editor.session).toMatchObject({ account: null, isExpired: true });
 
     await signInAgain(family.editor);
@@ -133,6 +145,13 @@ describe('an offline device with an unsent expense and receipt', () => {
     expect(editor.workspace.wedding).toEqual(localWedding);
   });
 
+  test('signs out of Firebase although erasing a file fails', async () => {
+    editor.fileStore.deleteFile = () => Promise.reject(new Error('EIO'));
+
+    await expect(editor.session.signOut({ shouldEraseCopies: true })).rejects.toThrow('EIO');
+    expect(editor.network.clients.auth.currentUser).toBeNull();
+  });
+
   test('lists its local and family weddings', async () => {
     await storeLocalWedding(editor);
 
@@ -140,6 +159,52 @@ describe('an offline device with an unsent expense and receipt', () => {
       { name: 'Local', isFamily: false, isOpen: false },
       { name: 'Meera & Arjun', isFamily: true, isOpen: true },
     ]);
+  });
+});
+
+describe('an expired session with an empty operation queue', () => {
+  let editor, wedding;
+
+  beforeEach(async () => {
+    ({ editor } = await startFamilyDevices());
+    ({ wedding } = editor.workspace);
+  });
+
+  async function createUploadedReceipt() {
+    const attachment = await editor.createReceipt(randomBytes(10));
+    await waitUntil(() => editor.getCurrentVersion(attachment).remote_key);
+    await editor.waitForSyncState('synced');
+  }
+
+  test('erases the copy and its files from a browser', async () => {
+    await createUploadedReceipt();
+    editor.serviceOverrides = BROWSER_SERVICES;
+
+    await restartWithExpiredSession(editor);
+
+    expect(await listStoredWeddings(editor.keyValueStorage)).toEqual([]);
+    await waitUntil(() => editor.fileStore.bytesByPath.size === 0);
+  });
+
+  test('keeps the copy in a browser that holds an unsent file', async () => {
+    editor.services.mediaStore.put = dropRequest;
+    await editor.createReceipt(randomBytes(10));
+    await editor.waitForSyncState('synced');
+    editor.serviceOverrides = BROWSER_SERVICES;
+
+    await restartWithExpiredSession(editor);
+
+    expect(await listStoredWeddings(editor.keyValueStorage)).toEqual([wedding]);
+    expect(editor.fileStore.bytesByPath.size).toBe(1);
+  });
+
+  test('keeps the copy and its files on a phone', async () => {
+    await createUploadedReceipt();
+
+    await restartWithExpiredSession(editor);
+
+    expect(await listStoredWeddings(editor.keyValueStorage)).toEqual([wedding]);
+    expect(editor.fileStore.bytesByPath.size).toBe(1);
   });
 });
 
