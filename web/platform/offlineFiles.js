@@ -10,20 +10,29 @@ const ASSET_MODULES = [
 
 /** Replaces the cached files and starts the service worker. On failure the previous files stay. */
 export async function cacheOfflineFiles() {
-  const elements = [
+  const linkedPaths = [
     ...document.querySelectorAll('script[src], link[rel=stylesheet], link[rel=icon]'),
-  ];
-  const urls = [
+  ]
+    .map((element) => element.getAttribute('src') ?? element.getAttribute('href'))
+    // A browser extension can add elements of its own.
+    .filter((path) => /^\/(?!\/)/.test(path));
+  const [pageUrl, ...fileUrls] = [
     '/',
-    ...elements.map((element) => element.src ?? element.href),
+    ...linkedPaths,
     ...ASSET_MODULES.map((module) => Asset.fromModule(module).uri),
-  ].map((url) => new URL(url, window.location.origin).href);
+  ].map((path) => new URL(path, window.location.origin).href);
+
+  // A restored tab can run an older build than the server's, whose page names other scripts.
+  const pageResponse = await fetch(pageUrl);
+  const html = await pageResponse.clone().text();
+  if (!linkedPaths.every((path) => html.includes(path))) return;
 
   const cache = await caches.open('toran');
-  // Atomic, so the cached page never names a script that is not cached.
-  await cache.addAll(urls);
+  // The page is stored last, so it never names a script that is not cached.
+  await cache.addAll(fileUrls);
+  await cache.put(pageUrl, pageResponse);
   for (const request of await cache.keys()) {
-    if (!urls.includes(request.url)) await cache.delete(request);
+    if (![pageUrl, ...fileUrls].includes(request.url)) await cache.delete(request);
   }
   await navigator.serviceWorker.register('/service-worker.js');
 }
