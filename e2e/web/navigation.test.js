@@ -52,17 +52,25 @@ test('a long table renders only the rows near the viewport, down to the last', a
   expect((await listRowTitles(page)).length).toBeLessThan(GIFT_COUNT / 3);
 });
 
-test('Back returns to a table with its filter, and Forward to the record', async () => {
-  await page.goto('/gifts');
-  await page.getByRole('searchbox').fill('Guest 77');
-  await getRow(page, 'Guest 77').click();
-  await page.waitForURL('**/gifts/*');
+describe('after Back from a record to a filtered table', () => {
+  beforeEach(async () => {
+    await page.goto('/gifts');
+    await page.getByRole('searchbox').fill('Guest 77');
+    await getRow(page, 'Guest 77').click();
+    await page.waitForURL('**/gifts/*');
+    await page.goBack();
+    await page.getByRole('searchbox').waitFor();
+  });
 
-  await page.goBack();
-  expect(await page.getByRole('searchbox').inputValue()).toBe('Guest 77');
+  test('the table keeps its filter', async () => {
+    expect(await page.getByRole('searchbox').inputValue()).toBe('Guest 77');
+  });
 
-  await page.goForward();
-  await expect(getByRole(page, 'heading', 'Guest 77')).toBeVisible();
+  test('Forward returns to the record', async () => {
+    await page.goForward();
+
+    await expect(getByRole(page, 'heading', 'Guest 77')).toBeVisible();
+  });
 });
 
 test('a reload keeps the record and the history behind it', async () => {

@@ -3,6 +3,7 @@
 import { weakMapMemoize } from 'reselect';
 import { parseRupees } from '../domain/money';
 import { NONE_FILTER_VALUE } from '../domain/spendingList';
+import { selectTopItems } from './selectTopItems';
 import { normalizeText } from './text';
 
 // Keyed on the gift, so that a save normalises only the new record.
@@ -37,11 +38,5 @@ export function listGuestGifts(gifts, guest) {
 
 /** Returns the `count` most recently entered of `gifts`, newest first, without sorting them all. */
 export function listLatestGifts(gifts, count) {
-  const latestGifts = [];
-  for (const gift of gifts) {
-    const index = latestGifts.findIndex((other) => other.created_at <= gift.created_at);
-    latestGifts.splice(index === -1 ? latestGifts.length : index, 0, gift);
-    if (latestGifts.length > count) latestGifts.pop();
-  }
-  return latestGifts;
+  return selectTopItems(gifts, count, (gift, other) => gift.created_at >= other.created_at);
 }

@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getCashEffect } from '../../src/domain/ledgerSums';
+import { getCashEffect, getCashKind } from '../../src/domain/ledgerSums';
 import CashHeader from '../../src/screens/money/cash/CashHeader';
 import { useCashLedger } from '../../src/screens/money/cash/useCashLedger';
 import { CASH_APPEARANCE, describeEntry } from '../../src/screens/money/rows/entrySummary';
@@ -18,7 +18,7 @@ import TableSummary from './TableSummary';
 function listPartsByKind(rows) {
   return listLargestParts(
     rows,
-    ({ entry }) => entry.reversed_kind ?? entry.kind,
+    ({ entry }) => getCashKind(entry),
     ({ entry }) => getCashEffect(entry),
   );
 }

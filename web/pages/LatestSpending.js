@@ -7,7 +7,7 @@ import Section from '../../src/components/Section';
 import { listSpending } from '../../src/domain/spendingList';
 import { useRecords } from '../../src/hooks/useWorkspace';
 import SpendingTable from '../tables/SpendingTable';
-import { selectNewest } from './newestRecords';
+import { listNewestRecords } from './newestRecords';
 
 const ROW_COUNT = 6;
 
@@ -18,7 +18,7 @@ export default function LatestSpending() {
   const records = useRecords();
   const entries = useMemo(
     () =>
-      selectNewest(
+      listNewestRecords(
         listSpending(records, 'expense').concat(listSpending(records, 'payment')),
         ROW_COUNT,
       ),

@@ -1,5 +1,7 @@
 // Selects the newest few of many records without sorting them all.
 
+import { selectTopItems } from '../../src/utils/selectTopItems';
+
 function isNewer(first, second) {
   return first.date === second.date
     ? first.created_at > second.created_at
@@ -7,12 +9,6 @@ function isNewer(first, second) {
 }
 
 /** Returns the `count` newest of `records` by `date`, then `created_at`, newest first. */
-export function selectNewest(records, count) {
-  const newestRecords = [];
-  for (const record of records) {
-    const index = newestRecords.findLastIndex((other) => !isNewer(record, other)) + 1;
-    if (index < count) newestRecords.splice(index, 0, record);
-    if (newestRecords.length > count) newestRecords.pop();
-  }
-  return newestRecords;
+export function listNewestRecords(records, count) {
+  return selectTopItems(records, count, isNewer);
 }

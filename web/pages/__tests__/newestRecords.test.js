@@ -2,7 +2,7 @@
 
 import * as fc from 'fast-check';
 import { sortNewestFirst } from '../../../src/utils/daySections';
-import { selectNewest } from '../newestRecords';
+import { listNewestRecords } from '../newestRecords';
 
 const recordArbitrary = fc.record({
   id: fc.nat(),
@@ -10,10 +10,10 @@ const recordArbitrary = fc.record({
   created_at: fc.constantFrom('2027-01-02T09:00:00.000Z', '2027-01-02T10:00:00.000Z'),
 });
 
-test('it returns the first rows of the fully sorted list', () => {
+test('the newest records are the first rows of the fully sorted list', () => {
   fc.assert(
     fc.property(fc.array(recordArbitrary, { maxLength: 30 }), (records) => {
-      expect(selectNewest(records, 4)).toEqual(sortNewestFirst(records).slice(0, 4));
+      expect(listNewestRecords(records, 4)).toEqual(sortNewestFirst(records).slice(0, 4));
     }),
     { seed: 1 },
   );

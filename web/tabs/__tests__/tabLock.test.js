@@ -54,7 +54,7 @@ function listStatuses(tabs) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('of three tabs, the one that asks gets the lock', async () => {
+test('of three tabs, the one that requests the handover acquires the lock', async () => {
   const { openTab } = createBrowser();
   const tabs = [openTab(), openTab(), openTab()];
 
@@ -77,7 +77,7 @@ test('the lock is held, and writes are allowed, until the app has stopped', asyn
   expect(tabs[0].getState().lockSignal.aborted).toBe(true);
 });
 
-test('a request that gets no answer times out', async () => {
+test('a request that gets no response times out', async () => {
   const { openTab } = createBrowser();
   const tabs = [openTab(), openTab()];
   tabs[0].setState({ stopApp: () => new Promise(() => {}) });
