@@ -60,6 +60,8 @@ describe('a sole member', () => {
     const bytes = randomBytes(100);
     const attachment = await laptop.createReceipt(bytes);
     await waitUntil(() => phone.getCurrentVersion(attachment)?.remote_key);
+    // The emulator fails a commit with CANCELLED if a listener closes its stream during it.
+    await laptop.killApp();
     await phone.session.deleteAccount();
 
     expect(await phone.readReceipt(attachment)).toEqual(bytes);
