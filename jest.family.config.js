@@ -1,6 +1,6 @@
 // Jest projects that need the Firebase emulators. `npm run test:family` starts and stops them.
 
-const { projects, testTimeout } = require('./jest.config');
+const { projects, testTimeout, workerIdleMemoryLimit } = require('./jest.config');
 
 process.env.METADATA_SERVER_DETECTION = 'none';
 // Keeps Node's fetch under jest-expo, which would otherwise install one backed by a native module.
@@ -15,6 +15,9 @@ const phoneProject = projects.find(({ displayName }) => displayName === 'ios');
 
 module.exports = {
   testTimeout,
+  // The suites share one Firestore emulator, which more workers would only slow down.
+  maxWorkers: 2,
+  workerIdleMemoryLimit,
   projects: [
     {
       displayName: 'node',

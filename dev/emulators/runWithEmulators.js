@@ -28,6 +28,7 @@ async function startServices(stopFunctions, onMessage, signal) {
   const bundler = await createBuildContext(
     getBuildOptions(path.resolve(__dirname, '../functions'), 'index.js'),
   );
+  stopFunctions.push(() => bundler.dispose());
   await bundler.rebuild();
   await bundler.watch();
 
@@ -57,6 +58,6 @@ export async function runWithEmulators(runTask, { onMessage } = {}) {
     process.exitCode = controller.signal.aborted ? INTERRUPTED_EXIT_CODE : 1;
   }
   for (const stopService of stopFunctions.reverse()) await stopService();
-  // Exiting also ends the bundler's child process.
+  // A task's Firebase connections would otherwise keep the process alive.
   process.exit();
 }
