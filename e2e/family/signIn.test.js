@@ -160,3 +160,16 @@ test('a session that ends outside the app closes the wedding and says so', async
   expect(await screen.findByText('Start on this device')).toBeOnTheScreen();
   expect(screen.getByText('You have been signed out')).toBeOnTheScreen();
 });
+
+test('a sheet that is open when the session ends closes with its wedding', async () => {
+  const family = await createFamily({ roles: [] });
+  const { services } = await launchFamilyApp(family, family.admin);
+  await pressButton('Add expense');
+  await pressButton(/^Vendor: /);
+  await screen.findByRole('button', { name: 'New vendor' });
+
+  await services.cloud.signOut();
+
+  expect(await screen.findByText('Start on this device')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New vendor' })).toBeNull();
+});

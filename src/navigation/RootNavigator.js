@@ -1,5 +1,7 @@
 // Chooses between launch, first run, the first download, recovery and the open wedding.
 
+import { useEffect } from 'react';
+import { useSheets } from '../components/sheets/SheetContext';
 import { WorkspaceContext } from '../contexts/WorkspaceContext';
 import { useApp } from '../hooks/useApp';
 import RecoveryScreen from '../screens/backup/RecoveryScreen';
@@ -17,6 +19,10 @@ export default function RootNavigator({ WelcomeScreen, WelcomeNavigator, Workspa
   const workspaceStore = useApp((state) => state.workspaceStore);
   const { userId, workspaceId } = workspaceStore?.getState().wedding ?? {};
   const key = `${status}/${userId}/${workspaceId}`;
+  const { dismissSheet } = useSheets();
+
+  // A sheet is rendered outside the navigator, and would otherwise outlive its wedding.
+  useEffect(() => dismissSheet, [key, dismissSheet]);
 
   if (status === 'loading') return <LaunchScreen />;
   if (status !== 'ready')

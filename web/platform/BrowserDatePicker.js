@@ -22,8 +22,7 @@ const INPUT_STYLE = {
   font: `600 ${TYPOGRAPHY.body.fontSize}px system-ui`,
 };
 
-function WeddingMonthCard(monthProps) {
-  const workspaceStore = useApp((state) => state.workspaceStore);
+function WeddingMonthCard({ workspaceStore, ...monthProps }) {
   const records = useStore(workspaceStore, (state) => state.records);
   return <MonthCard records={records} today={getToday()} {...monthProps} />;
 }
@@ -32,6 +31,7 @@ function WeddingMonthCard(monthProps) {
 export default function BrowserDatePicker({ mode, title, value, onClose }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const workspaceStore = useApp((state) => state.workspaceStore);
   const inputRef = useRef(null);
   const [validValue, setValidValue] = useState(value);
   const limits = mode === 'date' && { min: MIN_DATE, max: getLatestAllowedDate(getToday()) };
@@ -64,8 +64,12 @@ export default function BrowserDatePicker({ mode, title, value, onClose }) {
         }}
         {...limits}
       />
-      {mode === 'date' && (
-        <WeddingMonthCard selectedDate={validValue} onSelectDate={handleSelectDate} />
+      {mode === 'date' && workspaceStore && (
+        <WeddingMonthCard
+          workspaceStore={workspaceStore}
+          selectedDate={validValue}
+          onSelectDate={handleSelectDate}
+        />
       )}
       <Button label={t('actions.done')} onPress={handleConfirm} />
     </SheetContent>

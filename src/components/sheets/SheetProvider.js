@@ -14,23 +14,24 @@ import TextSheet from './TextSheet';
  */
 export default function SheetProvider({ DatePicker, isDialog = false, children }) {
   const [request, setRequest] = useState(null);
-  const isOpenRef = useRef(false);
+  const resolveRef = useRef(null);
 
   const sheets = useMemo(() => {
     async function openSheet(Component, props) {
       // A double tap would otherwise open the same sheet twice.
-      if (isOpenRef.current) return null;
-      isOpenRef.current = true;
+      if (resolveRef.current) return null;
       Keyboard.dismiss();
       const result = await new Promise((resolve) => {
+        resolveRef.current = resolve;
         setRequest((previous) => ({ key: (previous?.key ?? 0) + 1, Component, props, resolve }));
       });
-      isOpenRef.current = false;
+      resolveRef.current = null;
       setRequest((previous) => ({ key: previous.key }));
       return result;
     }
     return {
       openSheet,
+      dismissSheet: () => resolveRef.current?.(null),
       askConfirmation: async (props) => (await openSheet(ConfirmationSheet, props)) === true,
       askText: (props) => openSheet(TextSheet, props),
       chooseOption: (props) => openSheet(OptionSheet, { ...props, isDialog }),
