@@ -51,11 +51,10 @@ async function eraseWorkspace(firestore, reference, userId) {
   for (const collection of await reference.listCollections()) {
     if (collection.id !== 'members') await firestore.recursiveDelete(collection);
   }
-  await firestore
-    .batch()
-    .delete(reference.collection('members').doc(userId))
-    .delete(reference)
-    .commit();
+  // Unlike a batch, a transaction is retried when its commit is cancelled.
+  await runTransaction(firestore, async (transaction) => {
+    transaction.delete(reference.collection('members').doc(userId)).delete(reference);
+  });
 }
 
 /** Removes the caller's sign-in and address from everywhere, or refuses and changes nothing. */
