@@ -10,7 +10,13 @@ import {
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { createFamily } from '../family/support/workspaces';
 import { openWedding } from './support/browsers';
-import { addExpense, disconnectNetwork, getRow, listServerExpenses } from './support/steps';
+import {
+  addExpense,
+  disconnectNetwork,
+  getRow,
+  listServerExpenses,
+  reconnectNetwork,
+} from './support/steps';
 
 let family;
 let page;
@@ -76,7 +82,7 @@ test('an expense entered offline is sent after reconnecting', async () => {
   await expect(getRow(page, 'Taxi at the venue').getByText('Not sent yet')).toBeVisible();
   expect(await listServerExpenses(family.workspaceId)).not.toContain('Taxi at the venue');
 
-  await page.context().setOffline(false);
+  await reconnectNetwork(page);
   await waitForSync(page);
 
   expect(await listServerExpenses(family.workspaceId)).toContain('Taxi at the venue');

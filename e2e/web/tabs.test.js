@@ -3,7 +3,13 @@
 import { fillExpense, getByRole, pressButton, waitForSync } from '../../dev/web/webSession';
 import { createFamily } from '../family/support/workspaces';
 import { closeBrowsers, openTab, openWedding } from './support/browsers';
-import { addExpense, disconnectNetwork, getRow, listServerExpenses } from './support/steps';
+import {
+  addExpense,
+  disconnectNetwork,
+  getRow,
+  listServerExpenses,
+  reconnectNetwork,
+} from './support/steps';
 
 const INACTIVE_TITLE = 'Toran is open in another tab';
 
@@ -26,7 +32,7 @@ test('entries queued offline in two tabs are each stored and sent once', async (
   await expect(getByRole(firstTab, 'heading', INACTIVE_TITLE)).toBeVisible();
   await addExpense(secondTab, 'Taxi', 300);
 
-  await secondTab.context().setOffline(false);
+  await reconnectNetwork(secondTab);
   await pressButton(firstTab, 'Use Toran here');
   await waitForSync(firstTab);
 

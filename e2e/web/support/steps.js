@@ -10,10 +10,21 @@ export async function addExpense(page, description, rupees) {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
+// On a machine with only a loopback interface, Chromium is always offline and fires neither event.
+async function setNetworkState(page, state) {
+  await page.context().setOffline(state === 'offline');
+  await page.evaluate((eventName) => window.dispatchEvent(new Event(eventName)), state);
+}
+
 /** Turns the browser's network off, and waits until the app shows that. */
 export async function disconnectNetwork(page) {
-  await page.context().setOffline(true);
+  await setNetworkState(page, 'offline');
   await getByRole(page, 'button', 'Sync: Offline').waitFor();
+}
+
+/** Restores the network of `page`. */
+export function reconnectNetwork(page) {
+  return setNetworkState(page, 'online');
 }
 
 /** Returns the locator of the table rows that contain `text`. */
