@@ -17,10 +17,10 @@ export function useKeyDown(key, onKeyDown, { includesModals = false } = {}) {
   });
 
   useEffect(() => {
-    const listener = (event) => handleKeyDown(event);
+    const forwardEvent = (event) => handleKeyDown(event);
     // The capture phase, because TextInput stops the propagation of key events.
-    document.addEventListener('keydown', listener, true);
-    return () => document.removeEventListener('keydown', listener, true);
+    document.addEventListener('keydown', forwardEvent, true);
+    return () => document.removeEventListener('keydown', forwardEvent, true);
   }, []);
 }
 
