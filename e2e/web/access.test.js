@@ -6,7 +6,7 @@ import { createFamily, expirePlan } from '../family/support/workspaces';
 import { closeBrowsers, openWedding } from './support/browsers';
 import { getRow } from './support/steps';
 
-const EDIT_CONTROL_NAME = /^(Add|Edit|Record|Withdraw|Move to trash|Attach)/;
+const EDIT_CONTROL_NAME = /^(Add|Edit|Record|Withdraw|Move to trash|Attach)\b/;
 
 let family;
 let page;
@@ -38,6 +38,7 @@ describe('a Viewer', () => {
     await getRow(page, 'Marigolds').click();
 
     await expect(getByRole(page, 'heading', 'Marigolds')).toBeVisible();
+    await getByRole(page, 'button', /^Added by/).waitFor();
     expect(await getByRole(page, 'button', EDIT_CONTROL_NAME).count()).toBe(0);
   });
 
