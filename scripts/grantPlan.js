@@ -2,6 +2,7 @@
 
 import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
+import * as v from 'valibot';
 import { createFirebaseServices } from '../functions/src/firebaseServices';
 import { extendPlan } from '../functions/src/plan';
 import { idSchema } from '../src/domain/fieldSchemas';
@@ -18,7 +19,7 @@ async function grantPlan() {
     },
   });
   const { project, workspace, reference } = values;
-  if (!project || !reference || !idSchema.safeParse(workspace).success) throw new Error(USAGE);
+  if (!project || !reference || !v.is(idSchema, workspace)) throw new Error(USAGE);
   const { firestore } = createFirebaseServices(initializeApp({ projectId: project }));
   const expiry = await extendPlan(firestore, workspace, `grant:${reference}`);
   console.log(`The plan of workspace ${workspace} expires at ${expiry}`);

@@ -1,6 +1,5 @@
 // The web client's production entry point.
 
-import './configureZod';
 import { registerRootComponent } from 'expo';
 import { createFirebaseCloud } from '../src/services/firebase/firebaseCloud';
 import { createBrowserServices } from './platform/browserServices';

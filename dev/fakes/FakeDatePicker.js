@@ -1,9 +1,9 @@
 // A stand-in for the system date picker, in which the value is typed.
 
-import { z } from 'zod';
 import TextSheet from '../../src/components/sheets/TextSheet';
+import { dateSchema, timeSchema } from '../../src/domain/fieldSchemas';
 
-const SCHEMAS = { date: z.iso.date(), time: z.iso.time({ precision: -1 }) };
+const SCHEMAS = { date: dateSchema, time: timeSchema };
 
 /** Takes the props of the app's DatePicker service. */
 export default function FakeDatePicker({ mode, ...sheetProps }) {

@@ -1,6 +1,5 @@
 // The web client's development entry point: the browser's own services, with the emulators.
 
-import '../../web/configureZod';
 import { registerRootComponent } from 'expo';
 import { createBrowserServices } from '../../web/platform/browserServices';
 import { cacheOfflineFiles } from '../../web/platform/offlineFiles';

@@ -1,6 +1,6 @@
 // Every callable, with its input schema. docs/server-api.md describes them.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import { getJsonByteLength } from '../../src/domain/byteLength';
 import { MAX_UPLOAD_CHUNK_BYTES, MAX_UPLOAD_CHUNK_ITEMS } from '../../src/domain/familyLimits';
 import {
@@ -9,7 +9,7 @@ import {
   roleSchema,
   signInCodeSchema,
 } from '../../src/domain/familySchemas';
-import { idSchema, nameSchema } from '../../src/domain/fieldSchemas';
+import { countSchema, idSchema, nameSchema } from '../../src/domain/fieldSchemas';
 import { deleteAccount } from './accounts/deleteAccount';
 import { requestCode, verifyCode } from './accounts/signIn';
 import { processOperationBatch } from './batches/processOperationBatch';
@@ -31,83 +31,93 @@ const MAX_RECEIPT_LENGTH = 100_000;
 // For the callables that read or erase a whole wedding.
 const BULK_OPTIONS = { timeoutSeconds: 540, memory: '1GiB', concurrency: 4 };
 
-const languageSchema = z.enum(['en', 'hi']).default('en');
-const documentIdSchema = z.string().regex(/^[a-z\d][\w-]{0,199}$/i);
-const countSchema = z.int().nonnegative();
-export const workspaceInputSchema = z.object({ workspace_id: idSchema });
-const memberSchema = workspaceInputSchema.extend({ member_id: documentIdSchema });
-const uploadSchema = workspaceInputSchema.extend({ upload_id: idSchema });
+const languageSchema = v.optional(v.picklist(['en', 'hi']), 'en');
+const documentIdSchema = v.pipe(v.string(), v.regex(/^[a-z\d][\w-]{0,199}$/i));
 
-const chunkSchema = uploadSchema
-  .extend({
+function createInputSchema(entries) {
+  return v.object({ workspace_id: idSchema, ...entries });
+}
+
+export const workspaceInputSchema = createInputSchema({});
+const memberSchema = createInputSchema({ member_id: documentIdSchema });
+const uploadSchema = createInputSchema({ upload_id: idSchema });
+
+const chunkSchema = v.pipe(
+  v.object({
+    ...uploadSchema.entries,
     chunk_index: countSchema,
-    records: z.array(z.unknown()).default([]),
-    audit_entries: z.array(z.unknown()).default([]),
-  })
-  .refine(({ records, audit_entries }) => {
+    records: v.optional(v.array(v.unknown()), []),
+    audit_entries: v.optional(v.array(v.unknown()), []),
+  }),
+  v.check(({ records, audit_entries }) => {
     const items = [...records, ...audit_entries];
     return (
       items.length <= MAX_UPLOAD_CHUNK_ITEMS && getJsonByteLength(items) <= MAX_UPLOAD_CHUNK_BYTES
     );
-  }, `A chunk holds at most ${MAX_UPLOAD_CHUNK_ITEMS} items and ${MAX_UPLOAD_CHUNK_BYTES} bytes`);
+  }, `A chunk holds at most ${MAX_UPLOAD_CHUNK_ITEMS} items and ${MAX_UPLOAD_CHUNK_BYTES} bytes`),
+);
 
 /** @type {Record<string, import('./createFunctions').Callable>} */
 export const CALLABLES = {
   requestCode: {
     handle: requestCode,
-    schema: z.object({ email: emailSchema, language: languageSchema }),
+    schema: v.object({ email: emailSchema, language: languageSchema }),
     isPublic: true,
   },
   verifyCode: {
     handle: verifyCode,
-    schema: z.object({ email: emailSchema, code: signInCodeSchema }),
+    schema: v.object({ email: emailSchema, code: signInCodeSchema }),
     isPublic: true,
   },
   deleteAccount: {
     handle: deleteAccount,
-    schema: z.object({
-      local_copies: z
-        .array(workspaceInputSchema.extend({ last_server_seq: countSchema }))
-        .default([]),
+    schema: v.object({
+      local_copies: v.optional(v.array(createInputSchema({ last_server_seq: countSchema })), []),
     }),
     options: BULK_OPTIONS,
   },
   createWorkspace: {
     handle: createWorkspace,
-    schema: workspaceInputSchema.extend({ name: nameSchema, display_name: nameSchema }),
+    schema: createInputSchema({ name: nameSchema, display_name: nameSchema }),
   },
-  listMemberships: { handle: listMemberships, schema: z.object({}) },
+  listMemberships: { handle: listMemberships, schema: v.object({}) },
   inviteMember: {
     handle: inviteMember,
-    schema: workspaceInputSchema.extend({ ...invitationSchema.shape, language: languageSchema }),
+    schema: createInputSchema({ ...invitationSchema.entries, language: languageSchema }),
   },
   cancelInvitation: { handle: cancelInvitation, schema: memberSchema },
   acceptInvitation: { handle: acceptInvitation, schema: workspaceInputSchema },
   declineInvitation: { handle: declineInvitation, schema: workspaceInputSchema },
-  changeRole: { handle: changeRole, schema: memberSchema.extend({ role: roleSchema }) },
+  changeRole: {
+    handle: changeRole,
+    schema: v.object({ ...memberSchema.entries, role: roleSchema }),
+  },
   removeMember: { handle: removeMember, schema: memberSchema },
   leaveWorkspace: { handle: leaveWorkspace, schema: workspaceInputSchema },
   recordPurchase: {
     handle: recordPurchase,
-    schema: workspaceInputSchema.extend({ receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH) }),
+    schema: createInputSchema({
+      receipt: v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_RECEIPT_LENGTH)),
+    }),
   },
   processOperationBatch: {
     handle: processOperationBatch,
-    schema: workspaceInputSchema.extend({ batch_id: idSchema }),
+    schema: createInputSchema({ batch_id: idSchema }),
     options: { memory: '512MiB' },
   },
   removeMedia: {
     handle: removeMedia,
-    schema: workspaceInputSchema.extend({ key: documentIdSchema }),
+    schema: createInputSchema({ key: documentIdSchema }),
   },
   startUpload: { handle: startUpload, schema: uploadSchema, options: BULK_OPTIONS },
   uploadChunk: { handle: uploadChunk, schema: chunkSchema, options: { memory: '512MiB' } },
   finishUpload: {
     handle: finishUpload,
-    schema: uploadSchema.extend({
+    schema: v.object({
+      ...uploadSchema.entries,
       record_count: countSchema,
       audit_entry_count: countSchema,
-      totals: z.record(z.string(), z.int()),
+      totals: v.record(v.string(), v.pipe(v.number(), v.safeInteger())),
     }),
     options: BULK_OPTIONS,
   },

@@ -17,7 +17,7 @@ import { repairStrings } from './repairStrings';
  * @property {object} rateLimits See `RATE_LIMITS`.
  *
  * @typedef {object} Callable
- * @property {object} schema The zod schema of the input.
+ * @property {object} schema The Valibot schema of the input.
  * @property {Function} handle `(services, caller, input)`, where `caller` is `{ userId, ipAddress }`.
  * @property {boolean} [isPublic] True when no session is needed.
  * @property {object} [options] Cloud Functions runtime options.

@@ -17,7 +17,7 @@ const VISIBLE_DERIVED_FIELDS = ['total_paise', 'refund_paise', 'refund_mode', 'r
 
 /** The fields of each entity that a diff shows. */
 export const AUDITED_FIELDS = mapValues(RULES_BY_ENTITY, ({ schema }) => [
-  ...difference(Object.keys(schema.shape), INTERNAL_FIELDS),
+  ...difference(Object.keys(schema.entries), INTERNAL_FIELDS),
   ...VISIBLE_DERIVED_FIELDS,
 ]);
 

@@ -1,7 +1,8 @@
 // The cash ledger's running balance, and the rules and operation of its form.
 
+import * as v from 'valibot';
 import { cashEntrySchema } from './entities/cashEntry';
-import { allowNull, flagSchema, idSchema } from './fieldSchemas';
+import { allowNull, checkField, flagSchema, idSchema } from './fieldSchemas';
 import { buildExpenseChange } from './expenseOperation';
 import { getCashEffect } from './ledgerSums';
 import { buildCreateChange } from './operations';
@@ -49,16 +50,19 @@ function isCountedSpend({ kind, is_counted }) {
   return kind === 'spend' && is_counted;
 }
 
-export const cashFormSchema = cashEntrySchema
-  .extend({
+export const cashFormSchema = v.pipe(
+  v.object({
+    ...cashEntrySchema.entries,
     is_counted: flagSchema,
     category_id: allowNull(idSchema),
     event_id: allowNull(idSchema),
-  })
-  .refine((values) => !isCountedSpend(values) || values.category_id !== null, {
-    error: 'required',
-    path: ['category_id'],
-  });
+  }),
+  checkField(
+    'category_id',
+    (values) => !isCountedSpend(values) || values.category_id !== null,
+    'required',
+  ),
+);
 
 /** Builds the change that saves the form's `values`. A counted spend is a cash expense, which derives the entry. */
 export function buildCashChange(records, id, values) {

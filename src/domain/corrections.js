@@ -1,10 +1,10 @@
 // What reversing a ledger entry does to other records, and which record to enter again.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import { findCashSource } from './cashLedger';
 import { noteSchema } from './fieldSchemas';
 
-export const correctionFormSchema = z.object({ reason: noteSchema });
+export const correctionFormSchema = v.object({ reason: noteSchema });
 
 // Reversing a derived cash entry acts on its source, except the transfer that follows a refund.
 function findCorrectedRecord(records, entry) {

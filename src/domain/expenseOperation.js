@@ -1,10 +1,14 @@
 // The schema, initial values and change of the expense form.
 
+import * as v from 'valibot';
 import { expenseSchema } from './entities/expense';
 import { allowNull, noteSchema } from './fieldSchemas';
 import { buildSaveChange, pickEditableFields } from './operations';
 
-export const expenseFormSchema = expenseSchema.extend({ description: allowNull(noteSchema) });
+export const expenseFormSchema = v.object({
+  ...expenseSchema.entries,
+  description: allowNull(noteSchema),
+});
 
 /** Builds the change that updates `expense`, or creates `id` without one. A blank description is the category's name. */
 export function buildExpenseChange(records, id, values, expense = null) {

@@ -1,6 +1,7 @@
 // The rules and initial values of the gift form, which enters gifts one after another.
 
 import maxBy from 'lodash/maxBy';
+import * as v from 'valibot';
 import { getToday } from './dates';
 import { giftSchema } from './entities/gift';
 
@@ -13,10 +14,13 @@ export const BLANK_GIFT = {
 };
 
 // `is_added_to_cash` stays on in the form while a gold or item gift is entered.
-export const giftFormSchema = giftSchema.transform((gift) => ({
-  ...gift,
-  is_added_to_cash: gift.type === 'cash' && gift.is_added_to_cash,
-}));
+export const giftFormSchema = v.pipe(
+  giftSchema,
+  v.transform((gift) => ({
+    ...gift,
+    is_added_to_cash: gift.type === 'cash' && gift.is_added_to_cash,
+  })),
+);
 
 /** Returns the values of a new gift, resuming the queue that `userId` was entering today. */
 export function suggestGiftValues(records, userId, eventId) {

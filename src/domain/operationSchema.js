@@ -1,9 +1,10 @@
 // The shape of an operation. Each change's `fields` are checked against its entity's own schema.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import { ENTITY_NAMES } from './entities';
 import { refundSchema } from './entities/payment';
 import {
+  checkField,
   dateSchema,
   idSchema,
   nameSchema,
@@ -13,44 +14,45 @@ import {
 } from './fieldSchemas';
 import { MAX_CHANGES_PER_OPERATION } from './limits';
 
-const targetFields = { entity: z.enum(ENTITY_NAMES), id: idSchema };
+const targetFields = { entity: v.picklist(ENTITY_NAMES), id: idSchema };
 
 // No field holds a nested object, so measuring an operation's JSON cannot overflow the stack.
-const fieldsSchema = z.record(
-  z.string(),
-  z.union([z.string(), z.number(), z.boolean(), z.array(z.string())]).nullish(),
+const fieldsSchema = v.record(
+  v.string(),
+  v.nullish(v.union([v.string(), v.number(), v.boolean(), v.array(v.string())])),
 );
 
 // Inputs for derived records that are not stored on the edited record itself.
-const optionsSchema = z.object({
-  owner_name: nameSchema.optional(),
-  payment_id: idSchema.optional(),
-  spending: z.object(spendingFields).optional(),
+const optionsSchema = v.object({
+  owner_name: v.optional(nameSchema),
+  payment_id: v.optional(idSchema),
+  spending: v.optional(v.object(spendingFields)),
 });
 
-const changeSchema = z.discriminatedUnion('action', [
-  z.object({
-    action: z.enum(['create', 'update']),
+const changeSchema = v.variant('action', [
+  v.object({
+    action: v.picklist(['create', 'update']),
     ...targetFields,
     fields: fieldsSchema,
-    options: optionsSchema.optional(),
+    options: v.optional(optionsSchema),
   }),
-  z.object({ action: z.enum(['delete', 'restore']), ...targetFields }),
-  z
-    .object({
-      action: z.literal('reverse'),
+  v.object({ action: v.picklist(['delete', 'restore']), ...targetFields }),
+  v.pipe(
+    v.object({
+      action: v.literal('reverse'),
       ...targetFields,
       reason: noteSchema,
-      refund: refundSchema.optional(),
-    })
-    .refine((change) => !change.refund || change.entity === 'payment', { path: ['refund'] }),
+      refund: v.optional(refundSchema),
+    }),
+    checkField('refund', (change) => !change.refund || change.entity === 'payment'),
+  ),
 ]);
 
-export const operationSchema = z.object({
+export const operationSchema = v.object({
   id: idSchema,
-  actor_id: z.string(),
+  actor_id: v.string(),
   at: timestampSchema,
   // The author's local date, which dates any reversal.
   date: dateSchema,
-  changes: z.array(changeSchema).min(1).max(MAX_CHANGES_PER_OPERATION),
+  changes: v.pipe(v.array(changeSchema), v.nonEmpty(), v.maxLength(MAX_CHANGES_PER_OPERATION)),
 });

@@ -6,7 +6,7 @@ import { RULES_BY_ENTITY } from './entities';
 
 /** Returns the user-editable fields of `entity` that `values` defines. */
 export function pickEditableFields(entity, values) {
-  const fieldNames = Object.keys(RULES_BY_ENTITY[entity].schema.shape);
+  const fieldNames = Object.keys(RULES_BY_ENTITY[entity].schema.entries);
   return pick(
     values,
     fieldNames.filter((field) => values[field] !== undefined),

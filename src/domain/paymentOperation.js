@@ -1,6 +1,6 @@
 // The schema, suggested values and operations of the payment form.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import { paymentSchema } from './entities/payment';
 import { flagSchema, idSchema } from './fieldSchemas';
 import { deriveId } from './ids';
@@ -10,9 +10,10 @@ import { allocateToDues, listVendorDues } from './vendorCredit';
 
 const ADVANCE_LABEL_PATTERN = /advance|bayana|बयान|एडवांस|पेशगी/i;
 
-export const paymentFormSchema = paymentSchema.extend({
+export const paymentFormSchema = v.object({
+  ...paymentSchema.entries,
   is_split: flagSchema,
-  expense_ids: z.array(idSchema),
+  expense_ids: v.array(idSchema),
 });
 
 /** Returns the vendor's oldest due that is not fully paid, or null. */

@@ -1,15 +1,15 @@
 // The rules of the person and shares forms, and the changes that save the shares.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import { personSchema } from './entities/person';
 import { buildUpdateChange } from './operations';
 
-export const personFormSchema = personSchema.pick({ name: true });
+export const personFormSchema = v.pick(personSchema, ['name']);
 
 /** An empty field is a weight of 0. */
-export const weightSchema = z.preprocess((value) => value ?? 0, personSchema.shape.share_weight);
+export const weightSchema = personSchema.entries.share_weight;
 
-export const sharesFormSchema = z.object({ weights: z.array(weightSchema) });
+export const sharesFormSchema = v.object({ weights: v.array(weightSchema) });
 
 /** Builds an update for each of `people` whose stored weight differs from theirs in `weights`. */
 export function buildShareChanges(records, people, weights) {

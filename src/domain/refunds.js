@@ -1,5 +1,6 @@
 // The refund form's rules and operation, and the refunds that followed a payment.
 
+import * as v from 'valibot';
 import { refundSchema } from './entities/payment';
 import { flagSchema, noteSchema } from './fieldSchemas';
 import { findReversal } from './ledgerEntries';
@@ -12,8 +13,12 @@ import {
 
 /** Returns the schema of the form that refunds `payment`. */
 export function createRefundFormSchema(payment) {
-  return refundSchema.extend({
-    amount_paise: refundSchema.shape.amount_paise.max(payment.amount_paise, 'refundTooLarge'),
+  return v.object({
+    ...refundSchema.entries,
+    amount_paise: v.pipe(
+      refundSchema.entries.amount_paise,
+      v.maxValue(payment.amount_paise, 'refundTooLarge'),
+    ),
     reason: noteSchema,
     lowers_contract: flagSchema,
   });

@@ -1,5 +1,6 @@
 // The error that aborts an operation. `applyOperation` converts it to a result.
 
+import * as v from 'valibot';
 import CodedError from './CodedError';
 
 /** A refused operation. `code` is a key in the `rejections` namespace. */
@@ -12,13 +13,14 @@ export function assertAccepted({ rejection }) {
   if (rejection) throw new OperationRejection(rejection.code, rejection.details);
 }
 
-/** Returns `value` parsed by the zod `schema`, or rejects with `invalid_input`. */
+/** Returns `value` parsed by the Valibot `schema`, or rejects with `invalid_input`. */
 export function parseOrReject(schema, value) {
-  const result = schema.safeParse(value);
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
+  // Valibot's default messages quote the input, and a rejection is stored and translated.
+  const { success, output, issues } = v.safeParse(schema, value, { message: 'invalid' });
+  if (success) return output;
+  const [issue] = issues;
   throw new OperationRejection('invalid_input', {
-    field: issue.path.join('.'),
+    field: v.getDotPath(issue),
     message: issue.message,
   });
 }

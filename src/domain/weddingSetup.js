@@ -1,7 +1,7 @@
 // The defaults offered for a new wedding, and the operation that creates it.
 
 import sum from 'lodash/sum';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { addDays } from './dates';
 import { categorySchema } from './entities/category';
 import { workspaceSchema } from './entities/workspace';
@@ -34,14 +34,15 @@ export const COMMON_EVENTS = [
   { key: 'reception', dayOffset: 1 },
 ];
 
-export const setupFormSchema = workspaceSchema.extend({
+export const setupFormSchema = v.object({
+  ...workspaceSchema.entries,
   owner_name: allowNull(nameSchema),
-  eventKeys: z.array(z.string()),
+  eventKeys: v.array(v.string()),
   // What the user changed in each default category, by its `appearance`.
-  categoryEdits: z.looseObject({}),
+  categoryEdits: v.looseObject({}),
 });
 
-export const categoryEditSchema = categorySchema.pick({ name: true, budget_paise: true });
+export const categoryEditSchema = v.pick(categorySchema, ['name', 'budget_paise']);
 
 /** Returns the date of one of COMMON_EVENTS, or null when either argument is null. */
 export function suggestEventDate(weddingDate, dayOffset) {

@@ -1,6 +1,6 @@
 // The behaviour of every form: validation, one save at a time, kept input, and the discard prompt.
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -33,7 +33,7 @@ export function useSaveForm({
   const { createId } = useServices();
   const { askConfirmation } = useSheets();
   const notices = useNotices();
-  const form = useForm({ defaultValues, resolver: zodResolver(schema) });
+  const form = useForm({ defaultValues, resolver: standardSchemaResolver(schema) });
   const { isDirty, isSubmitting, errors } = form.formState;
   const [recordId, setRecordId] = useState(createId);
   const [failureMessage, setFailureMessage] = useState(null);

@@ -1,5 +1,6 @@
 // Applies a batch's operations in order, for as long as their writes fit in one transaction.
 
+import * as v from 'valibot';
 import { applyOperation } from '../../../src/domain/applyOperation';
 import { getJsonByteLength } from '../../../src/domain/byteLength';
 import { idSchema } from '../../../src/domain/fieldSchemas';
@@ -12,7 +13,7 @@ const MAX_WRITE_BYTES = 4 * 1024 * 1024;
 const OVERHEAD_BYTES_PER_DOCUMENT = 1200;
 
 function getOperationId(operation) {
-  return idSchema.safeParse(operation?.id).data ?? null;
+  return v.is(idSchema, operation?.id) ? operation.id : null;
 }
 
 /** Returns the id of the audit entry that exists once `operation` has applied; null for a bad id. */

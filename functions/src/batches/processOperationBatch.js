@@ -2,7 +2,7 @@
 
 import { error as logError } from 'firebase-functions/logger';
 import attempt from 'lodash/attempt';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { RULES_BY_ENTITY } from '../../../src/domain/entities';
 import { MAX_BATCH_OPERATIONS } from '../../../src/domain/familyLimits';
 import { operationSchema } from '../../../src/domain/operationSchema';
@@ -12,7 +12,11 @@ import { getWorkspaceReference, WorkspaceTransaction } from '../WorkspaceTransac
 import { applyOperations, getFirstAuditId } from './applyOperations';
 import RecordCache from './RecordCache';
 
-const operationListSchema = z.array(z.unknown()).min(1).max(MAX_BATCH_OPERATIONS);
+const operationListSchema = v.pipe(
+  v.array(v.unknown()),
+  v.nonEmpty(),
+  v.maxLength(MAX_BATCH_OPERATIONS),
+);
 
 // A batch is immutable, so it is read outside the transaction.
 async function readOperations(workspaceReference, caller, batchId) {
@@ -20,22 +24,19 @@ async function readOperations(workspaceReference, caller, batchId) {
     await workspaceReference.collection('operation_batches').doc(batchId).get()
   ).data();
   if (batch?.author_id !== caller.userId) throw createRefusal('batch_not_found');
-  const { success, data } = operationListSchema.safeParse(
-    attempt(JSON.parse, batch.operations_json),
-  );
-  if (!success) throw createRefusal('invalid_batch');
-  return data;
+  const operations = attempt(JSON.parse, batch.operations_json);
+  if (!v.is(operationListSchema, operations)) throw createRefusal('invalid_batch');
+  return operations;
 }
 
 function createRecordCache(scope, operations) {
   const cache = new RecordCache(scope);
-  const changes = operations.flatMap(
-    (operation) => operationSchema.safeParse(operation).data?.changes ?? [],
+  const changes = operations.flatMap((operation) =>
+    v.is(operationSchema, operation) ? operation.changes : [],
   );
   for (const { entity, id, fields } of changes) {
-    const validFields =
-      fields && attempt(() => RULES_BY_ENTITY[entity].schema.safeParse(fields)).data;
-    cache.prefetchRecord({ ...validFields, entity, id });
+    const { success, output } = attempt(v.safeParse, RULES_BY_ENTITY[entity].schema, fields);
+    cache.prefetchRecord({ ...(success && output), entity, id });
   }
   return cache;
 }

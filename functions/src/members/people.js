@@ -1,6 +1,7 @@
 // Links members to Person records. Only the server writes `Person.user_id`.
 
 import { randomUUID } from 'node:crypto';
+import * as v from 'valibot';
 import { buildAuditEntries } from '../../../src/domain/auditEntries';
 import { personSchema } from '../../../src/domain/entities/person';
 import { UNTRASHED_FIELDS } from '../../../src/domain/trash';
@@ -17,7 +18,7 @@ export function buildPersonUpdate(scope, person, fields) {
 
 function buildPersonCreation({ workspaceId, access, now }, name) {
   const person = {
-    ...personSchema.parse({ name }),
+    ...v.parse(personSchema, { name }),
     id: randomUUID(),
     entity: 'person',
     workspace_id: workspaceId,

@@ -1,9 +1,9 @@
 // Asks for one line of text.
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { nameSchema } from '../../domain/fieldSchemas';
 import Button from '../Button';
 import TextField from '../forms/TextField';
@@ -22,7 +22,7 @@ export default function TextSheet({
   const { t } = useTranslation();
   const form = useForm({
     defaultValues: { text: value },
-    resolver: zodResolver(z.object({ text: schema })),
+    resolver: standardSchemaResolver(v.object({ text: schema })),
   });
   const handleSubmit = form.handleSubmit(({ text }) => onClose(text));
   return (

@@ -234,7 +234,7 @@ describe('a hand-made operation', () => {
     'with an arbitrary value in a field of %s stores only what JSON preserves',
     (entity) => {
       const change = buildDefaultChange(entity);
-      const fieldPaths = Object.keys(RULES_BY_ENTITY[entity].schema.shape).map(
+      const fieldPaths = Object.keys(RULES_BY_ENTITY[entity].schema.entries).map(
         (field) => `fields.${field}`,
       );
       const paths = fc.constantFrom(

@@ -1,6 +1,6 @@
 // AdvanceConfirmation: a statement that the listed advances are separate, real payments.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import { idSchema } from '../fieldSchemas';
 import { OperationRejection } from '../rejection';
 
@@ -13,7 +13,10 @@ function assertPaymentsOfVendor(draft, confirmation) {
 }
 
 export const advanceConfirmationRules = {
-  schema: z.object({ vendor_id: idSchema, payment_ids: z.array(idSchema).min(2).max(1000) }),
+  schema: v.object({
+    vendor_id: idSchema,
+    payment_ids: v.pipe(v.array(idSchema), v.minLength(2), v.maxLength(1000)),
+  }),
   actions: ['create'],
   references: { vendor_id: 'vendor' },
   afterSave: assertPaymentsOfVendor,

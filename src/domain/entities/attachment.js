@@ -1,7 +1,7 @@
 // Attachment: a photo or PDF on a record. The file's path and upload state stay on each device.
 
-import { z } from 'zod';
-import { allowNull, idSchema, nameSchema } from '../fieldSchemas';
+import * as v from 'valibot';
+import { allowNull, createIntegerSchema, idSchema, nameSchema } from '../fieldSchemas';
 import { MAX_ATTACHMENT_BYTES } from '../limits';
 
 export const JPEG_MIME = 'image/jpeg';
@@ -25,12 +25,12 @@ const OWNER_ENTITIES = [
   'task',
 ];
 
-const attachmentSchema = z.object({
-  owner_type: z.enum(OWNER_ENTITIES),
+const attachmentSchema = v.object({
+  owner_type: v.picklist(OWNER_ENTITIES),
   owner_id: idSchema,
   name: nameSchema,
-  mime: z.enum([JPEG_MIME, PDF_MIME]),
-  size_bytes: z.int().positive().max(MAX_ATTACHMENT_BYTES),
+  mime: v.picklist([JPEG_MIME, PDF_MIME]),
+  size_bytes: createIntegerSchema({ min: 1, max: MAX_ATTACHMENT_BYTES }),
   // The MediaStore key, set once the upload has finished.
   remote_key: allowNull(nameSchema),
 });

@@ -1,6 +1,6 @@
 // CashEntry: an append-only movement of the family's shared cash.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
   allowNull,
   dateSchema,
@@ -15,8 +15,8 @@ import { reversePayment } from './payment';
 
 export const CASH_ENTRY_KINDS = ['withdrawal', 'deposit', 'spend'];
 
-export const cashEntrySchema = z.object({
-  kind: z.enum(CASH_ENTRY_KINDS),
+export const cashEntrySchema = v.object({
+  kind: v.picklist(CASH_ENTRY_KINDS),
   amount_paise: positivePaiseSchema,
   date: dateSchema,
   note: allowNull(noteSchema),

@@ -1,7 +1,7 @@
 // Category: a budget line. `appearance` selects its icon and colour.
 
-import { z } from 'zod';
-import { nameSchema, nonNegativePaiseSchema } from '../fieldSchemas';
+import * as v from 'valibot';
+import { countSchema, nameSchema, nonNegativePaiseSchema } from '../fieldSchemas';
 
 export const CATEGORY_APPEARANCES = [
   'catering',
@@ -24,11 +24,11 @@ export const CATEGORY_APPEARANCES = [
 
 export const CATEGORY_SORT_KEYS = ['sort', 'created_at'];
 
-export const categorySchema = z.object({
+export const categorySchema = v.object({
   name: nameSchema,
   budget_paise: nonNegativePaiseSchema,
-  appearance: z.enum(CATEGORY_APPEARANCES).default('other'),
-  sort: z.int().nonnegative().default(0),
+  appearance: v.optional(v.picklist(CATEGORY_APPEARANCES), 'other'),
+  sort: v.optional(countSchema, 0),
 });
 
 export const categoryRules = { schema: categorySchema };

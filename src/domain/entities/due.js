@@ -1,9 +1,9 @@
 // Due: one instalment of a vendor's payment schedule. Its status is derived from payments.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import { dateSchema, idSchema, nameSchema, positivePaiseSchema } from '../fieldSchemas';
 
-const dueSchema = z.object({
+const dueSchema = v.object({
   vendor_id: idSchema,
   label: nameSchema,
   amount_paise: positivePaiseSchema,

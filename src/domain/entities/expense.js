@@ -1,6 +1,6 @@
 // Expense: money spent in a category, or a bill whose money is in a vendor's payment ledger.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
   allowNull,
   flagSchema,
@@ -15,7 +15,7 @@ import { resolvePaymentId } from './expenseLink';
 import { buildSpendFields, reconcileLinkedCashEntry } from './linkedCash';
 import { reconcileShoppingItem } from './shoppingItem';
 
-export const expenseSchema = z.object({
+export const expenseSchema = v.object({
   amount_paise: positivePaiseSchema,
   description: noteSchema,
   category_id: idSchema,

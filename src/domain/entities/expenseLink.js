@@ -2,6 +2,7 @@
 
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
+import * as v from 'valibot';
 import { SPENDING_FIELD_NAMES } from '../fieldSchemas';
 import { OperationRejection } from '../rejection';
 import { allocateToDues, calculateShortfall, listUnreversedPayments } from '../vendorCredit';
@@ -10,7 +11,7 @@ import { paymentSchema } from './payment';
 function recordShortfall(draft, expense, shortfallPaise) {
   const fields = pick(expense, ['vendor_id', ...SPENDING_FIELD_NAMES]);
   return allocateToDues(draft, expense.vendor_id, shortfallPaise).map((part) =>
-    draft.createRecord('payment', paymentSchema.parse({ ...fields, ...part })),
+    draft.createRecord('payment', v.parse(paymentSchema, { ...fields, ...part })),
   );
 }
 

@@ -1,8 +1,9 @@
 // Gift: something a guest gave. It never changes spend.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
   allowNull,
+  checkField,
   dateSchema,
   flagSchema,
   idSchema,
@@ -14,25 +15,28 @@ import { reconcileLinkedCashEntry } from './linkedCash';
 
 export const GIFT_TYPES = ['cash', 'gold', 'item'];
 
-export const giftSchema = z
-  .object({
+export const giftSchema = v.pipe(
+  v.object({
     guest: nameSchema,
     relation: allowNull(nameSchema),
     event_id: allowNull(idSchema),
     date: dateSchema,
-    type: z.enum(GIFT_TYPES),
+    type: v.picklist(GIFT_TYPES),
     amount_paise: allowNull(positivePaiseSchema),
     description: allowNull(noteSchema),
     is_added_to_cash: flagSchema,
-  })
-  .refine((gift) => gift.type !== 'cash' || gift.amount_paise !== null, {
-    error: 'amountRequired',
-    path: ['amount_paise'],
-  })
-  .refine((gift) => gift.type === 'cash' || gift.description !== null, {
-    error: 'required',
-    path: ['description'],
-  });
+  }),
+  checkField(
+    'amount_paise',
+    (gift) => gift.type !== 'cash' || gift.amount_paise !== null,
+    'amountRequired',
+  ),
+  checkField(
+    'description',
+    (gift) => gift.type === 'cash' || gift.description !== null,
+    'required',
+  ),
+);
 
 /** Returns whether `gift` has an unreversed entry in the cash ledger. */
 export function isInCashLedger(gift) {

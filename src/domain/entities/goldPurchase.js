@@ -1,9 +1,10 @@
 // GoldPurchase: a jeweller's bill. It counts in the budget through one derived expense.
 
 import pick from 'lodash/pick';
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
   allowNull,
+  checkField,
   flagSchema,
   idSchema,
   nameSchema,
@@ -17,14 +18,15 @@ import { calculateGoldPayable, calculateGoldTotal, GOLD_PURITIES, toMilligrams }
 import { MAX_AMOUNT_PAISE } from '../limits';
 import { trashRecord } from '../trash';
 
-const goldPurchaseSchema = z
-  .object({
+function isValidWeight(grams) {
+  return Number.isFinite(grams) && grams > 0 && toMilligrams(grams) / 1000 === grams;
+}
+
+const goldPurchaseSchema = v.pipe(
+  v.object({
     item: nameSchema,
-    grams: z
-      .number('gramsInvalid')
-      .positive('gramsInvalid')
-      .refine((grams) => toMilligrams(grams) / 1000 === grams, 'gramsInvalid'),
-    purity: z.enum(GOLD_PURITIES),
+    grams: v.custom(isValidWeight, 'gramsInvalid'),
+    purity: v.picklist(GOLD_PURITIES),
     rate_paise_per_g: positivePaiseSchema,
     making_paise: nonNegativePaiseSchema,
     tax_paise: nonNegativePaiseSchema,
@@ -33,15 +35,18 @@ const goldPurchaseSchema = z
     vendor_id: allowNull(idSchema),
     ...spendingFields,
     is_on_account: flagSchema,
-  })
-  .refine((purchase) => calculateGoldTotal(purchase) + purchase.tax_paise <= MAX_AMOUNT_PAISE, {
-    error: 'totalTooLarge',
-    path: ['grams'],
-  })
-  .refine((purchase) => calculateGoldPayable(purchase) >= 0, {
-    error: 'exchangeTooLarge',
-    path: ['exchange_paise'],
-  });
+  }),
+  checkField(
+    'grams',
+    (purchase) => calculateGoldTotal(purchase) + purchase.tax_paise <= MAX_AMOUNT_PAISE,
+    'totalTooLarge',
+  ),
+  checkField(
+    'exchange_paise',
+    (purchase) => calculateGoldPayable(purchase) >= 0,
+    'exchangeTooLarge',
+  ),
+);
 
 function saveExpense(draft, purchase, options) {
   const expense = purchase.expense_id && draft.requireRecord('expense', purchase.expense_id);

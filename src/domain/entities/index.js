@@ -20,7 +20,7 @@ import { workspaceRules } from './workspace';
 
 /**
  * @typedef {object} EntityRules
- * @property {object} schema The zod schema of the fields that a user edits.
+ * @property {object} schema The Valibot schema of the fields that a user edits.
  * @property {string[]} [actions] Permitted actions; create, update, delete and restore by default.
  * @property {object} [references] The referenced entity of each id field.
  * @property {string[]} [dateFields] Fields that may be at most two years ahead.

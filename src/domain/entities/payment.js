@@ -1,7 +1,7 @@
 // Payment: an append-only entry in the vendor ledger, with its reversal and refund rules.
 
 import pick from 'lodash/pick';
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
   allowNull,
   flagSchema,
@@ -21,7 +21,7 @@ import {
   isSelfFunded,
 } from './linkedCash';
 
-export const paymentSchema = z.object({
+export const paymentSchema = v.object({
   vendor_id: idSchema,
   due_id: allowNull(idSchema),
   amount_paise: positivePaiseSchema,
@@ -32,11 +32,11 @@ export const paymentSchema = z.object({
 });
 
 /** The money that a vendor returned, and how it came back. */
-export const refundSchema = z.object({ amount_paise: positivePaiseSchema, mode: modeSchema });
+export const refundSchema = v.object({ amount_paise: positivePaiseSchema, mode: modeSchema });
 
 function copyPaymentFields(draft, payment) {
   return {
-    ...pick(payment, [...Object.keys(paymentSchema.shape), 'group_id']),
+    ...pick(payment, [...Object.keys(paymentSchema.entries), 'group_id']),
     date: draft.context.today,
   };
 }

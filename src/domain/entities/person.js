@@ -1,17 +1,16 @@
 // Person: a relative who pays for things or takes tasks, with or without an account.
 
-import { z } from 'zod';
-import { nameSchema } from '../fieldSchemas';
+import * as v from 'valibot';
+import { createIntegerSchema, nameSchema } from '../fieldSchemas';
 
 export const MAX_SHARE_WEIGHT = 1000;
 
-export const personSchema = z.object({
+export const personSchema = v.object({
   name: nameSchema,
-  share_weight: z
-    .int('shareInvalid')
-    .min(0, 'shareInvalid')
-    .max(MAX_SHARE_WEIGHT, 'shareInvalid')
-    .default(0),
+  share_weight: v.nullish(
+    createIntegerSchema({ min: 0, max: MAX_SHARE_WEIGHT, message: 'shareInvalid' }),
+    0,
+  ),
 });
 
 export const personRules = {

@@ -1,21 +1,30 @@
 // Reimbursement: an append-only transfer between two relatives. It is not spend.
 
 import pick from 'lodash/pick';
-import { z } from 'zod';
-import { allowNull, dateSchema, idSchema, noteSchema, positivePaiseSchema } from '../fieldSchemas';
+import * as v from 'valibot';
+import {
+  allowNull,
+  checkField,
+  dateSchema,
+  idSchema,
+  noteSchema,
+  positivePaiseSchema,
+} from '../fieldSchemas';
 
-const reimbursementSchema = z
-  .object({
+const reimbursementSchema = v.pipe(
+  v.object({
     payer_id: idSchema,
     recipient_id: idSchema,
     amount_paise: positivePaiseSchema,
     date: dateSchema,
     note: allowNull(noteSchema),
-  })
-  .refine((transfer) => transfer.payer_id !== transfer.recipient_id, {
-    error: 'samePerson',
-    path: ['recipient_id'],
-  });
+  }),
+  checkField(
+    'recipient_id',
+    (transfer) => transfer.payer_id !== transfer.recipient_id,
+    'samePerson',
+  ),
+);
 
 function reverseReimbursement(draft, reimbursement, { reason }) {
   draft.createRecord('reimbursement', {

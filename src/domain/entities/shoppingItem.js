@@ -1,8 +1,9 @@
 // ShoppingItem: a line of a shopping list. Bought with a cost, it has exactly one expense.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
   allowNull,
+  createIntegerSchema,
   flagSchema,
   idSchema,
   nameSchema,
@@ -14,16 +15,15 @@ import { OperationRejection, parseOrReject } from '../rejection';
 import { trashRecord } from '../trash';
 
 const MAX_QUANTITY = 100_000;
-const spendingSchema = z.object(spendingFields);
+const spendingSchema = v.object(spendingFields);
 
-export const shoppingItemSchema = z.object({
+export const shoppingItemSchema = v.object({
   list_id: idSchema,
   name: nameSchema,
-  qty: z
-    .int('quantityInvalid')
-    .min(1, 'quantityInvalid')
-    .max(MAX_QUANTITY, 'quantityInvalid')
-    .default(1),
+  qty: v.optional(
+    createIntegerSchema({ min: 1, max: MAX_QUANTITY, message: 'quantityInvalid' }),
+    1,
+  ),
   est_paise: nonNegativePaiseSchema,
   actual_paise: allowNull(positivePaiseSchema),
   bought: flagSchema,

@@ -1,9 +1,9 @@
 // ShoppingList: a named list whose purchases are spent in one category.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import { idSchema, nameSchema } from '../fieldSchemas';
 
-const shoppingListSchema = z.object({ name: nameSchema, category_id: idSchema });
+const shoppingListSchema = v.object({ name: nameSchema, category_id: idSchema });
 
 // An expense that a user has moved to another category stays there.
 function moveExpensesToCategory(draft, list, previous) {

@@ -1,6 +1,6 @@
 // Vendor: a supplier and its contract.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import {
   allowNull,
   dateSchema,
@@ -13,14 +13,14 @@ import {
 const PHONE_PATTERN = /^\+?[ ()-]*(\d[ ()-]{0,3}){6,15}$/;
 const UPI_ID_PATTERN = /^[\w.-]{2,80}@[a-z][\w.-]{1,38}$/i;
 
-export const vendorSchema = z.object({
+export const vendorSchema = v.object({
   name: nameSchema,
   category_id: idSchema,
   contract_amount_paise: nonNegativePaiseSchema,
   contract_date: allowNull(dateSchema),
   contact_note: allowNull(noteSchema),
-  phone: allowNull(nameSchema.regex(PHONE_PATTERN, 'phoneInvalid')),
-  upi_id: allowNull(nameSchema.regex(UPI_ID_PATTERN, 'upiIdInvalid')),
+  phone: allowNull(v.pipe(nameSchema, v.regex(PHONE_PATTERN, 'phoneInvalid'))),
+  upi_id: allowNull(v.pipe(nameSchema, v.regex(UPI_ID_PATTERN, 'upiIdInvalid'))),
   notes: allowNull(noteSchema),
 });
 

@@ -1,11 +1,11 @@
 // Workspace: the wedding's name, date and budget. Plan fields are not part of this record.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import { allowNull, dateSchema, nameSchema, nonNegativePaiseSchema } from '../fieldSchemas';
 import { OperationRejection, parseOrReject } from '../rejection';
 import { personSchema } from './person';
 
-export const workspaceSchema = z.object({
+export const workspaceSchema = v.object({
   name: nameSchema,
   budget_paise: nonNegativePaiseSchema,
   wedding_date: allowNull(dateSchema),

@@ -2,11 +2,13 @@
 
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { AUDIT_ACTIONS } from '../auditEntries';
 import { ENTITY_NAMES, RULES_BY_ENTITY } from '../entities';
 import { CASH_ENTRY_KINDS } from '../entities/cashEntry';
 import {
+  countSchema,
+  createIntegerSchema,
   idSchema,
   modeSchema,
   nameSchema,
@@ -16,44 +18,46 @@ import {
 } from '../fieldSchemas';
 import { OperationRejection } from '../rejection';
 
-const identitySchema = z.object({ entity: z.enum(ENTITY_NAMES), id: idSchema });
+const identitySchema = v.object({ entity: v.picklist(ENTITY_NAMES), id: idSchema });
 const userIdSchema = nameSchema;
 
 // Every other derived field is an id.
 const DERIVED_FIELD_SCHEMAS = {
-  seq: z.int().positive(),
-  reversed_kind: z.enum(CASH_ENTRY_KINDS),
+  seq: createIntegerSchema({ min: 1 }),
+  reversed_kind: v.picklist(CASH_ENTRY_KINDS),
   reason: noteSchema,
   refund_paise: positivePaiseSchema,
   refund_mode: modeSchema,
-  total_paise: z.int().nonnegative(),
+  total_paise: countSchema,
   user_id: userIdSchema,
 };
 
 const getNonEditableSchema = memoize((entity) =>
-  identitySchema.extend({
+  v.object({
+    ...identitySchema.entries,
     workspace_id: idSchema,
     created_by: userIdSchema,
     created_at: timestampSchema,
     updated_at: timestampSchema,
-    deleted_at: timestampSchema.nullish(),
-    deleted_by: userIdSchema.nullish(),
-    deleted_with_id: idSchema.nullish(),
+    deleted_at: v.nullish(timestampSchema),
+    deleted_by: v.nullish(userIdSchema),
+    deleted_with_id: v.nullish(idSchema),
     ...mapValues(RULES_BY_ENTITY[entity].derivedDefaults, (_, field) =>
-      (DERIVED_FIELD_SCHEMAS[field] ?? idSchema).nullable(),
+      v.nullable(DERIVED_FIELD_SCHEMAS[field] ?? idSchema),
     ),
   }),
 );
 
-const auditEntrySchema = identitySchema.extend({
+const auditEntrySchema = v.object({
+  ...identitySchema.entries,
   workspace_id: idSchema,
   operation_id: idSchema,
   actor_id: userIdSchema,
-  action: z.enum(AUDIT_ACTIONS),
+  action: v.picklist(AUDIT_ACTIONS),
   entity_id: idSchema,
   at: timestampSchema,
-  is_derived: z.boolean(),
-  is_superseded: z.boolean(),
+  is_derived: v.boolean(),
+  is_superseded: v.boolean(),
 });
 
 /** Rejects with `invalid_record`, naming `field` of `record`, unless `isValid`. */
@@ -62,9 +66,9 @@ export function assertField(isValid, { entity = null, id = null }, field) {
 }
 
 function parseFields(schema, value, identity) {
-  const { success, data, error } = schema.safeParse(value);
-  assertField(success, identity, error?.issues[0].path.join('.'));
-  return data;
+  const { success, output, issues } = v.safeParse(schema, value);
+  assertField(success, identity, issues && v.getDotPath(issues[0]));
+  return output;
 }
 
 // A reversal holds the fields of a valid entry, with the amount negated.

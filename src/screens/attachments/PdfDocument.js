@@ -4,14 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { z } from 'zod';
+import * as v from 'valibot';
 import AppText from '../../components/AppText';
 import { useSheets } from '../../components/sheets/SheetContext';
 import { RADII, SPACING } from '../../constants/theme';
 import { useServices } from '../../contexts/AppContext';
 import FileProblem from './FileProblem';
 
-const passwordSchema = z.string().min(1, 'required');
+const passwordSchema = v.pipe(v.string(), v.nonEmpty('required'));
 
 /** Shows the file at `uri` with the PdfView service. */
 export default function PdfDocument({ uri }) {

@@ -1,6 +1,6 @@
 // The default categories on the setup form, each of which can be edited or left out.
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AmountText from '../../components/AmountText';
@@ -21,7 +21,10 @@ import { categoryEditSchema } from '../../domain/weddingSetup';
 
 function CategoryEditSheet({ title, category, onClose }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: category, resolver: zodResolver(categoryEditSchema) });
+  const form = useForm({
+    defaultValues: category,
+    resolver: standardSchemaResolver(categoryEditSchema),
+  });
   return (
     <SheetContent title={title} onClose={onClose}>
       <FormProvider {...form}>

@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
 import ChipRow from '../../components/ChipRow';
@@ -22,8 +23,8 @@ import { getPersonColor } from './peopleAppearance';
 import ShareRow from './ShareRow';
 
 function ShareFields({ records, people, totalPaise }) {
-  const weights = useWatch({ name: 'weights' }).map(
-    (value) => weightSchema.safeParse(value).data ?? 0,
+  const weights = useWatch({ name: 'weights' }).map((value) =>
+    v.parse(v.fallback(weightSchema, 0), value),
   );
   const totalWeight = sum(weights);
   const shares = totalWeight > 0 ? splitByWeights(totalPaise, weights) : [];

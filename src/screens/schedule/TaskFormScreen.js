@@ -2,6 +2,7 @@
 
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 import ChoiceField from '../../components/forms/ChoiceField';
 import DateField from '../../components/forms/DateField';
 import FormScreen from '../../components/forms/FormScreen';
@@ -44,7 +45,7 @@ export default function TaskFormScreen({ record, params }) {
     defaultValues: {
       title: '',
       assignee_id: null,
-      deadline: dateSchema.safeParse(params.deadline).data ?? null,
+      deadline: v.is(dateSchema, params.deadline) ? params.deadline : null,
       deadline_time: null,
       status: 'todo',
       event_id: params.eventId ?? null,

@@ -1,8 +1,14 @@
 // The entry names, manifest and limits of a backup file. See docs/backup-format.md.
 
-import { z } from 'zod';
+import * as v from 'valibot';
 import CodedError from '../../domain/CodedError';
-import { idSchema, nameSchema, timestampSchema } from '../../domain/fieldSchemas';
+import {
+  countSchema,
+  createIntegerSchema,
+  idSchema,
+  nameSchema,
+  timestampSchema,
+} from '../../domain/fieldSchemas';
 
 export const BACKUP_FORMAT_VERSION = 1;
 export const ZIP_MIME = 'application/zip';
@@ -14,13 +20,13 @@ export const MAX_BACKUP_BYTES = 2 * 1024 ** 3;
 // Unlike attachments, records and history are held in memory during a restore.
 export const MAX_LEDGER_BYTES = 256 * 1024 ** 2;
 
-export const manifestSchema = z.object({
-  format_version: z.literal(BACKUP_FORMAT_VERSION),
+export const manifestSchema = v.object({
+  format_version: v.literal(BACKUP_FORMAT_VERSION),
   created_at: timestampSchema,
   user_id: nameSchema,
-  record_count: z.int().positive(),
-  audit_entry_count: z.int().nonnegative(),
-  omitted_attachment_ids: z.array(idSchema),
+  record_count: createIntegerSchema({ min: 1 }),
+  audit_entry_count: countSchema,
+  omitted_attachment_ids: v.array(idSchema),
 });
 
 /** A backup that cannot be written or restored. `code` is a key under `backup:errors`. */

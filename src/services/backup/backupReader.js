@@ -3,6 +3,7 @@
 import { strFromU8 } from 'fflate';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
+import * as v from 'valibot';
 import { getAttachmentPath } from '../../domain/entities/attachment';
 import { parseStoredAuditEntry, parseStoredRecord } from '../../domain/integrity/storedRecord';
 import { assertWeddingIntegrity } from '../../domain/integrity/weddingIntegrity';
@@ -58,9 +59,9 @@ async function readManifest(file, entry) {
   await streamZipEntry(file, entry, (chunk) => chunks.push(chunk));
   const value = JSON.parse(strFromU8(concatBytes(chunks)));
   assertBackup(!(value?.format_version > BACKUP_FORMAT_VERSION), 'newer_format');
-  const { success, data } = manifestSchema.safeParse(value);
+  const { success, output } = v.safeParse(manifestSchema, value);
   assertBackup(success, 'damaged');
-  return data;
+  return output;
 }
 
 async function readJsonLines(file, entry, parseItem, advanceProgress) {

@@ -3,6 +3,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import * as v from 'valibot';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../../../domain/familyLimits';
@@ -19,7 +20,7 @@ import { useCountdown } from './useCountdown';
 const RESEND_DELAY_SECONDS = 30;
 
 function isCompleteCode(code) {
-  return signInCodeSchema.safeParse(code).success;
+  return v.is(signInCodeSchema, code);
 }
 
 /** The last digit submits the code. */

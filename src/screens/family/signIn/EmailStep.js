@@ -1,10 +1,10 @@
 // Asks for the address to which the sign-in code is sent.
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import TextField from '../../../components/forms/TextField';
@@ -13,7 +13,7 @@ import { useCloudAction } from '../../../hooks/useCloudAction';
 import { useSession } from '../../../hooks/useFamilyStores';
 import StatusHeader from '../StatusHeader';
 
-const formSchema = z.object({ email: emailSchema });
+const formSchema = v.object({ email: emailSchema });
 
 /** `onSent` receives the normalised address. */
 export default function EmailStep({ defaultEmail, onSent }) {
@@ -23,7 +23,7 @@ export default function EmailStep({ defaultEmail, onSent }) {
   const { runAction, runningAction } = useCloudAction(setErrorMessage);
   const form = useForm({
     defaultValues: { email: defaultEmail },
-    resolver: zodResolver(formSchema),
+    resolver: standardSchemaResolver(formSchema),
   });
 
   const handleSubmit = form.handleSubmit(({ email }) =>

@@ -1,5 +1,6 @@
 // Turns the rows of a vendor list into vendors, each with its advance and its balance due.
 
+import * as v from 'valibot';
 import { vendorSchema } from '../../../domain/entities/vendor';
 import { MAX_AMOUNT_PAISE } from '../../../domain/limits';
 import { buildCreateChange } from '../../../domain/operations';
@@ -10,8 +11,8 @@ import { resolveSpending, skipRow } from './entryFields';
 
 // Text that is not one phone number or UPI id, such as two numbers, is kept as the contact note.
 function buildContactFields({ phone, upiId }) {
-  const validPhone = vendorSchema.shape.phone.safeParse(phone).data ?? null;
-  const validUpiId = vendorSchema.shape.upi_id.safeParse(upiId).data ?? null;
+  const validPhone = v.parse(v.fallback(vendorSchema.entries.phone, null), phone);
+  const validUpiId = v.parse(v.fallback(vendorSchema.entries.upi_id, null), upiId);
   return {
     phone: validPhone,
     upi_id: validUpiId,
