@@ -1,6 +1,7 @@
 // Checks one change of an operation and writes it to the draft.
 
 import { getLatestAllowedDate } from './dates';
+import { selectChangedValues } from './fieldMerge';
 import { SPENDING_REFERENCES } from './fieldSchemas';
 import { assertReversible } from './ledgerEntries';
 import { getDenialCode } from './permissions';
@@ -41,6 +42,18 @@ function applyCreate(draft, rules, change) {
   if (parent?.deleted_at) trashRecord(draft, record, parent.id);
 }
 
+// Returns the fields to store, or null when the update is superseded. Replacing a whole record that
+// is linked to the ledger would undo the link, or derive entries from an amount that nobody edited.
+function resolveUpdateFields(draft, rules, change, record, fields) {
+  const { at } = draft.context;
+  const isLinkedToLedger = [record, fields].some((version) => rules.isLinkedToLedger?.(version));
+  if (!isLinkedToLedger) return at < record.updated_at ? null : fields;
+
+  const update = { values: fields, previousValues: change.previous_fields, at };
+  const changedFields = selectChangedValues(record, update);
+  return changedFields && parseFields(draft, rules, { fields: { ...record, ...changedFields } });
+}
+
 function applyUpdate(draft, rules, change, record) {
   const fields = parseFields(draft, rules, change);
   const changedImmutableField = rules.immutableFields?.find(
@@ -49,15 +62,15 @@ function applyUpdate(draft, rules, change, record) {
   if (changedImmutableField)
     throw new OperationRejection('action_not_allowed', { field: changedImmutableField });
 
-  if (draft.context.at < record.updated_at)
-    return { ...record, ...fields, updated_at: draft.context.at };
-  draft.updateRecord(record, fields, change.options);
+  const resolvedFields = resolveUpdateFields(draft, rules, change, record, fields);
+  if (!resolvedFields) return { ...record, ...fields, updated_at: draft.context.at };
+  draft.updateRecord(record, resolvedFields, change.options);
   return null;
 }
 
 /**
  * Applies `change` to `draft`, or throws an OperationRejection.
- * Returns the losing version when an update is older than the stored record, otherwise null.
+ * Returns the losing version when an update is superseded by the stored record, otherwise null.
  */
 export function applyChange(draft, change, now) {
   const { entity, action } = change;

@@ -27,15 +27,15 @@ const optionsSchema = v.object({
   owner_name: v.optional(nameSchema),
   payment_id: v.optional(idSchema),
   spending: v.optional(v.object(spendingFields)),
+  // The previous value of each changed `spending` field, when the author saw an expense.
+  previous_spending: v.optional(fieldsSchema),
 });
 
+const saveFields = { ...targetFields, fields: fieldsSchema, options: v.optional(optionsSchema) };
+
 const changeSchema = v.variant('action', [
-  v.object({
-    action: v.picklist(['create', 'update']),
-    ...targetFields,
-    fields: fieldsSchema,
-    options: v.optional(optionsSchema),
-  }),
+  v.object({ action: v.literal('create'), ...saveFields }),
+  v.object({ action: v.literal('update'), ...saveFields, previous_fields: fieldsSchema }),
   v.object({ action: v.picklist(['delete', 'restore']), ...targetFields }),
   v.pipe(
     v.object({

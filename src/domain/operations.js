@@ -3,13 +3,17 @@
 import pick from 'lodash/pick';
 import { toCalendarDate } from './dates';
 import { RULES_BY_ENTITY } from './entities';
+import { pickPreviousValues } from './fieldMerge';
+
+function listEditableFields(entity) {
+  return Object.keys(RULES_BY_ENTITY[entity].schema.entries);
+}
 
 /** Returns the user-editable fields of `entity` that `values` defines. */
 export function pickEditableFields(entity, values) {
-  const fieldNames = Object.keys(RULES_BY_ENTITY[entity].schema.entries);
   return pick(
     values,
-    fieldNames.filter((field) => values[field] !== undefined),
+    listEditableFields(entity).filter((field) => values[field] !== undefined),
   );
 }
 
@@ -18,11 +22,24 @@ export function buildCreateChange(entity, id, values, options = {}) {
   return { action: 'create', entity, id, fields: pickEditableFields(entity, values), options };
 }
 
-/** Builds the change that replaces `record` with a version that has `values` merged in. */
+function buildPreviousFields(record, fields, options) {
+  const { ledgerLinkFields = [] } = RULES_BY_ENTITY[record.entity];
+  const previousFields = pickPreviousValues(record, fields, listEditableFields(record.entity));
+  const isLinkChanged =
+    Boolean(options.payment_id) || ledgerLinkFields.some((field) => field in previousFields);
+  return isLinkChanged ? { ...previousFields, ...pick(record, ledgerLinkFields) } : previousFields;
+}
+
+/**
+ * Builds the change that merges `values` into `record`, the version that the user saw. `fields` is
+ * the whole new version, and `previous_fields` has the value in `record` of each changed field.
+ */
 export function buildUpdateChange(record, values, options = {}) {
+  const change = buildCreateChange(record.entity, record.id, { ...record, ...values }, options);
   return {
-    ...buildCreateChange(record.entity, record.id, { ...record, ...values }, options),
+    ...change,
     action: 'update',
+    previous_fields: buildPreviousFields(record, change.fields, options),
   };
 }
 

@@ -3,13 +3,14 @@
 import { useTranslation } from 'react-i18next';
 import { RULES_BY_ENTITY } from '../domain/entities';
 import { buildSaveChange, pickEditableFields } from '../domain/operations';
+import { useOpenedVersion } from './useOpenedVersion';
 import { useSaveForm } from './useSaveForm';
 import { useSubmitChanges } from './useWorkspace';
 
 /**
  * Edits `record`, or when it is null creates an `entity` starting from `defaultValues`.
  * The files of `pendingAttachments` are saved in the same operation.
- * Other options are those of `useSaveForm`.
+ * Other options are those of `useSaveForm`, whose result gains `buildChange(values)`.
  */
 export function useRecordForm({
   entity,
@@ -20,13 +21,19 @@ export function useRecordForm({
 }) {
   const { t } = useTranslation();
   const submitChanges = useSubmitChanges();
+  const openedRecord = useOpenedVersion(record);
 
-  async function saveRecord(values, newId) {
-    const change = buildSaveChange(entity, newId, values, record);
+  // A field that the form's schema omits keeps its current value.
+  function buildChange(values) {
+    return buildSaveChange(entity, form.recordId, { ...record, ...values }, openedRecord);
+  }
+
+  async function saveRecord(values) {
+    const change = buildChange(values);
     await submitChanges(change, ...(pendingAttachments?.buildChanges(entity, change.id) ?? []));
   }
 
-  return useSaveForm({
+  const form = useSaveForm({
     schema: RULES_BY_ENTITY[entity].schema,
     defaultValues: record ? pickEditableFields(entity, record) : defaultValues,
     onSave: saveRecord,
@@ -34,4 +41,5 @@ export function useRecordForm({
     hasUnsavedInput: pendingAttachments?.hasFiles,
     ...formOptions,
   });
+  return { ...form, buildChange };
 }

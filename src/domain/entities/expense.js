@@ -25,6 +25,12 @@ export const expenseSchema = v.object({
   is_on_account: flagSchema,
 });
 
+/** The rules of a bill that can be part of a vendor's account. */
+export const vendorAccountRules = {
+  isLinkedToLedger: (bill) => bill.is_on_account,
+  ledgerLinkFields: ['vendor_id', 'is_on_account'],
+};
+
 function reconcileExpense(draft, savedExpense, previous, options) {
   const paymentId = resolvePaymentId(draft, savedExpense, previous, options.payment_id);
   const expense = draft.setDerivedFields(savedExpense, { payment_id: paymentId });
@@ -44,6 +50,7 @@ export const expenseRules = {
   schema: expenseSchema,
   references: { category_id: 'category', vendor_id: 'vendor', ...SPENDING_REFERENCES },
   dateFields: ['date'],
+  ...vendorAccountRules,
   derivedDefaults: { payment_id: null, gold_purchase_id: null, shopping_item_id: null },
   afterSave: reconcileExpense,
 };

@@ -17,6 +17,7 @@ import {
 import { calculateGoldPayable, calculateGoldTotal, GOLD_PURITIES, toMilligrams } from '../gold';
 import { MAX_AMOUNT_PAISE } from '../limits';
 import { trashRecord } from '../trash';
+import { vendorAccountRules } from './expense';
 
 function isValidWeight(grams) {
   return Number.isFinite(grams) && grams > 0 && toMilligrams(grams) / 1000 === grams;
@@ -80,6 +81,7 @@ export const goldPurchaseRules = {
   schema: goldPurchaseSchema,
   references: { category_id: 'category', vendor_id: 'vendor', ...SPENDING_REFERENCES },
   dateFields: ['date'],
+  ...vendorAccountRules,
   derivedDefaults: { total_paise: null, expense_id: null },
   afterSave: reconcileGoldPurchase,
 };

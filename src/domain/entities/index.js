@@ -25,6 +25,10 @@ import { workspaceRules } from './workspace';
  * @property {object} [references] The referenced entity of each id field.
  * @property {string[]} [dateFields] Fields that may be at most two years ahead.
  * @property {string[]} [immutableFields] Fields that an update may not change.
+ * @property {Function} [isLinkedToLedger] `(version)`: when true of the stored or the incoming
+ *   version, an update writes only the fields that its author changed.
+ * @property {string[]} [ledgerLinkFields] Fields that define that link. An update that changes one,
+ *   or names a `payment_id`, counts as changing all of them.
  * @property {object} [derivedDefaults] Initial values of the fields that only the rules write.
  * @property {Function} [afterSave] `(draft, record, previous, options)`: derives linked records.
  * @property {Function} [reverseEntry] `(draft, entry, change)`: appends the reversal.

@@ -1,6 +1,7 @@
 // ShoppingItem: a line of a shopping list. Bought with a cost, it has exactly one expense.
 
 import * as v from 'valibot';
+import { selectChangedValues } from '../fieldMerge';
 import {
   allowNull,
   createIntegerSchema,
@@ -45,6 +46,12 @@ function createItemExpense(draft, item, spending) {
   });
 }
 
+function selectChangedSpending(draft, expense, { spending, previous_spending }) {
+  if (!previous_spending) return spending;
+  const update = { values: spending, previousValues: previous_spending, at: draft.context.at };
+  return selectChangedValues(expense, update);
+}
+
 function reconcileItemExpense(draft, item, previous, options) {
   const expense = item.expense_id && draft.requireRecord('expense', item.expense_id);
   const hasCost = item.bought && item.actual_paise !== null;
@@ -53,7 +60,7 @@ function reconcileItemExpense(draft, item, previous, options) {
   } else if (hasCost) {
     const description = item.name === previous.name ? expense.description : item.name;
     draft.updateRecordIfChanged(expense, {
-      ...options.spending,
+      ...selectChangedSpending(draft, expense, options),
       amount_paise: item.actual_paise,
       description,
     });
@@ -84,6 +91,8 @@ export const shoppingItemRules = {
   schema: shoppingItemSchema,
   references: { list_id: 'shopping_list', assignee_id: 'person' },
   immutableFields: ['list_id'],
+  isLinkedToLedger: (item) => item.bought,
+  ledgerLinkFields: ['bought', 'actual_paise'],
   derivedDefaults: { expense_id: null },
   afterSave: reconcileItemExpense,
 };

@@ -8,6 +8,7 @@ import {
   suggestExpenseValues,
 } from '../../../domain/expenseOperation';
 import { buildOperation } from '../../../domain/operations';
+import { useOpenedVersion } from '../../../hooks/useOpenedVersion';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { useSubmitChanges } from '../../../hooks/useWorkspace';
@@ -21,10 +22,11 @@ export function useExpenseForm(records, expense, params) {
   const { closeBillForm } = usePaymentReview();
   const pendingAttachments = usePendingAttachments(records.getRecord('expense', params.copyId));
   const { spendingDefaults, rememberSpending } = useSpendingDefaults();
+  const openedExpense = useOpenedVersion(expense);
   const sourceExpense = expense ?? records.getRecord('expense', params.copyId);
 
   async function saveExpense(values, id) {
-    const change = buildExpenseChange(records, id, values, expense);
+    const change = buildExpenseChange(records, id, values, openedExpense);
     await submitChanges(change, ...pendingAttachments.buildChanges('expense', change.id));
     if (!expense) rememberSpending(values);
   }
@@ -40,6 +42,6 @@ export function useExpenseForm(records, expense, params) {
     hasUnsavedInput: pendingAttachments.hasFiles,
   });
   const buildPreview = (values) =>
-    buildOperation(buildExpenseChange(records, form.recordId, values, expense));
+    buildOperation(buildExpenseChange(records, form.recordId, values, openedExpense));
   return { form, pendingAttachments, buildPreview };
 }

@@ -1,7 +1,7 @@
 // The state and saving of the gold form.
 
 import { calculateGoldPayable } from '../../../domain/gold';
-import { buildOperation, buildSaveChange } from '../../../domain/operations';
+import { buildOperation } from '../../../domain/operations';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { findCategoryId } from '../../../utils/recordOptions';
@@ -44,7 +44,6 @@ export function useGoldForm(records, purchase) {
     pendingAttachments,
     onSaved: handleSaved,
   });
-  const buildPreview = (values) =>
-    buildOperation(buildSaveChange('gold_purchase', form.recordId, values, purchase));
+  const buildPreview = (values) => buildOperation(form.buildChange(values));
   return { form, expense, spendingProps: { pendingAttachments, buildPreview } };
 }

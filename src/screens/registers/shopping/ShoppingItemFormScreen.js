@@ -10,7 +10,6 @@ import TextField from '../../../components/forms/TextField';
 import RowCard from '../../../components/RowCard';
 import SwitchRow from '../../../components/SwitchRow';
 import TileRow from '../../../components/TileRow';
-import { itemFormSchema } from '../../../domain/shoppingPurchase';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import AttachmentField from '../../attachments/AttachmentField';
@@ -37,7 +36,6 @@ export default function ShoppingItemFormScreen({ record, params }) {
   const form = useRecordForm({
     entity: 'shopping_item',
     record,
-    schema: itemFormSchema,
     defaultValues,
     pendingAttachments,
     onSaved: handleSaved,

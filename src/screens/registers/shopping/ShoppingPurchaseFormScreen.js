@@ -12,6 +12,7 @@ import { SPENDING_FIELD_NAMES } from '../../../domain/fieldSchemas';
 import { formatRupees } from '../../../domain/money';
 import { buildOperation } from '../../../domain/operations';
 import { buildPurchaseChange, purchaseFormSchema } from '../../../domain/shoppingPurchase';
+import { useOpenedVersion } from '../../../hooks/useOpenedVersion';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { useRecords, useSubmitChanges } from '../../../hooks/useWorkspace';
@@ -28,10 +29,13 @@ export default function ShoppingPurchaseFormScreen({ record: item }) {
   const { spendingDefaults, rememberSpending } = useSpendingDefaults();
   const expense = records.getRecord('expense', item.expense_id);
   const list = records.getRecord('shopping_list', item.list_id);
+  const openedItem = useOpenedVersion(item);
+  const openedExpense = useOpenedVersion(expense);
+  const buildChange = (values) => buildPurchaseChange(openedItem, values, openedExpense);
 
   async function savePurchase(values) {
     await submitChanges(
-      buildPurchaseChange(item, values),
+      buildChange(values),
       ...pendingAttachments.buildChanges('shopping_item', item.id),
     );
     if (!expense) rememberSpending(values);
@@ -73,7 +77,7 @@ export default function ShoppingPurchaseFormScreen({ record: item }) {
         </ChipRow>
       )}
       <SpendingFields
-        buildPreview={(values) => buildOperation(buildPurchaseChange(item, values))}
+        buildPreview={(values) => buildOperation(buildChange(values))}
         pendingAttachments={pendingAttachments}
       />
     </FormScreen>
