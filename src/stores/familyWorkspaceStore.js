@@ -79,7 +79,7 @@ export async function openFamilyWorkspaceStore(services, wedding) {
 
     /** Queues one of `rejectedOperations` again. If this rejects, it stays in that list. */
     async resendOperation(id) {
-      await replica.saveCommit((state) => buildResendCommit(state, id, createId()));
+      await replica.saveCommit((state) => buildResendCommit(state, id));
     },
 
     async dismissOperation(id) {

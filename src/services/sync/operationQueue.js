@@ -41,19 +41,23 @@ export function buildEnqueueCommit(state, unstampedOperation, { id, isAutomatic 
   };
 }
 
-/** Returns the commit that deletes the rejected operation `id`, with its `operation`, or null. */
-export function buildDismissCommit({ syncOps }, id) {
-  const syncOp = syncOps.find((other) => other.id === id && other.state === 'rejected');
-  if (!syncOp) return null;
-  return { operation: syncOp.operation, values: buildSyncOpValues([syncOp], () => null) };
+function findRejectedSyncOp({ syncOps }, id) {
+  return syncOps.find((syncOp) => syncOp.id === id && syncOp.state === 'rejected') ?? null;
 }
 
-/** Returns the commit that queues the rejected operation `id` again as `newId`, or null. */
-export function buildResendCommit(state, id, newId) {
-  const dismissal = buildDismissCommit(state, id);
-  if (!dismissal) return null;
-  const commit = buildEnqueueCommit(state, dismissal.operation, { id: newId });
-  return { ...commit, values: { ...dismissal.values, ...commit.values } };
+/** Returns the commit that deletes the rejected operation `id`, or null. */
+export function buildDismissCommit(state, id) {
+  const syncOp = findRejectedSyncOp(state, id);
+  return syncOp && { values: buildSyncOpValues([syncOp], () => null) };
+}
+
+/**
+ * Returns the commit that moves the rejected operation `id` to the end of the queue, or null.
+ * It keeps `id`, because later operations may name the records whose ids derive from it.
+ */
+export function buildResendCommit(state, id) {
+  const syncOp = findRejectedSyncOp(state, id);
+  return syncOp && buildEnqueueCommit(state, syncOp.operation, { id });
 }
 
 /** Returns the SyncOps of the batch in flight. */

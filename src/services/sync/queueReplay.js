@@ -49,12 +49,20 @@ export function applyQueuedOperation(records, operation, context) {
  * @returns `{ pendingRecords, auditEntries }`: the last version of each record that they write.
  */
 export function replayOperations(confirmedRecords, operations, { userId, workspaceId }) {
-  const overlay = new RecordOverlay(confirmedRecords);
   const access = { ...REPLAY_ACCESS, userId };
-  const auditEntries = [];
-  let lastCashSeq = confirmedRecords.getTable('cash_entry').size;
+  const confirmedCashSeq = confirmedRecords.getTable('cash_entry').size;
+  let overlay = new RecordOverlay(confirmedRecords);
+  let auditEntries = [];
+  let lastCashSeq = confirmedCashSeq;
   for (const operation of operations) {
     const result = applyQueuedOperation(overlay, operation, { workspaceId, access, lastCashSeq });
+    // Its records have arrived, so the server has also applied every operation before it.
+    if (result.rejection?.code === 'already_exists') {
+      overlay = new RecordOverlay(confirmedRecords);
+      auditEntries = [];
+      lastCashSeq = confirmedCashSeq;
+      continue;
+    }
     overlay.writeRecords(result.changedRecords);
     auditEntries.push(...result.auditEntries);
     lastCashSeq = result.lastCashSeq;

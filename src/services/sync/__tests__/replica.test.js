@@ -6,16 +6,24 @@ import { fillRecordDefaults } from '../../../../dev/recordDefaults';
 import { storeReplica } from '../../../../dev/storeReplica';
 import { createWeddingBuilder } from '../../../../dev/weddingBuilder';
 import { getCashPaise, getSpendPaise } from '../../../domain/__tests__/support/queries';
-import { buildCreateChange, buildOperation, buildUpdateChange } from '../../../domain/operations';
-import { buildEnqueueCommit, buildResultCommit } from '../operationQueue';
+import {
+  buildCreateChange,
+  buildOperation,
+  buildReverseChange,
+  buildUpdateChange,
+} from '../../../domain/operations';
+import { buildEnqueueCommit, buildResendCommit, buildResultCommit } from '../operationQueue';
 import { openReplica } from '../replica';
+
+const BOUGHT = { bought: true, actual_paise: 16_000_00 };
 
 let server, expense, replica;
 
-// Before each test: a vendor and a ₹12,000 cash expense.
+// Before each test: a vendor, a shopping list and a ₹12,000 cash expense.
 beforeEach(async () => {
   server = createWeddingBuilder();
   server.createRecord('vendor');
+  server.createRecord('shopping_list');
   expense = server.createRecord('expense', { amount_paise: 12_000_00, mode: 'cash' });
   const keyValueStorage = createMemoryKeyValueStorage();
   replica = await openReplica(keyValueStorage, await storeReplica(keyValueStorage, server));
@@ -32,6 +40,18 @@ function buildCreation(entity, values) {
 
 function receiveChange(change) {
   return replica.saveCommit(() => ({ records: server.submitOperation(buildOperation(change)) }));
+}
+
+function rejectQueue() {
+  const rejection = { code: 'plan_lapsed', details: {} };
+  return replica.saveCommit(({ syncOps }) =>
+    buildResultCommit(syncOps, { results: syncOps.map(() => ({ rejection })) }),
+  );
+}
+
+async function resendQueue() {
+  for (const { id } of replica.getState().syncOps)
+    await replica.saveCommit((state) => buildResendCommit(state, id));
 }
 
 test("a queued bill draws on another member's payment once it arrives", async () => {
@@ -60,9 +80,41 @@ test('a queued operation is not computed again when an unrelated record arrives'
 
 test('a rejected edit is rolled back with the cash entries that it derived', async () => {
   await enqueueChange(buildUpdateChange(expense, { amount_paise: 5_000_00 }));
-  const results = [{ rejection: { code: 'plan_lapsed', details: {} } }];
-  await replica.saveCommit(({ syncOps }) => buildResultCommit(syncOps, { results }));
+  await rejectQueue();
 
   expect(replica.getState().records.listEveryRecord()).toEqual(server.records.listEveryRecord());
   expect(getCashPaise(replica.getState())).toBe(-12_000_00);
+});
+
+test('a resent reversal finds the cash entry that a resent payment derived', async () => {
+  const { changedRecords } = await enqueueChange(buildCreation('payment', { mode: 'cash' }));
+  const cashEntry = changedRecords.find(({ entity }) => entity === 'cash_entry');
+  await enqueueChange(buildReverseChange(cashEntry, 'Extra zero'));
+  await rejectQueue();
+  await resendQueue();
+
+  expect(getSpendPaise(replica.getState())).toBe(12_000_00);
+});
+
+test('a resent rename keeps a purchase that arrived after its rejection', async () => {
+  const itemCreation = buildCreation('shopping_item');
+  await receiveChange(itemCreation);
+  const item = server.getCurrentVersion(itemCreation);
+  await enqueueChange(buildUpdateChange(item, { name: 'Renamed' }));
+  await rejectQueue();
+  await receiveChange(buildUpdateChange(item, BOUGHT));
+  await resendQueue();
+
+  const shownItem = replica.getState().records.getRecord('shopping_item', item.id);
+  expect(shownItem).toMatchObject({ ...BOUGHT, name: 'Renamed' });
+});
+
+test('an untick and a tick are not applied again when their records arrive first', async () => {
+  const getItem = () => replica.getState().records.listAll('shopping_item')[0];
+  await receiveChange(buildCreation('shopping_item', BOUGHT));
+  await enqueueChange(buildUpdateChange(getItem(), { bought: false }));
+  await enqueueChange(buildUpdateChange(getItem(), BOUGHT));
+  await replica.saveCommit(({ pendingRecords }) => ({ records: pendingRecords }));
+
+  expect(getSpendPaise(replica.getState())).toBe(28_000_00);
 });
