@@ -3,9 +3,10 @@
 import { strToU8 } from 'fflate';
 import escape from 'lodash/escape';
 import sumBy from 'lodash/sumBy';
-import { getAttachmentPath } from '../src/domain/entities/attachment';
+import { buildRemoteKey, getAttachmentPath } from '../src/domain/entities/attachment';
+import { LOCAL_USER_ID } from '../src/domain/ids';
 import { formatRupees } from '../src/domain/money';
-import { buildMediaKey, buildRemoteKey } from '../src/services/media/mediaKeys';
+import { buildMediaKey } from '../src/services/media/mediaKeys';
 
 const FLOWER_ITEMS = [
   ['Marigold strings × 120', 10_800_00],
@@ -66,7 +67,7 @@ export async function attachSampleFile({ builder, fileStore }, owner, { name, mi
 
 /** Leaves the file of `attachment` only in `mediaStore`, as if another phone had uploaded it. */
 export async function moveFileToCloud({ builder, fileStore, mediaStore }, attachment) {
-  const remoteKey = buildRemoteKey('papa', attachment);
+  const remoteKey = buildRemoteKey(LOCAL_USER_ID, attachment);
   const path = getAttachmentPath(attachment);
   await mediaStore.put(path, buildMediaKey(builder.workspaceId, remoteKey));
   await fileStore.deleteFile(path);

@@ -1,6 +1,8 @@
 // Gallery scenes of attaching and viewing receipts.
 
 import { strToU8 } from 'fflate';
+import { buildRemoteKey } from '../../../src/domain/entities/attachment';
+import { LOCAL_USER_ID } from '../../../src/domain/ids';
 import { attachSampleFile, buildSamplePdf, buildSamplePhoto } from '../../sampleFiles';
 import { createWeddingBuilder } from '../../weddingBuilder';
 import { prepareFamily } from '../familyServices';
@@ -18,14 +20,15 @@ function buildWedding() {
   return builder;
 }
 
-// With `remoteKey` the files count as uploaded, and with `isOnDevice: false` this device lacks them.
+// With `isUploaded` the files count as uploaded, and with `isOnDevice: false` this device lacks them.
 function buildScene(name, steps, options = {}) {
-  const { files = [buildSamplePhoto(), buildSamplePdf()], isOnDevice = true, remoteKey } = options;
+  const { files = [buildSamplePhoto(), buildSamplePdf()], isOnDevice = true, isUploaded } = options;
   async function prepareServices(services, builder) {
     const [expense] = builder.records.listAll('expense');
     for (const file of files) {
       const attachment = await attachSampleFile({ ...services, builder }, expense, file);
-      if (remoteKey) builder.updateRecord(attachment, { remote_key: remoteKey });
+      if (isUploaded)
+        builder.updateRecord(attachment, { remote_key: buildRemoteKey(LOCAL_USER_ID, attachment) });
     }
     if (!isOnDevice) services.fileStore.bytesByPath.clear();
     services.queuePhoto(buildSamplePhoto());
@@ -36,7 +39,7 @@ function buildScene(name, steps, options = {}) {
   return { name: `attachments-${name}`, buildWedding, prepareServices, steps };
 }
 
-const IN_CLOUD = { isFamily: true, isOnDevice: false, remoteKey: 'papa_receipt' };
+const IN_CLOUD = { isFamily: true, isOnDevice: false, isUploaded: true };
 
 export default [
   buildScene('section', [...OPEN_EXPENSE, { scrollTo: 'Flower bill.jpg' }]),
@@ -63,7 +66,7 @@ export default [
   buildScene('pdf-password', [...OPEN_PDF, 'Enter password'], { files: LOCKED_FILES }),
   buildScene('corrupt', OPEN_PHOTO, { files: [{ ...buildSamplePhoto(), bytes: strToU8('<sv') }] }),
   buildScene('missing', OPEN_PHOTO, { isOnDevice: false }),
-  buildScene('not-uploaded', OPEN_PHOTO, { ...IN_CLOUD, remoteKey: null }),
+  buildScene('not-uploaded', OPEN_PHOTO, { ...IN_CLOUD, isUploaded: false }),
   buildScene('downloading', OPEN_PHOTO, IN_CLOUD),
   buildScene(
     'offline',

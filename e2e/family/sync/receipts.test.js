@@ -2,8 +2,9 @@
 
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createFakeMediaStore } from '../../../dev/fakeMediaStore';
+import { buildRemoteKey } from '../../../src/domain/entities/attachment';
 import { MEDIA_CHUNK_BYTES } from '../../../src/domain/familyLimits';
-import { buildMediaKey, buildRemoteKey } from '../../../src/services/media/mediaKeys';
+import { buildMediaKey } from '../../../src/services/media/mediaKeys';
 import { getUploadState } from '../../../src/services/media/uploadState';
 import { startFamilyDevices } from '../support/familyDevices';
 import { stopDevices, waitForConvergence, waitUntil } from '../support/TestDevice';

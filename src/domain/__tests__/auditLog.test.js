@@ -47,9 +47,8 @@ test("the person filter keeps only that person's entries", () => {
 });
 
 test('a finished upload is not listed as an edit', () => {
-  const attachment = builder.updateRecord(builder.createRecord('attachment'), {
-    remote_key: 'key',
-  });
+  const attachment = builder.createRecord('attachment');
+  builder.updateRecord(attachment, { remote_key: `local_${attachment.id}` });
 
   expect(listHistoryActions(attachment)).toEqual(['create']);
 });

@@ -3,6 +3,7 @@
 import * as v from 'valibot';
 import { allowNull, createIntegerSchema, idSchema, nameSchema } from '../fieldSchemas';
 import { MAX_ATTACHMENT_BYTES } from '../limits';
+import { OperationRejection } from '../rejection';
 
 export const JPEG_MIME = 'image/jpeg';
 export const PDF_MIME = 'application/pdf';
@@ -35,10 +36,28 @@ const attachmentSchema = v.object({
   remote_key: allowNull(nameSchema),
 });
 
+/** Returns the `remote_key` under which `userId` uploads the file of `attachment`. */
+export function buildRemoteKey(userId, attachment) {
+  return `${userId}_${attachment.id}`;
+}
+
+// `removeMedia` deletes a file that no `remote_key` names, so a stored key never changes.
+function assertRemoteKey(draft, attachment, previous) {
+  const previousKey = previous?.remote_key ?? null;
+  const allowedKey = previousKey ?? buildRemoteKey(draft.context.access.userId, attachment);
+  if (![previousKey, allowedKey].includes(attachment.remote_key))
+    throw new OperationRejection('action_not_allowed', { field: 'remote_key' });
+}
+
+function checkAttachment(draft, attachment, previous) {
+  draft.requireRecord(attachment.owner_type, attachment.owner_id);
+  assertRemoteKey(draft, attachment, previous);
+}
+
 export const attachmentRules = {
   schema: attachmentSchema,
   immutableFields: ['owner_type', 'owner_id', 'mime', 'size_bytes'],
-  afterSave: (draft, attachment) => draft.requireRecord(attachment.owner_type, attachment.owner_id),
+  afterSave: checkAttachment,
 };
 
 /** Returns the path of an attachment's file, relative to the documents directory. */

@@ -1,11 +1,6 @@
 // A MediaStore key is `<workspace id>/<remote key>`. An attachment's `remote_key` is
 // `<uploader's user id>_<attachment id>`.
 
-/** Returns the `remote_key` under which `userId` uploads the file of `attachment`. */
-export function buildRemoteKey(userId, attachment) {
-  return `${userId}_${attachment.id}`;
-}
-
 /** Returns the MediaStore key of `remoteKey` in `workspaceId`. */
 export function buildMediaKey(workspaceId, remoteKey) {
   return `${workspaceId}/${encodeURIComponent(remoteKey)}`;

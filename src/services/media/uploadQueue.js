@@ -3,14 +3,14 @@
 
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { getAttachmentPath } from '../../domain/entities/attachment';
+import { buildRemoteKey, getAttachmentPath } from '../../domain/entities/attachment';
 import { buildOperation, buildUpdateChange } from '../../domain/operations';
 import { getDenialCode } from '../../domain/permissions';
 import { buildEnqueueCommit } from '../sync/operationQueue';
 import { getAccess } from '../sync/replica';
 import { createRetryLoop } from '../sync/retryLoop';
 import { listUnsentAttachments } from './attachmentFiles';
-import { buildMediaKey, buildRemoteKey } from './mediaKeys';
+import { buildMediaKey } from './mediaKeys';
 
 function canUpload(state) {
   const change = { action: 'update', entity: 'attachment' };
