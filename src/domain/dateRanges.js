@@ -2,6 +2,7 @@
 
 import moment from 'moment';
 import { addDays, toCalendarDate } from './dates';
+import { getEffectiveDate } from './ledgerEntries';
 
 const DATED_MONEY_ENTITIES = ['expense', 'payment', 'cash_entry', 'reimbursement'];
 // India's financial year runs from April to March.
@@ -38,12 +39,20 @@ export function isInRange(date, range) {
   return range === null || (range.startDate <= date && date <= range.endDate);
 }
 
+/** Returns the money `entries` whose effective date is in `range`. */
+export function filterByRange(records, entries, range) {
+  if (range === null) return entries;
+  return entries.filter((entry) => isInRange(getEffectiveDate(records, entry), range));
+}
+
 /** Returns a RecordSet without the money entries outside `range`, for its sums and totals. */
 export function restrictToRange(records, range) {
   if (range === null) return records;
   return records.removeRecords(
     DATED_MONEY_ENTITIES.flatMap((entity) =>
-      records.listAll(entity).filter(({ date }) => !isInRange(date, range)),
+      records
+        .listAll(entity)
+        .filter((entry) => !isInRange(getEffectiveDate(records, entry), range)),
     ),
   );
 }

@@ -63,7 +63,11 @@ export function appendCashReversal(draft, entry, reason) {
 
 function hasSameEffect(entry, fields) {
   const getFunderId = ({ is_self_funded, payer_id }) => (is_self_funded ? payer_id : null);
-  return entry.amount_paise === fields.amount_paise && getFunderId(entry) === getFunderId(fields);
+  return (
+    entry.amount_paise === fields.amount_paise &&
+    entry.date === fields.date &&
+    getFunderId(entry) === getFunderId(fields)
+  );
 }
 
 /**

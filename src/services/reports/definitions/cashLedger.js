@@ -2,11 +2,12 @@
 
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import { isInRange } from '../../../domain/dateRanges';
+import { filterByRange } from '../../../domain/dateRanges';
+import { getEffectiveDate } from '../../../domain/ledgerEntries';
 import { getCashEffect, getCashKind } from '../../../domain/ledgerSums';
 import { getRecordTitle } from '../../../utils/recordSummary';
 import { translateKey } from '../cellFormats';
-import { buildEntryRow } from './entryRows';
+import { buildEntryRow, describeLedger } from './entryRows';
 
 // A reversal is a negative amount in its original's column, so each column's total is net.
 function buildCashRow(records, entry, balancePaise) {
@@ -24,12 +25,14 @@ function buildCashRow(records, entry, balancePaise) {
 /** With a range, the first row is the opening balance: the effect of every earlier-dated entry. */
 export function defineCashReport(records, { range }) {
   const entries = sortBy(records.listAll('cash_entry'), 'seq');
-  const earlierEntries = range ? entries.filter(({ date }) => date < range.startDate) : [];
+  const earlierEntries = range
+    ? entries.filter((entry) => getEffectiveDate(records, entry) < range.startDate)
+    : [];
   const openingPaise = sumBy(earlierEntries, getCashEffect);
   const description = translateKey('reports:labels.openingPaise');
   const rows = range ? [{ date: range.startDate, description, balancePaise: openingPaise }] : [];
   let balancePaise = openingPaise;
-  for (const entry of entries.filter(({ date }) => isInRange(date, range))) {
+  for (const entry of filterByRange(records, entries, range)) {
     balancePaise += getCashEffect(entry);
     rows.push(buildCashRow(records, entry, balancePaise));
   }
@@ -59,6 +62,6 @@ export function defineCashReport(records, { range }) {
       cashOutPaise: sumBy(rows, (row) => row.cashOutPaise ?? 0),
     },
     tables: [table],
-    note: translateKey('reports:notes.cash'),
+    note: describeLedger('cash', range),
   };
 }

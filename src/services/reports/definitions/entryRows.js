@@ -1,6 +1,7 @@
 // The values that every ledger table shows for an entry.
 
 import { getLedgerState, getRecordName } from '../../../utils/recordSummary';
+import { joinSentences } from '../../../utils/text';
 import { translateKey } from '../cellFormats';
 
 /** Returns a copy of `entries` in order of `date`, then of entry. */
@@ -9,6 +10,14 @@ export function sortByDate(entries) {
     .map((entry) => ({ entry, sortKey: entry.date + entry.created_at }))
     .sort((first, second) => (first.sortKey > second.sortKey) - (first.sortKey < second.sortKey))
     .map(({ entry }) => entry);
+}
+
+/** Returns the note `name`; with a `range`, it also says in which period a correction counts. */
+export function describeLedger(name, range) {
+  return joinSentences(
+    translateKey(`reports:notes.${name}`),
+    range && translateKey('reports:notes.rangedCorrections'),
+  );
 }
 
 /** Returns the row of an expense, payment, cash entry or reimbursement, with `values` merged in. */

@@ -1,6 +1,6 @@
 // The full ledger: every expense, payment, cash entry and repayment.
 
-import { isInRange } from '../../../domain/dateRanges';
+import { filterByRange } from '../../../domain/dateRanges';
 import {
   getListedPaise,
   getSpendingCategoryId,
@@ -10,7 +10,7 @@ import {
 import { getRecordName, getRecordTitle } from '../../../utils/recordSummary';
 import { translateKey } from '../cellFormats';
 import { defineCashReport } from './cashLedger';
-import { buildEntryRow, sortByDate } from './entryRows';
+import { buildEntryRow, describeLedger, sortByDate } from './entryRows';
 import { defineReimbursementTable } from './whoPaid';
 
 function buildSpendingRow(records, entry) {
@@ -33,7 +33,7 @@ function buildSpendingRow(records, entry) {
 /** The first table adds up to the actual spend within `range`. */
 export function defineLedgerReport(records, { range }) {
   const [expenses, payments] = ['expense', 'payment'].map((entity) =>
-    listSpending(records, entity).filter(({ date }) => isInRange(date, range)),
+    filterByRange(records, listSpending(records, entity), range),
   );
   const entries = sortByDate([...payments, ...expenses]);
   const cashReport = defineCashReport(records, { range });
@@ -68,6 +68,6 @@ export function defineLedgerReport(records, { range }) {
       [balanceKey]: cashReport.summary[balanceKey],
     },
     tables: [spendingTable, ...cashReport.tables, defineReimbursementTable(records, range)],
-    note: translateKey('reports:notes.ledger'),
+    note: describeLedger('ledger', range),
   };
 }

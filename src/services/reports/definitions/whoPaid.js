@@ -7,7 +7,7 @@ import {
   sumEntriesByKind,
   UNATTRIBUTED_IDS,
 } from '../../../domain/contributions';
-import { isInRange, restrictToRange } from '../../../domain/dateRanges';
+import { filterByRange, restrictToRange } from '../../../domain/dateRanges';
 import { calculateSettlement } from '../../../domain/settlement';
 import { calculateTotals } from '../../../domain/totals';
 import i18n from '../../../i18n';
@@ -85,7 +85,7 @@ function defineSettlementTables(records) {
 
 /** Returns the table of the reimbursements within `range`. */
 export function defineReimbursementTable(records, range) {
-  const entries = records.listAll('reimbursement').filter(({ date }) => isInRange(date, range));
+  const entries = filterByRange(records, records.listAll('reimbursement'), range);
   return {
     name: 'reimbursements',
     columns: {
