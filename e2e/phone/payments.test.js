@@ -131,11 +131,20 @@ test('the mode filter totals the matching payments', async () => {
   expect(await screen.findByLabelText('Total: ₹7,000')).toBeOnTheScreen();
 });
 
-test('paying a due that a payment outside the schedule has covered shows the excess', async () => {
-  const builder = buildWeddingWithDues();
-  builder.createRecord('payment', { amount_paise: 1_60_000_00 });
+describe('a due that a payment outside the schedule has partly covered', () => {
+  beforeEach(() => {
+    const builder = buildWeddingWithDues();
+    builder.createRecord('payment', { amount_paise: 1_60_000_00 });
+    return openPaymentForm(builder);
+  });
 
-  await openPaymentForm(builder);
+  test('prefills only what the vendor is still owed', () => {
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('₹40,000');
+  });
 
-  expect(screen.getByText(/₹60,000 over what was agreed/)).toBeOnTheScreen();
+  test('shows the excess when it is paid in full', async () => {
+    await typeText('Amount', '100000');
+
+    expect(screen.getByText(/₹60,000 over what was agreed/)).toBeOnTheScreen();
+  });
 });

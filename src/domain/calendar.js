@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { weakMapMemoize } from 'reselect';
-import { getDueBalance, getVendorBalance } from './vendorAccounts';
+import { calculatePayableAmount, getDueBalance } from './vendorAccounts';
 
 const DATE_FIELD_BY_ENTITY = { due: 'due_date', event: 'date', task: 'deadline' };
 
@@ -46,9 +46,10 @@ export function listCalendarDays(records) {
 /** Returns whether `record` is a finished task, a paid due, or a due of a vendor who is owed nothing. */
 export function isCompleted(records, record) {
   if (record.entity !== 'due') return record.status === 'done';
-  if (getDueBalance(records, record).status === 'paid') return true;
-  const vendor = records.getRecord('vendor', record.vendor_id);
-  return getVendorBalance(records, vendor).outstandingPaise === 0;
+  return (
+    getDueBalance(records, record).status === 'paid' ||
+    calculatePayableAmount(records, record) === 0
+  );
 }
 
 /** Returns whether `record` is a due or task that someone still has to act on. */
@@ -89,8 +90,8 @@ export function listMonthDays(records, month) {
 }
 
 /** Returns what is left to pay on the dues among `calendarRecords`. */
-export function sumOpenPaise(records, calendarRecords) {
+export function sumPayablePaise(records, calendarRecords) {
   return sumBy(calendarRecords, (record) =>
-    record.entity === 'due' ? getDueBalance(records, record).openPaise : 0,
+    record.entity === 'due' ? calculatePayableAmount(records, record) : 0,
   );
 }

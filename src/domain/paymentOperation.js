@@ -5,7 +5,7 @@ import { paymentSchema } from './entities/payment';
 import { flagSchema, idSchema } from './fieldSchemas';
 import { deriveId } from './ids';
 import { buildCreateChange, buildOperation, buildUpdateChange } from './operations';
-import { getDueBalance } from './vendorAccounts';
+import { calculatePayableAmount, getDueBalance } from './vendorAccounts';
 import { allocateToDues, listVendorDues } from './vendorCredit';
 
 const ADVANCE_LABEL_PATTERN = /advance|bayana|बयान|एडवांस|पेशगी/i;
@@ -29,7 +29,7 @@ export function suggestDueValues(records, due) {
   if (!due) return { due_id: null, amount_paise: null, is_advance: false };
   return {
     due_id: due.id,
-    amount_paise: getDueBalance(records, due).openPaise || null,
+    amount_paise: calculatePayableAmount(records, due) || null,
     is_advance: ADVANCE_LABEL_PATTERN.test(due.label),
   };
 }

@@ -20,9 +20,9 @@ export function getDueBalance(records, due) {
   };
 }
 
-/** Returns the `status` of a due's balance, or `overdue` when it is unpaid after its date. */
-export function getDatedDueStatus({ due, status }, today) {
-  return status !== 'paid' && due.due_date < today ? 'overdue' : status;
+/** Returns the `status` of one of an account's `dueBalances`, or `overdue` when it is payable after its date. */
+export function getDatedDueStatus({ due, status, payablePaise }, today) {
+  return payablePaise > 0 && due.due_date < today ? 'overdue' : status;
 }
 
 /** Returns `{ committedPaise, paidPaise, outstandingPaise }`; committed is the larger of contract and dues. */
@@ -35,13 +35,27 @@ export function getVendorBalance(records, vendor) {
   return { committedPaise, paidPaise, outstandingPaise };
 }
 
+// A payment outside the schedule closes no due, so more can be open than the vendor is owed.
+function addPayableAmount(dueBalance, { outstandingPaise }) {
+  return { ...dueBalance, payablePaise: Math.min(dueBalance.openPaise, outstandingPaise) };
+}
+
+/** Returns what is open on `due`, up to what its vendor is still owed. */
+export function calculatePayableAmount(records, due) {
+  const vendorBalance = getVendorBalance(records, records.getRecord('vendor', due.vendor_id));
+  return addPayableAmount(getDueBalance(records, due), vendorBalance).payablePaise;
+}
+
 /**
- * Returns the vendor's balance with its `dueBalances` (oldest first), the first unpaid of them as
- * `nextDueBalance`, and `unscheduledPaise`: payments that belong to no untrashed due.
+ * Returns the vendor's balance with its `dueBalances` (oldest first, each with its `payablePaise`),
+ * the first unpaid of them as `nextDueBalance`, and `unscheduledPaise`: payments that belong to no
+ * untrashed due.
  */
 export function getVendorAccount(records, vendor) {
   const balance = getVendorBalance(records, vendor);
-  const dueBalances = listVendorDues(records, vendor.id).map((due) => getDueBalance(records, due));
+  const dueBalances = listVendorDues(records, vendor.id).map((due) =>
+    addPayableAmount(getDueBalance(records, due), balance),
+  );
   return {
     vendor,
     ...balance,

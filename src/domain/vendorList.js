@@ -13,7 +13,7 @@ export function isVendorSettled({ paidPaise, outstandingPaise }) {
   return paidPaise > 0 && outstandingPaise === 0;
 }
 
-/** Returns `{ vendor, due, openPaise }` for each unpaid due of an overdue vendor before `today`, oldest first. */
+/** Returns `{ vendor, due, payablePaise }` for each unpaid due of an overdue vendor before `today`, oldest first. */
 export function listOverdueDues(accounts, today) {
   const overdueDues = accounts
     .filter((account) => isVendorOverdue(account, today))

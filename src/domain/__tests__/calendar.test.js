@@ -4,7 +4,7 @@ import {
   listCalendarDays,
   listMonthDays,
   listUpcomingRecords,
-  sumOpenPaise,
+  sumPayablePaise,
 } from '../calendar';
 
 const YESTERDAY = '2027-01-07';
@@ -105,5 +105,5 @@ test("a day's total is what is left to pay on its dues", () => {
   builder.createRecord('task', { deadline: TODAY });
   const [{ items }] = listCalendarDays(builder.records);
 
-  expect(sumOpenPaise(builder.records, items)).toBe(3_50_000_00);
+  expect(sumPayablePaise(builder.records, items)).toBe(3_50_000_00);
 });

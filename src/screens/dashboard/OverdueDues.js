@@ -25,7 +25,7 @@ export default function OverdueDues() {
   const overdueDues = listOverdueDues(listVendorAccounts(useRecords()), today);
   const hiddenCount = overdueDues.length - MAX_BANNER_COUNT;
 
-  function renderDue({ vendor, due, openPaise }) {
+  function renderDue({ vendor, due, payablePaise }) {
     const payAction = {
       label: t('common:actions.pay'),
       'aria-label': t('schedule:due.payVendor', { name: vendor.name }),
@@ -35,7 +35,7 @@ export default function OverdueDues() {
       <Banner
         key={due.id}
         tone="error"
-        title={t('overdue', { amount: formatRupees(openPaise) })}
+        title={t('overdue', { amount: formatRupees(payablePaise) })}
         message={joinDetails(
           vendor.name,
           t('dayCount', { count: countDaysBetween(due.due_date, today) }),

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import ListSectionHeader from '../../components/ListSectionHeader';
-import { sumOpenPaise } from '../../domain/calendar';
+import { sumPayablePaise } from '../../domain/calendar';
 import { formatRupees } from '../../domain/money';
 import { formatLongDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
@@ -10,14 +10,14 @@ import { joinDetails } from '../../utils/text';
 /** `day` is `{ key, items }`; `key` is its date, unless it has a `title` of its own. */
 export default function CalendarDayHeader({ day, schedule: { records, today } }) {
   const { t } = useTranslation('schedule');
-  const openPaise = sumOpenPaise(records, day.items);
+  const payablePaise = sumPayablePaise(records, day.items);
   return (
     <ListSectionHeader
       title={
         day.title ??
         joinDetails(day.key === today && t('common:dates.today'), formatLongDate(day.key))
       }
-      summary={openPaise > 0 && t('calendar.dueTotal', { amount: formatRupees(openPaise) })}
+      summary={payablePaise > 0 && t('calendar.dueTotal', { amount: formatRupees(payablePaise) })}
     />
   );
 }

@@ -28,7 +28,7 @@ const MIN_INLINE_BUTTON_WIDTH = 324;
 export default memo(function CalendarDueRow({
   due,
   vendorName,
-  openPaise,
+  payablePaise,
   today,
   hasDate,
   canEdit,
@@ -38,8 +38,8 @@ export default memo(function CalendarDueRow({
   const openRecord = useOpenRecord();
   const { width, fontScale } = useWindowDimensions();
   const isButtonInline = width >= MIN_INLINE_BUTTON_WIDTH * fontScale;
-  const isPaid = openPaise === 0;
-  const amount = formatRupees(openPaise);
+  const isPaid = payablePaise === 0;
+  const amount = formatRupees(payablePaise);
   const dueDayKey = RELATIVE_DUE_KEYS[countDaysBetween(today, due.due_date)] ?? 'due.onDate';
   const payButton = !isPaid && canEdit && (
     <Button

@@ -3,7 +3,7 @@
 import IconDisc from '../../components/IconDisc';
 import ListRow from '../../components/ListRow';
 import { ENTITY_APPEARANCE } from '../../constants/appearance';
-import { getDueBalance } from '../../domain/vendorAccounts';
+import { calculatePayableAmount } from '../../domain/vendorAccounts';
 import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { formatDayLabel } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
@@ -35,7 +35,7 @@ export default function CalendarRow({ record, schedule, hasDate }) {
     <CalendarDueRow
       due={record}
       vendorName={records.getRecord('vendor', record.vendor_id)?.name}
-      openPaise={getDueBalance(records, record).openPaise}
+      payablePaise={calculatePayableAmount(records, record)}
       today={today}
       hasDate={hasDate}
       canEdit={canEdit}

@@ -12,7 +12,7 @@ import { useOpenRecord } from '../../hooks/useOpenRecord';
 import { formatShortDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 
-/** `dueBalance` comes from `getDueBalance`. */
+/** `dueBalance` is one of the `dueBalances` of `getVendorAccount`. */
 export default function DueRow({ dueBalance, today }) {
   const { t } = useTranslation('vendors');
   const openRecord = useOpenRecord();

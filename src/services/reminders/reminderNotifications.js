@@ -2,7 +2,7 @@
 
 import { getCalendarDate } from '../../domain/calendar';
 import { formatRupees } from '../../domain/money';
-import { getDueBalance } from '../../domain/vendorAccounts';
+import { calculatePayableAmount } from '../../domain/vendorAccounts';
 import i18n from '../../i18n';
 import { formatTime, formatWithPattern } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
@@ -31,7 +31,7 @@ function formatDueDay({ record, leadDays }) {
 function describeDue(records, due, { dueDay, hidesAmounts }) {
   return {
     title: i18n.t(hidesAmounts ? 'schedule:due.payVendor' : 'schedule:due.pay', {
-      amount: formatRupees(getDueBalance(records, due).openPaise),
+      amount: formatRupees(calculatePayableAmount(records, due)),
       name: records.getRecord('vendor', due.vendor_id)?.name,
     }),
     body: joinDetails(dueDay, due.label),

@@ -26,6 +26,13 @@ test("a due's notification names the vendor, the open amount and the date", () =
   ]);
 });
 
+test("a due's notification asks for no more than the vendor is still owed", () => {
+  builder.createRecord('due', { due_date: '2027-01-12', amount_paise: 1_00_000_00 });
+  builder.createRecord('payment', { amount_paise: 80_000_00 });
+
+  expect(listNotifications()).toMatchObject([{ title: 'Pay ₹20,000 to Sharma Caterers' }]);
+});
+
 test("a task's notification names its time and assignee", () => {
   const assignee_id = builder.createRecord('person').id;
   builder.createRecord('task', { deadline: '2027-01-12', deadline_time: '16:00', assignee_id });

@@ -17,16 +17,21 @@ export const DUE_AMOUNT_COLUMNS = {
 
 /** Returns a row for each due of a vendor's `account`. */
 export function listDueRows({ vendor, dueBalances }, today) {
-  return dueBalances.map(({ due, paidPaise, openPaise, status }) => ({
-    record: due,
-    dueDate: due.due_date,
+  return dueBalances.map((balance) => ({
+    record: balance.due,
+    dueDate: balance.due.due_date,
     vendor: vendor.name,
-    due: due.label,
-    amountPaise: due.amount_paise,
-    paidPaise,
-    openPaise,
-    status: getDatedDueStatus({ due, status }, today),
+    due: balance.due.label,
+    amountPaise: balance.due.amount_paise,
+    paidPaise: balance.paidPaise,
+    openPaise: balance.openPaise,
+    status: getDatedDueStatus(balance, today),
   }));
+}
+
+function sumOverduePaise({ outstandingPaise }, dueRows) {
+  const overdueRows = dueRows.filter(({ status }) => status === 'overdue');
+  return Math.min(sumBy(overdueRows, 'openPaise'), outstandingPaise);
 }
 
 function defineVendorTable(accounts) {
@@ -51,9 +56,9 @@ function defineVendorTable(accounts) {
 /** A range selects dues by their date; what is paid on them is always as of today. */
 export function defineDuesReport(records, { range, today }) {
   const accounts = listVendorAccounts(records);
-  const rows = accounts
-    .flatMap((account) => listDueRows(account, today))
-    .filter(({ dueDate }) => isInRange(dueDate, range));
+  const listRowsInRange = (account) =>
+    listDueRows(account, today).filter(({ dueDate }) => isInRange(dueDate, range));
+  const rows = accounts.flatMap(listRowsInRange);
   const dueTable = {
     name: 'dues',
     columns: {
@@ -70,7 +75,9 @@ export function defineDuesReport(records, { range, today }) {
     summary: {
       ...(!range && { outstandingPaise: calculateTotals(records).outstandingPaise }),
       openDuesPaise: sumBy(rows, 'openPaise'),
-      overduePaise: sumBy(rows, (row) => (row.status === 'overdue' ? row.openPaise : 0)),
+      overduePaise: sumBy(accounts, (account) =>
+        sumOverduePaise(account, listRowsInRange(account)),
+      ),
       paidDuesPaise: sumBy(rows, 'paidPaise'),
     },
     tables: range ? [dueTable] : [dueTable, defineVendorTable(accounts)],
