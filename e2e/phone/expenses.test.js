@@ -158,6 +158,22 @@ describe('a linked ₹50,000 bill', () => {
     expect(await screen.findByRole('button', { name: 'Correct entry' })).toBeOnTheScreen();
   });
 
+  test('offers no payer to change, since its payment has one', async () => {
+    await openExpense('Sweets');
+    await pressButton('Edit');
+
+    expect(screen.getByText(/Correct a payment to change it/)).toBeOnTheScreen();
+    expect(screen.queryByText('Paid by')).toBeNull();
+  });
+
+  test('asks who paid the difference when it is raised', async () => {
+    await openExpense('Sweets');
+    await pressButton('Edit');
+    await typeText('Amount', '60000');
+
+    expect(screen.getByText('Paid by')).toBeOnTheScreen();
+  });
+
   test('says that its payment still counts when it is trashed', async () => {
     await openExpense('Sweets');
     await trashOpenRecord();

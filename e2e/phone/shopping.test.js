@@ -127,17 +127,30 @@ test('trashing a list keeps what was spent on it', async () => {
   expect(await readDashboardTotal('Spent')).toBe('₹16,000');
 });
 
-test("unticking an item billed to a vendor's account says that the payments stay", async () => {
-  const builder = createWeddingBuilder();
-  builder.createRecord('shopping_item', { name: 'Silk suits', ...BOUGHT });
-  const vendor_id = builder.createRecord('vendor').id;
-  builder.updateRecord(builder.findByName('expense', 'Silk suits'), {
-    vendor_id,
-    is_on_account: true,
+describe("an item billed to a vendor's account", () => {
+  beforeEach(async () => {
+    const builder = createWeddingBuilder();
+    builder.createRecord('shopping_item', { name: 'Silk suits', ...BOUGHT });
+    const vendor_id = builder.createRecord('vendor').id;
+    builder.updateRecord(builder.findByName('expense', 'Silk suits'), {
+      vendor_id,
+      is_on_account: true,
+    });
+    await launchAndOpen(builder, 'Shopping');
+    await pressButton('Trousseau');
   });
-  await launchAndOpen(builder, 'Shopping');
-  await pressButton('Trousseau');
-  await toggleSuits();
 
-  expect(screen.getByText(/The payments to the vendor stay as they are/)).toBeOnTheScreen();
+  test('says that the payments stay when it is unticked', async () => {
+    await toggleSuits();
+
+    expect(screen.getByText(/The payments to the vendor stay as they are/)).toBeOnTheScreen();
+  });
+
+  test('says that a higher cost is recorded as a payment', async () => {
+    await pressButton('Silk suits');
+    await pressButton('Change cost');
+    await typeText('Amount', '17000');
+
+    expect(screen.getByText(/^₹1,000 is not covered yet/)).toBeOnTheScreen();
+  });
 });

@@ -3,6 +3,7 @@
 import orderBy from 'lodash/orderBy';
 import { findReversal } from './ledgerEntries';
 import { getVendorBalance } from './vendorAccounts';
+import { calculateShortfall } from './vendorCredit';
 
 /** Returns `unlinked`, `linked`, or `reversed` when the payment of `expense` has been reversed. */
 export function getLinkStatus(records, expense) {
@@ -31,4 +32,10 @@ export function isLinkedAmountLowered(records, expense, values) {
   if (getLinkStatus(records, expense) !== 'linked') return false;
   const staysOnAccount = values.is_on_account && values.vendor_id === expense.vendor_id;
   return !staysOnAccount || values.amount_paise < expense.amount_paise;
+}
+
+/** Returns whether `bill` is on account and saving it over `expense`, which may be null, pays nothing. */
+export function isBillCovered(records, bill, expense) {
+  const isOnAccount = Boolean(bill.is_on_account && bill.vendor_id) && bill.amount_paise > 0;
+  return isOnAccount && calculateShortfall(records, bill, expense) === 0;
 }

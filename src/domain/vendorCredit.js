@@ -1,5 +1,6 @@
 // A vendor's open dues and unbilled credit. Works on a RecordSet and inside an operation.
 
+import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { sumAmounts } from './money';
 
@@ -36,16 +37,34 @@ export function allocateToDues(records, vendorId, amountPaise, firstDueId = null
   return parts;
 }
 
+function listLinkedBills(records, vendorId, excludedExpenseId) {
+  return records
+    .findRecords('expense', 'vendor_id', vendorId)
+    .filter(
+      ({ id, deleted_at, payment_id }) => payment_id && !deleted_at && id !== excludedExpenseId,
+    );
+}
+
+/**
+ * Returns the vendor's payment that most likely paid `bill`: one whose unbilled amount equals the
+ * bill, otherwise the one with the largest unbilled amount. The newest wins a tie.
+ */
+export function findPaymentForBill(records, bill) {
+  const billsByPayment = groupBy(listLinkedBills(records, bill.vendor_id, bill.id), 'payment_id');
+  const getUnbilledPaise = ({ id, amount_paise }) =>
+    amount_paise - sumAmounts(billsByPayment[id] ?? []);
+  const isExactMatch = (payment) => getUnbilledPaise(payment) === bill.amount_paise;
+  const payments = listUnreversedPayments(records, bill.vendor_id);
+  return sortBy(payments, [isExactMatch, getUnbilledPaise, 'date', 'created_at', 'id']).at(-1);
+}
+
 /** Returns net payments less the linked expenses, leaving out `excludedExpenseId`. May be negative. */
 export function calculateVendorCredit(records, vendorId, excludedExpenseId = null) {
   const payments = listUnreversedPayments(records, vendorId);
   const paymentIds = new Set(payments.map(({ id }) => id));
-  const linkedExpenses = records
-    .findRecords('expense', 'vendor_id', vendorId)
-    .filter(
-      ({ id, deleted_at, payment_id }) =>
-        id !== excludedExpenseId && !deleted_at && paymentIds.has(payment_id),
-    );
+  const linkedExpenses = listLinkedBills(records, vendorId, excludedExpenseId).filter(
+    ({ payment_id }) => paymentIds.has(payment_id),
+  );
   return sumAmounts(payments) - sumAmounts(linkedExpenses);
 }
 

@@ -142,6 +142,23 @@ describe('a bill whose payment is reversed', () => {
   });
 });
 
+test('a bill links to the payment of its own amount', () => {
+  const cheque = builder.createRecord('payment', { amount_paise: 50_000_00 });
+  builder.createRecord('payment', { amount_paise: 2_00_000_00 });
+
+  expect(createBill(50_000_00).payment_id).toBe(cheque.id);
+});
+
+test('reversing a small payment does not free the credit that a large bill has used', () => {
+  builder.createRecord('payment', { amount_paise: 3_00_000_00 });
+  const mistakenPayment = builder.createRecord('payment', { amount_paise: 5_000_00 });
+  createBill(2_90_000_00);
+  builder.reverseEntry(mistakenPayment);
+  createBill(2_00_000_00);
+
+  expect(getSpendPaise(builder)).toBe(4_90_000_00);
+});
+
 test('a shortfall pays the open dues of the vendor', () => {
   const due = builder.createRecord('due', { amount_paise: 30_000_00 });
   createBill(50_000_00);

@@ -1,11 +1,15 @@
 // Links an on-account expense to a vendor payment, recording any shortfall as a new payment.
 
 import pick from 'lodash/pick';
-import sortBy from 'lodash/sortBy';
 import * as v from 'valibot';
 import { SPENDING_FIELD_NAMES } from '../fieldSchemas';
 import { OperationRejection } from '../rejection';
-import { allocateToDues, calculateShortfall, listUnreversedPayments } from '../vendorCredit';
+import {
+  allocateToDues,
+  calculateShortfall,
+  findPaymentForBill,
+  listUnreversedPayments,
+} from '../vendorCredit';
 import { paymentSchema } from './payment';
 
 function recordShortfall(draft, expense, shortfallPaise) {
@@ -35,9 +39,5 @@ export function resolvePaymentId(draft, expense, previous, requestedPaymentId) {
 
   const shortfallPaise = calculateShortfall(draft, expense, previous);
   const newPayments = shortfallPaise > 0 ? recordShortfall(draft, expense, shortfallPaise) : [];
-  return (
-    currentPaymentId ??
-    newPayments[0]?.id ??
-    sortBy(payments, ['date', 'created_at', 'id']).at(-1).id
-  );
+  return currentPaymentId ?? newPayments[0]?.id ?? findPaymentForBill(draft, expense).id;
 }

@@ -8,9 +8,15 @@ import { useField } from '../../components/forms/useField';
 import RowCard from '../../components/RowCard';
 import SelectableRow from '../../components/SelectableRow';
 import { formatRupees } from '../../domain/money';
-import { getLinkStatus, hasVendorAccount, isLinkedAmountLowered } from '../../domain/vendorBills';
+import {
+  getLinkStatus,
+  hasVendorAccount,
+  isBillCovered,
+  isLinkedAmountLowered,
+} from '../../domain/vendorBills';
 import { calculateShortfall } from '../../domain/vendorCredit';
 import { useRecords } from '../../hooks/useWorkspace';
+import { joinSentences } from '../../utils/text';
 
 function AnswerRow(rowProps) {
   return (
@@ -59,7 +65,10 @@ export default function VendorAccountField({ amountPaise, expense = null }) {
     <FieldGroup
       label={t('account.question', { name: vendor.name })}
       error={error && t('account.required')}
-      hint={isLowered ? t('account.paymentsStay') : null}
+      hint={joinSentences(
+        isLowered && t('account.paymentsStay'),
+        isBillCovered(records, bill, expense) && t('account.payerOfPayments'),
+      )}
     >
       <RowCard>
         <AnswerRow

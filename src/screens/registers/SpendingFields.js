@@ -8,18 +8,18 @@ import CashNotices from '../money/forms/CashNotices';
 import PayerFields from '../money/forms/PayerFields';
 import RecordField from '../shared/RecordField';
 
-/** `buildPreview` is that of CashNotices; `children` are further chips. */
-export default function SpendingFields({ buildPreview, pendingAttachments, children }) {
+/** `buildPreview` is that of CashNotices; `children` are further chips. See `isBillCovered` for `isCovered`. */
+export default function SpendingFields({ buildPreview, pendingAttachments, isCovered, children }) {
   return (
     <>
       <ChipRow>
         <DateField isChip />
-        <ModeField isChip />
+        {!isCovered && <ModeField isChip />}
         {children}
-        <RecordField entity="event" isChip isOptional />
+        {!isCovered && <RecordField entity="event" isChip isOptional />}
       </ChipRow>
       <CashNotices buildPreview={buildPreview} />
-      <PayerFields />
+      {!isCovered && <PayerFields />}
       <AttachmentField pendingAttachments={pendingAttachments} />
     </>
   );

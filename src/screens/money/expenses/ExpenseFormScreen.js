@@ -9,6 +9,7 @@ import HeroAmountField from '../../../components/forms/HeroAmountField';
 import ModeField from '../../../components/forms/ModeField';
 import TextField from '../../../components/forms/TextField';
 import { useWorkspaceStore } from '../../../contexts/WorkspaceContext';
+import { isBillCovered } from '../../../domain/vendorBills';
 import { useRecords } from '../../../hooks/useWorkspace';
 import { getRecordName } from '../../../utils/recordSummary';
 import AttachmentField from '../../attachments/AttachmentField';
@@ -32,8 +33,22 @@ function DescriptionField({ records }) {
   );
 }
 
-function AccountField({ expense }) {
-  return <VendorAccountField amountPaise={useWatch({ name: 'amount_paise' })} expense={expense} />;
+// A covered bill records no payment, so a mode, event or payer would change no total.
+function PaymentFields({ records, expense, onVendorPicked }) {
+  const values = useWatch();
+  const isCovered = isBillCovered(records, values, expense);
+  return (
+    <>
+      <ChipRow>
+        <DateField isChip />
+        {!isCovered && <ModeField isChip />}
+        {!isCovered && <RecordField entity="event" isChip isOptional />}
+        <RecordField entity="vendor" isChip isOptional onPicked={onVendorPicked} />
+      </ChipRow>
+      <VendorAccountField amountPaise={values.amount_paise} expense={expense} />
+      {!isCovered && <PayerFields />}
+    </>
+  );
 }
 
 /**
@@ -64,14 +79,7 @@ export default function ExpenseFormScreen({ record: expense, params }) {
       <CategoryGridField records={records} />
       <CategoryBudgetHint records={records} buildPreview={buildPreview} />
       <DescriptionField records={records} />
-      <ChipRow>
-        <DateField isChip />
-        <ModeField isChip />
-        <RecordField entity="event" isChip isOptional />
-        <RecordField entity="vendor" isChip isOptional onPicked={handleVendorPicked} />
-      </ChipRow>
-      <AccountField expense={expense} />
-      <PayerFields />
+      <PaymentFields records={records} expense={expense} onVendorPicked={handleVendorPicked} />
       <AttachmentField pendingAttachments={pendingAttachments} />
     </FormScreen>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import FormScreen from '../../../components/forms/FormScreen';
 import { calculateGoldPayable, calculateGoldTotal, readGoldBill } from '../../../domain/gold';
+import { isBillCovered } from '../../../domain/vendorBills';
 import { useRecords } from '../../../hooks/useWorkspace';
 import VendorAccountField from '../../money/VendorAccountField';
 import RecordField from '../../shared/RecordField';
@@ -17,9 +18,12 @@ import { useGoldForm } from './useGoldForm';
 /** `record` is the purchase to edit, or null. */
 export default function GoldFormScreen({ record }) {
   const { t } = useTranslation('gold');
-  const { form, expense, spendingProps } = useGoldForm(useRecords(), record);
+  const records = useRecords();
+  const { form, expense, spendingProps } = useGoldForm(records, record);
   const values = useWatch({ control: form.control });
   const bill = readGoldBill(values);
+  const payablePaise = bill && calculateGoldPayable(bill);
+  const isCovered = isBillCovered(records, { ...values, amount_paise: payablePaise }, expense);
 
   return (
     <FormScreen
@@ -39,10 +43,10 @@ export default function GoldFormScreen({ record }) {
       <GoldItemFields />
       <GoldAdjustmentFields totalPaise={bill ? calculateGoldTotal(bill) : 0} />
       {bill && <GoldBill bill={bill} />}
-      <VendorAccountField amountPaise={bill && calculateGoldPayable(bill)} expense={expense} />
+      <VendorAccountField amountPaise={payablePaise} expense={expense} />
       {/* A chip cannot show an error, so a missing category is a full field. */}
       {!values.category_id && <RecordField entity="category" />}
-      <SpendingFields {...spendingProps}>
+      <SpendingFields {...spendingProps} isCovered={isCovered}>
         {values.category_id && <RecordField entity="category" isChip />}
       </SpendingFields>
     </FormScreen>

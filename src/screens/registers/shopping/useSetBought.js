@@ -29,11 +29,13 @@ export function useSetBought() {
 
   return useCallback(
     async ({ id, name, expense_id }, isBought) => {
+      const expense = store.getState().records.getRecord('expense', expense_id);
       if (isBought) {
-        navigation.navigate('ShoppingPurchaseForm', { id });
+        // Only the expense form says what a new amount does to the vendor's payments.
+        if (expense?.payment_id) navigation.navigate('ExpenseForm', { id: expense.id });
+        else navigation.navigate('ShoppingPurchaseForm', { id });
         return;
       }
-      const expense = store.getState().records.getRecord('expense', expense_id);
       const isConfirmed =
         !expense ||
         (await askConfirmation({
