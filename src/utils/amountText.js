@@ -1,6 +1,8 @@
 // The text of an amount field: grouping as the user types, and the amount in words.
 
 import capitalize from 'lodash/capitalize';
+import takeRightWhile from 'lodash/takeRightWhile';
+import takeWhile from 'lodash/takeWhile';
 import { ToWords as EnglishWords } from 'to-words/en-IN';
 import { ToWords as HindiWords } from 'to-words/hi-IN';
 import {
@@ -27,12 +29,23 @@ export function replaceTypedSeparator(previousText, nextText, decimalSeparator) 
   return nextText === previousText + decimalSeparator ? `${previousText}.` : nextText;
 }
 
+// Separators are ignored, since a fast typist's next key can arrive before they have moved.
+function countInsertedCharacters(previousText, nextText) {
+  const [previous, next] = [previousText, nextText].map((text) => [...text.replace(/[₹,]/g, '')]);
+  const prefixLength = takeWhile(next, (character, index) => character === previous[index]).length;
+  const suffixLength = takeRightWhile(
+    next,
+    (character, index) => character === previous.at(index - next.length),
+  ).length;
+  return next.length - Math.min(prefixLength + suffixLength, previous.length);
+}
+
 /**
  * Returns the text to show after an edit. A keystroke moves the separators, so they are regrouped;
  * pasted text keeps its own, so that an ambiguous "12,50" is refused instead of reinterpreted.
  */
 export function regroupAmountText(previousText, nextText) {
-  if (nextText.length > previousText.length + 1) {
+  if (countInsertedCharacters(previousText, nextText) > 1) {
     const paise = parseRupees(nextText);
     return paise === null || /\.\d?$/.test(nextText) ? nextText : formatRupees(paise);
   }

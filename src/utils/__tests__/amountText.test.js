@@ -23,9 +23,20 @@ test('deleting the last digit regroups the rest', () => {
   expect(regroupAmountText('₹1,50,000', '₹1,50,00')).toBe('₹15,000');
 });
 
-test('a pasted amount with an ambiguous comma is not reinterpreted', () => {
-  expect(readAmountText(regroupAmountText('', '12,50'))).toBeNaN();
+test('a digit typed in the middle regroups the rest', () => {
+  expect(regroupAmountText('₹15,000', '₹125,000')).toBe('₹1,25,000');
 });
+
+test('a digit typed before the last regrouping has shown is still a keystroke', () => {
+  expect(regroupAmountText('₹12,345', '₹1,23456')).toBe('₹1,23,456');
+});
+
+test.each(['', '₹50,000'])(
+  'an ambiguous comma pasted over "%s" is not reinterpreted',
+  (previousText) => {
+    expect(readAmountText(regroupAmountText(previousText, '12,50'))).toBeNaN();
+  },
+);
 
 test.each([
   [',', '₹12.'],
