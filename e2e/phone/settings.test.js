@@ -41,6 +41,16 @@ test('the dark theme applies at once', async () => {
   expect(await screen.findByText('Theme')).toHaveStyle({ color: DARK_THEME.colors.text });
 });
 
+test('the chosen theme also applies to the keyboard and system dialogs', async () => {
+  const { setNativeTheme } = await openSettings({
+    ...createFakeServices(),
+    setNativeTheme: jest.fn(),
+  });
+  await selectOption('Theme', 'Dark');
+
+  expect(setNativeTheme).toHaveBeenLastCalledWith('dark');
+});
+
 test('a setting that cannot be stored keeps its value', async () => {
   const services = await openSettings();
   services.keyValueStorage.writeError = new Error('ENOSPC');

@@ -11,7 +11,7 @@ import { useServices, useStores } from './AppContext';
 
 /** Both settings follow the device until the user chooses. */
 export default function AppearanceProvider({ children }) {
-  const { getDeviceLanguage } = useServices();
+  const { getDeviceLanguage, setNativeTheme } = useServices();
   const { settingsStore } = useStores();
   const theme = useStore(settingsStore, (state) => state.settings.theme);
   const language = useStore(settingsStore, (state) => state.settings.language);
@@ -21,6 +21,11 @@ export default function AppearanceProvider({ children }) {
   useLayoutEffect(() => {
     i18n.changeLanguage(resolveLanguage(language ?? getDeviceLanguage()));
   }, [language, getDeviceLanguage]);
+
+  // The iOS keyboard and Android's date dialog follow the native theme.
+  useLayoutEffect(() => {
+    setNativeTheme?.(theme);
+  }, [theme, setNativeTheme]);
 
   return (
     <I18nextProvider i18n={i18n}>

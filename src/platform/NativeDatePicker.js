@@ -38,6 +38,7 @@ function AndroidDatePicker({ mode, value, onClose }) {
       maximumDate={getMaximumDate(mode)}
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}
+      onError={handleDismiss}
     />
   );
 }

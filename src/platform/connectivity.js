@@ -1,6 +1,7 @@
 // Reports when the phone's network changes or the app returns to the foreground.
 
 import { addNetworkStateListener } from 'expo-network';
+import isEqual from 'lodash/isEqual';
 import { AppState } from 'react-native';
 
 export const connectivity = {
@@ -9,8 +10,15 @@ export const connectivity = {
    * not a guarantee: network events are not delivered while the app is suspended.
    */
   subscribe(listener) {
+    let lastNetworkState = null;
+    // Android also sends an event, with the same state, when the signal strength changes.
+    function handleNetworkState(networkState) {
+      if (isEqual(networkState, lastNetworkState)) return;
+      lastNetworkState = networkState;
+      listener(networkState.isConnected !== false);
+    }
     const subscriptions = [
-      addNetworkStateListener(({ isConnected }) => listener(isConnected !== false)),
+      addNetworkStateListener(handleNetworkState),
       AppState.addEventListener('change', (appState) => {
         if (appState === 'active') listener(true);
       }),

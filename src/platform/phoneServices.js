@@ -6,7 +6,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { createCloudServices } from './cloudServices';
 import { createFileServices } from './fileServices';
 import { createLockServices } from './lockServices';
@@ -24,6 +24,8 @@ export function createPhoneServices() {
     getDeviceLanguage: () => getLocales()[0].languageCode,
     // A phone without a vibration motor rejects; the toast still confirms the save.
     playSuccessHaptic: () => impactAsync(ImpactFeedbackStyle.Light).catch(() => {}),
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     copyText: (text) => setStringAsync(text),
     openUrl: (url) => Linking.openURL(url),
     openSystemSettings: () => Linking.openSettings(),

@@ -27,6 +27,12 @@ test.each([
   expect(listener.mock.calls).toEqual([[expected]]);
 });
 
+test('a repeated network state is not reported, and a change of network is', () => {
+  const [handleNetworkState] = addNetworkStateListener.mock.lastCall;
+  for (const type of ['WIFI', 'WIFI', 'CELLULAR']) handleNetworkState({ type, isConnected: true });
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
 test('of the app states, only a return to the foreground is reported', () => {
   const [, handleAppState] = AppState.addEventListener.mock.lastCall;
   for (const appState of ['inactive', 'background', 'active']) handleAppState(appState);
