@@ -29,7 +29,15 @@ module.exports = {
   primaryColor: PRIMARY_COLOR,
   icon: './assets/icon.png',
   locales: { hi: './assets/locales/hi.json' },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // The share sheet's "Save Image" terminates an app that lacks this key.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription:
+        'Toran saves a receipt to your photos when you choose Save Image.',
+    },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
@@ -42,6 +50,7 @@ module.exports = {
   },
   plugins: [
     './plugins/withAsyncStorageSize',
+    './plugins/withIosSourceMap',
     './plugins/withoutPushEntitlement',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',

@@ -63,6 +63,8 @@ test('iOS explains the camera, photo library and Face ID, and asks for nothing e
   expect(Object.fromEntries(usageEntries)).toEqual({
     NSCameraUsageDescription: 'Toran uses the camera to photograph your receipts and contracts.',
     NSPhotoLibraryUsageDescription: 'Toran attaches the photos that you choose as receipts.',
+    NSPhotoLibraryAddUsageDescription:
+      'Toran saves a receipt to your photos when you choose Save Image.',
     NSFaceIDUsageDescription: 'Toran uses Face ID to unlock the app.',
     // expo-dev-client strips this key from a release build.
     NSLocalNetworkUsageDescription: expect.stringMatching(/^Expo Dev Launcher/),
