@@ -2,8 +2,12 @@
 
 import { screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
+import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { buildReverseChange } from '../../src/domain/operations';
+import { calculateTotals } from '../../src/domain/totals';
 import { pressButton } from '../support/phoneDriver';
 import { launchFamilyApp, queueOfflineExpense } from './support/familyApp';
+import { startDevice, waitUntil } from './support/TestDevice';
 import { createFamily, expirePlan, readRecords, setPlanExpiry } from './support/workspaces';
 
 async function queueExpenseBeforeLapse() {
@@ -16,8 +20,12 @@ async function queueExpenseBeforeLapse() {
   return family.workspaceId;
 }
 
+function renewPlan(workspaceId) {
+  return setPlanExpiry(workspaceId, moment().add(1, 'year').toISOString());
+}
+
 async function renewAndOpenNotSaved(workspaceId) {
-  await setPlanExpiry(workspaceId, moment().add(1, 'year').toISOString());
+  await renewPlan(workspaceId);
   await screen.findByText('1 entry was not saved');
   await pressButton('Review');
 }
@@ -56,4 +64,26 @@ test('a dismissed entry leaves the list and is never stored', async () => {
 
   expect(await screen.findByText('Nothing was refused')).toBeOnTheScreen();
   expect(await listStoredExpenses(workspaceId)).toEqual([]);
+});
+
+test('a refused cash payment and its correction count once when both are sent again', async () => {
+  const wedding = createWeddingBuilder();
+  wedding.createRecord('vendor');
+  const family = await createFamily({ wedding, roles: [] });
+  const device = await startDevice(family, family.admin);
+  await device.goOffline();
+  const payment = await device.createRecord('payment', { amount_paise: 1_00_000_00, mode: 'cash' });
+  const cashEntry = { entity: 'cash_entry', id: payment.cash_entry_id };
+  await device.submitChange(buildReverseChange(cashEntry, 'Extra zero'));
+  await device.createRecord('payment', { amount_paise: 10_000_00, mode: 'cash' });
+  await expirePlan(family.workspaceId);
+  await device.goOnline();
+  await renewPlan(family.workspaceId);
+  await waitUntil(() => Date.parse(device.workspace.access.planExpiresAt) > Date.now());
+
+  for (const { id } of device.workspace.rejectedOperations)
+    await device.workspace.resendOperation(id);
+  await device.waitForSyncState('synced');
+
+  expect(calculateTotals(await readRecords(family.workspaceId)).actualSpendPaise).toBe(10_000_00);
 });

@@ -1,7 +1,9 @@
 // Two phones change the same record while neither can see the other.
 
+import { randomUUID } from 'node:crypto';
 import { createWeddingBuilder } from '../../../dev/weddingBuilder';
 import { buildDeleteChange, buildReverseChange } from '../../../src/domain/operations';
+import { buildPaymentOperation } from '../../../src/domain/paymentOperation';
 import { startFamilyDevices } from '../support/familyDevices';
 import { stopDevices, waitForConvergence, waitUntil } from '../support/TestDevice';
 
@@ -69,6 +71,42 @@ describe.each([
 
     for (const { workspace } of [admin, editor])
       expect(workspace.records.listAll('expense')).toMatchObject([{ amount_paise: 78_000_00 }]);
+  });
+
+  test('a bill that is linked to its cheque and renamed counts once', async () => {
+    const vendor = await startWithRecord('vendor');
+    const values = { vendor_id: vendor.id, amount_paise: 50_000_00, mode: 'cheque' };
+    const bill = await admin.createRecord('expense', values);
+    await waitForConvergence([admin, editor]);
+    const cheque = { ...values, date: bill.date };
+    await changeOffline(
+      ({ workspace }) =>
+        workspace.submitOperation(
+          buildPaymentOperation(workspace.records, randomUUID(), cheque, {
+            linkedExpenses: [bill],
+          }),
+        ),
+      (device) => device.updateRecord(bill, { description: 'Stage' }),
+      getReconnectOrder(),
+    );
+
+    for (const device of [admin, editor]) {
+      expect(device.totals.actualSpendPaise).toBe(50_000_00);
+      expect(device.getCurrentVersion(bill).description).toBe('Stage');
+    }
+  });
+
+  test('a shopping item that is bought and renamed keeps its expense', async () => {
+    const item = await startWithRecord('shopping_item');
+    await changeOffline(
+      (device) => device.updateRecord(item, { bought: true, actual_paise: 16_000_00 }),
+      (device) => device.updateRecord(item, { name: 'Silk suits' }),
+      getReconnectOrder(),
+    );
+
+    const expected = [{ amount_paise: 16_000_00, description: 'Silk suits' }];
+    for (const { workspace } of [admin, editor])
+      expect(workspace.records.listActive('expense')).toMatchObject(expected);
   });
 });
 

@@ -1,0 +1,71 @@
+// Another phone changes a record while its form is open in the rendered app.
+
+import { waitFor } from '@testing-library/react-native';
+import { createWeddingBuilder } from '../../dev/weddingBuilder';
+import { openFromMore } from '../support/appFlows';
+import { pressButton, pressTab, runAndSettle, typeText } from '../support/phoneDriver';
+import { launchFamilyApp } from './support/familyApp';
+import { startDevice } from './support/TestDevice';
+import { createFamily, readRecords } from './support/workspaces';
+
+let wedding, family, phone, otherDevice;
+beforeEach(() => {
+  wedding = createWeddingBuilder();
+});
+
+async function startTwoPhones() {
+  family = await createFamily({ wedding, roles: ['editor'] });
+  otherDevice = await startDevice(family, family.admin);
+  phone = await launchFamilyApp(family, family.editor);
+}
+
+// Resolves once the rendered phone has stored the other phone's update.
+async function receiveUpdate(record, values) {
+  const setItem = jest.spyOn(phone.services.keyValueStorage, 'setItem');
+  await otherDevice.updateRecord(record, values);
+  await waitFor(() =>
+    expect(setItem).toHaveBeenCalledWith(expect.any(String), expect.stringContaining(record.id)),
+  );
+  await runAndSettle(() => {});
+}
+
+function waitForStoredExpense(expected) {
+  return waitFor(async () =>
+    expect((await readRecords(family.workspaceId)).listActive('expense')).toMatchObject([expected]),
+  );
+}
+
+function createBill(entity, values) {
+  const vendor_id = wedding.createRecord('vendor').id;
+  return wedding.createRecord(entity, { ...values, vendor_id, is_on_account: true });
+}
+
+test("the expense form keeps a bill's new amount", async () => {
+  const bill = createBill('expense', { description: 'Stag', amount_paise: 50_000_00 });
+  await startTwoPhones();
+  await pressTab('Money');
+  await pressTab('Expenses');
+  await pressButton('Stag');
+  await pressButton('Edit');
+  await receiveUpdate(bill, { amount_paise: 40_000_00 });
+
+  await typeText('Description', 'Stage');
+  await pressButton('Save expense');
+
+  await waitForStoredExpense({ description: 'Stage', amount_paise: 40_000_00 });
+});
+
+test("the item form keeps an item's purchase", async () => {
+  const item = wedding.createRecord('shopping_item', { name: 'Suits' });
+  await startTwoPhones();
+  await openFromMore('Shopping');
+  await pressButton('Trousseau');
+  await pressButton('Suits');
+  await pressButton('Edit');
+  await receiveUpdate(item, { bought: true, actual_paise: 16_000_00 });
+
+  await typeText('Item', 'Silk suits');
+  await pressButton('Save item');
+
+  await waitForStoredExpense({ description: 'Silk suits', amount_paise: 16_000_00 });
+});
