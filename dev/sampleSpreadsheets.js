@@ -19,11 +19,17 @@ export function buildCsvFile(content, name = 'Wedding kharcha.csv') {
   return { name, mime: 'text/csv', bytes: strToU8(text) };
 }
 
-/** Returns `{ name, mime, bytes }` of a workbook. A cell is a value or a SheetJS cell object. */
+/**
+ * Returns `{ name, mime, bytes }` of a workbook. A cell is a value or a SheetJS cell object. A sheet
+ * is its rows, or `{ rows, mergedRanges }` with ranges such as 'A2:A4'.
+ */
 export function buildWorkbookFile(rowsBySheetName, name = 'Wedding accounts.xlsx') {
   const workbook = utils.book_new();
-  for (const [sheetName, rows] of Object.entries(rowsBySheetName))
-    utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), sheetName);
+  for (const [sheetName, content] of Object.entries(rowsBySheetName)) {
+    const { rows = content, mergedRanges = [] } = content;
+    const sheet = { ...utils.aoa_to_sheet(rows), '!merges': mergedRanges.map(utils.decode_range) };
+    utils.book_append_sheet(workbook, sheet, sheetName);
+  }
   const buffer = write(workbook, { type: 'array', bookSST: true, compression: true });
   return { name, mime: 'application/octet-stream', bytes: new Uint8Array(buffer) };
 }

@@ -92,6 +92,24 @@ test("a bank statement's debits are previewed once a category is chosen", async 
   expect(await screen.findByLabelText('Total: ₹640')).toBeOnTheScreen();
 });
 
+test('an ATM withdrawal starts unticked with its reason', async () => {
+  await launchWithFile(buildCsvFile(`Date,Narration,Debit\n${DATE},ATM CASH WDL,30000`));
+  await pressButton('Preview rows');
+  await pressRadio('Other');
+
+  expect(await screen.findByText(/^Cash taken out, not spent/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'No rows ticked' })).toBeDisabled();
+});
+
+test('a vendor listed once per instalment is previewed once', async () => {
+  const rows = ['Sur Band,Music,80000,15000', 'Sur Band,Music,80000,25000'];
+  await launchWithFile(buildCsvFile(['Vendor,Category,Total,Paid', ...rows].join('\n')), 'Vendors');
+  await pressButton('Preview rows');
+
+  expect(await screen.findByLabelText('Contracts: ₹80,000')).toBeOnTheScreen();
+  expect(screen.getByText(/₹40,000 in 2 payments/)).toBeOnTheScreen();
+});
+
 test("a workbook's chosen sheet gives vendors with their advances", async () => {
   const header = ['Vendor', 'Category', 'Contract', 'Advance'];
   const file = buildWorkbookFile({

@@ -6,12 +6,14 @@ import AmountText from '../../components/AmountText';
 import Badge from '../../components/Badge';
 import SelectableRow from '../../components/SelectableRow';
 import { formatRupees } from '../../domain/money';
+import { listEntryLinks } from '../../services/import/importPreview';
 import { formatDate } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 import { shortenCell } from './cellSummary';
 
-function describeImportEntry(t, kind, { date, links, ...entry }) {
-  const linkNames = Object.values(links).map((link) => link?.name);
+function describeImportEntry(t, kind, entry) {
+  const { date, links } = entry;
+  const linkNames = listEntryLinks(entry).map(({ name }) => name);
   if (kind === 'gift')
     return joinDetails(entry.description, entry.relation, ...linkNames, formatDate(date));
   if (kind === 'expense') {
@@ -22,11 +24,14 @@ function describeImportEntry(t, kind, { date, links, ...entry }) {
       joinDetails(refundNote, t(`common:modes.${entry.mode}`), payer?.name, vendor?.name),
     ].join('\n');
   }
-  const { advancePaise, due } = entry;
+  const { advancePaise, payments, dues } = entry;
+  const paidValues = { amount: formatRupees(advancePaise), paymentCount: payments.length };
   return joinDetails(
     ...linkNames,
-    advancePaise > 0 && t('preview.advance', { amount: formatRupees(advancePaise) }),
-    due && t('preview.due', { amount: formatRupees(due.paise), date: formatDate(due.date) }),
+    advancePaise > 0 && t(payments.length > 1 ? 'preview.payments' : 'preview.advance', paidValues),
+    ...dues.map((due) =>
+      t('preview.due', { amount: formatRupees(due.paise), date: formatDate(due.date) }),
+    ),
   );
 }
 

@@ -13,6 +13,8 @@ const EXPECTED_SKIP_ICONS = {
   header: 'format-title',
   empty: 'minus',
   total: 'sigma',
+  summary: 'sigma',
+  instalment: 'call-merge',
   amountOnly: 'sigma',
   credit: 'bank-transfer-in',
 };

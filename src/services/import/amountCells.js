@@ -2,10 +2,9 @@
 
 import { parseRupees } from '../../domain/money';
 import { createPhraseMatcher } from './cellText';
+import { parseDirection } from './directionCells';
 
 const MAX_CELL_LENGTH = 64;
-const DEBIT_MARK = /^(d|dr|db|debit|debited|withdrawal|नामे|निकासी)\.?$/i;
-const CREDIT_MARK = /^(c|cr|credit|credited|deposit|income|जमा)\.?$/i;
 const MARKED_AMOUNT = /^(.*\d)\s*\(?(dr|cr)\.?\)?$/i;
 const NEGATIVE_AMOUNT = /^(?:₹\s*)?\((.+)\)$|^(.*\d)-$/;
 const ENDS_WITHOUT_UNIT = /\d$/;
@@ -20,12 +19,6 @@ export const findHeaderUnit = createPhraseMatcher({
   lakh: 'lakh, lakhs, lac, lacs, l, लाख',
   crore: 'crore, crores, in cr, करोड़',
 });
-
-/** Returns 'debit' or 'credit' for a cell such as "DR", otherwise null. */
-export function parseDirection(cell) {
-  if (DEBIT_MARK.test(cell)) return 'debit';
-  return CREDIT_MARK.test(cell) ? 'credit' : null;
-}
 
 function roundToPaise(number, unit) {
   const exactPaise = Math.abs(number) * (UNIT_FACTORS[unit] ?? 1) * 100;

@@ -3,8 +3,8 @@
 import memoize from 'lodash/memoize';
 import { addDays, getLatestAllowedDate } from '../../domain/dates';
 import { MAX_AMOUNT_PAISE, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
-import { findHeaderUnit, parseAmountCell, parseDirection } from './amountCells';
-import { createPhraseMatcher } from './cellText';
+import { findHeaderUnit, parseAmountCell } from './amountCells';
+import { hasLostLetters } from './cellText';
 import {
   countUnambiguousDates,
   hasSwappedDateCells,
@@ -12,18 +12,13 @@ import {
   restoreTypedDate,
   splitDateCell,
 } from './dateCells';
+import { findMode, parseDirection } from './directionCells';
+import { parseGiftText } from './giftText';
+import { parseStatus } from './statusCells';
 
 const MAX_AGE_DAY_COUNT = 3653;
 // A date with no year falls in the twelve months that start this many days before today.
 const YEARLESS_LOOKBACK_DAY_COUNTS = { past: 304, upcoming: 61 };
-
-const findMode = createPhraseMatcher({
-  upi: 'upi, gpay, g pay, google pay, phonepe, phone pe, paytm, bhim, यूपीआई',
-  cheque: 'cheque, check, chq, dd, चेक',
-  card: 'card, pos, visa, rupay, कार्ड',
-  bank: 'bank, neft, rtgs, imps, transfer, netbanking, net banking, बैंक',
-  cash: 'cash, nakad, नकद, नगद, कैश',
-});
 
 function createTextReader(maxLength) {
   function readCell(cell) {
@@ -33,9 +28,15 @@ function createTextReader(maxLength) {
   return { readCell };
 }
 
-function createAmountReader({ field, header, cells }, { isStatement }) {
+function isGiftText(cell) {
+  if (typeof cell !== 'string' || cell.length > MAX_NAME_LENGTH) return false;
+  return !/[\d०-९#=?]/.test(cell) || parseGiftText(cell).cashPaise !== null;
+}
+
+function createAmountReader({ field, header, cells }, { isStatement, sheetUnit }) {
+  const headerUnit = findHeaderUnit(header);
   const options = {
-    unit: findHeaderUnit(header),
+    unit: headerUnit ?? sheetUnit?.unit,
     isStatement: isStatement || cells.some((cell) => /dr\W{0,2}$/i.test(cell)),
   };
   function readCell(cell) {
@@ -44,11 +45,12 @@ function createAmountReader({ field, header, cells }, { isStatement }) {
       return Math.abs(amount.paise) > MAX_AMOUNT_PAISE
         ? { code: 'amountTooLarge' }
         : { value: amount };
-    const isDescription =
-      field.allowsText && !/[\d०-९#=?]/.test(cell) && cell.length <= MAX_NAME_LENGTH;
-    return isDescription ? { value: { paise: 0, text: cell } } : { code: 'invalidAmount' };
+    if (field.allowsText && isGiftText(cell)) return { value: { paise: 0, text: cell } };
+    return { code: hasLostLetters(cell) ? 'lostLetters' : 'invalidAmount' };
   }
-  return { readCell, notices: options.unit ? [{ code: `unit.${options.unit}`, header }] : [] };
+  if (!options.unit) return { readCell };
+  const notice = { code: `unit.${options.unit}`, header: headerUnit ? header : sheetUnit.label };
+  return { readCell, notices: [notice] };
 }
 
 function createDateReader({ field, cells }, { today, isMonthFirst: chosenOrder }) {
@@ -67,7 +69,7 @@ function createDateReader({ field, cells }, { today, isMonthFirst: chosenOrder }
 
   function readCell(cell) {
     const value = resolveDate(partsByCell.get(cell), options);
-    if (value === null) return { code: 'invalidDate' };
+    if (value === null) return { code: hasLostLetters(cell) ? 'lostLetters' : 'invalidDate' };
     if (value < earliestDate) return { code: 'dateTooOld' };
     return value > latestDate ? { code: 'dateTooFar' } : { value };
   }
@@ -97,13 +99,16 @@ const READER_FACTORIES = {
   date: createDateReader,
   mode: () => ({ readCell: (cell) => ({ value: findMode(cell) }) }),
   direction: () => ({ readCell: (cell) => ({ value: parseDirection(cell) }) }),
+  status: () => ({
+    readCell: (cell) => ({ value: { state: parseStatus(cell), text: String(cell) } }),
+  }),
 };
 
 /**
  * Returns `readCell(cell)` for `column`, and `notices` of the assumptions that it makes.
  *
  * @param column `{ field, header, cells }`, where `cells` are those of the entry rows.
- * @param options `{ today, isStatement, isMonthFirst }`; a null `isMonthFirst` is inferred.
+ * @param options `{ today, isStatement, isMonthFirst, sheetUnit }`; a null `isMonthFirst` is inferred.
  */
 export function createCellReader(column, options) {
   const { readCell, notices = [] } = READER_FACTORIES[column.field.type](column, options);

@@ -3,6 +3,7 @@
 import { normalizeText } from '../../utils/text';
 
 const PUNCTUATION = /[\s!-/:-@[-`{-~₹–—‘’“”·।\u200b-\u200f\ufeff]+/g;
+const LOST_WORD = /(^|[\s(/-])\?{2,}($|[\s),./-])|^-?\?\s?\d/;
 const PLACEHOLDER = /^([-–—]*|nil|null|none|n\.?\/?a\.?|(₹|rs\.?)\s*-)$/i;
 
 /** Returns the words of `cell` without case, accents or punctuation: "Amt. (Rs)" gives "amt rs". */
@@ -15,6 +16,11 @@ export function isBlankCell(cell) {
   return cell === undefined || (typeof cell === 'string' && PLACEHOLDER.test(cell));
 }
 
+/** Returns whether `cell` has the "?" that a non-Unicode CSV leaves for each Hindi letter and ₹. */
+export function hasLostLetters(cell) {
+  return typeof cell === 'string' && LOST_WORD.test(cell);
+}
+
 /** Splits a comma-separated list of phrases into match keys. */
 export function splitPhrases(phrases) {
   return phrases.split(',').map(toMatchKey);
@@ -23,6 +29,18 @@ export function splitPhrases(phrases) {
 /** Returns whether the match key `key` holds `phrase` as whole words. */
 export function includesPhrase(key, phrase) {
   return ` ${key} `.includes(` ${phrase} `);
+}
+
+/** Returns `findValue(cell)`: the key of `phrasesByValue` with a phrase equal to `cell`, or null. */
+export function createCellMatcher(phrasesByValue) {
+  const valuesByPhrase = new Map(
+    Object.entries(phrasesByValue).flatMap(([value, phrases]) =>
+      splitPhrases(phrases).map((phrase) => [phrase, value]),
+    ),
+  );
+  return function findValue(cell) {
+    return valuesByPhrase.get(toMatchKey(cell)) ?? null;
+  };
 }
 
 /** Returns `findValue(cell)`: the first key of `phrasesByValue` with a phrase in `cell`, or null. */

@@ -3,16 +3,21 @@
 import maxBy from 'lodash/maxBy';
 import orderBy from 'lodash/orderBy';
 import times from 'lodash/times';
-import { parseAmountCell, parseDirection } from './amountCells';
+import { parseAmountCell } from './amountCells';
 import { isBlankCell } from './cellText';
 import { splitDateCell } from './dateCells';
+import { isCardColumn, isDirectionColumn } from './directionColumns';
 import { EXACT_MATCH_SCORE, isKnownHeader, scoreHeader, toHeaderKey } from './headerNames';
 import { FIELDS_BY_KIND } from './importFields';
 import { MAX_HEADER_SEARCH_ROW_COUNT } from './importLimits';
+import { selectPaidColumns } from './paidColumns';
 import { isDividerRow } from './rowStructure';
+import { isFlagCell } from './statusCells';
 
 export const NO_HEADER_INDEX = -1;
 const SAMPLE_ROW_COUNT = 50;
+// Above any partial header match, and below any exact one.
+const CARD_COLUMN_SCORE = EXACT_MATCH_SCORE - 1;
 
 function getColumnLetter(index) {
   const letter = (10 + (index % 26)).toString(36).toUpperCase();
@@ -42,15 +47,17 @@ function matchesContent({ type }, { samples }) {
   return type === 'amount' ? samples.some(isAmount) : !samples.every(isAmount);
 }
 
-// Banks head this column "Type" or nothing at all, so its values identify it.
-function isDirectionColumn({ samples }) {
-  const marks = samples.filter((cell) => parseDirection(cell) !== null);
-  return marks.length > samples.length / 2;
+// "Paid" can head amounts, or ones and zeros that mean yes and no.
+function isPaidFlagColumn({ samples }, headerKey) {
+  const hasNonZero = samples.some((cell) => String(cell) !== '0');
+  return headerKey === 'paid' && hasNonZero && samples.every(isFlagCell);
 }
 
 function scoreColumn(field, column, headerKey) {
   if (field.type === 'direction' && isDirectionColumn(column)) return Infinity;
+  if (isPaidFlagColumn(column, headerKey)) return field.type === 'status' ? EXACT_MATCH_SCORE : 0;
   const score = scoreHeader(headerKey, field);
+  if (field.type === 'mode' && isCardColumn(column)) return Math.max(score, CARD_COLUMN_SCORE);
   if (score === 0 || matchesContent(field, column)) return score;
   // An exact header stays a last resort, so that its unreadable cells are reported.
   return score >= EXACT_MATCH_SCORE ? 1 : 0;
@@ -75,7 +82,9 @@ function mapColumns(kind, columns) {
 
 /** Returns the suggested column index of each field that has one. */
 export function suggestMapping(kind, sheet, headerIndex) {
-  return mapColumns(kind, listColumns(sheet, headerIndex));
+  const columns = listColumns(sheet, headerIndex);
+  const mapping = mapColumns(kind, columns);
+  return kind === 'expense' ? selectPaidColumns(mapping, columns) : mapping;
 }
 
 function countHeaderFields(kind, cells) {

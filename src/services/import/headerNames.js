@@ -5,6 +5,8 @@ import { FIELDS_BY_KIND } from './importFields';
 
 export const EXACT_MATCH_SCORE = 1000;
 const MAX_HEADER_LENGTH = 60;
+// "Advance %" holds percentages, but "Advance (25%)" holds rupees.
+const PERCENT_SIGN = /(^|[^\d\s])\s*%/;
 const CURRENCY_SUFFIX = / (in )?(rs|inr|rupees|रु|रुपये)$/;
 
 const KNOWN_HEADERS = new Set(
@@ -18,13 +20,17 @@ const findQualifier = createPhraseMatcher({
   otherFigure: `balance, bal, budget, budgeted, estimate, estimated, planned, pending, due,
     remaining, gst, tax, discount, refund, बजट, बाकी, बकाया, शेष, अनुमानित`,
   otherCurrency: 'usd, eur, gbp, aed, cad, aud, sgd, dollars, paise',
+  ratio: 'percent, percentage, pct, प्रतिशत',
   identifier: 'id, code, account, branch, count',
 });
 
 /** Returns the match key of a header cell: "PaidAmount (Rs.)" gives "paid amount". */
 export function toHeaderKey(cell) {
   if (typeof cell !== 'string' || cell === '' || cell.length > MAX_HEADER_LENGTH) return '';
-  const spacedText = cell.replace(/([a-z])([A-Z][a-z])/g, '$1 $2').replace(/[$€£]/, ' usd ');
+  const spacedText = cell
+    .replace(/([a-z])([A-Z][a-z])/g, '$1 $2')
+    .replace(/[$€£]/, ' usd ')
+    .replace(PERCENT_SIGN, '$1 percent ');
   return toMatchKey(spacedText.replace('₹', ' rs ')).replace(CURRENCY_SUFFIX, '');
 }
 
@@ -34,10 +40,11 @@ export function isKnownHeader(cell) {
 }
 
 /** Returns 0 for no match, about EXACT_MATCH_SCORE for an exact one, and less for a partial one. */
-export function scoreHeader(headerKey, { headers }) {
+export function scoreHeader(headerKey, { headers, needsExactHeader }) {
   if (headerKey === '') return 0;
   const exactIndex = headers.indexOf(headerKey);
   if (exactIndex >= 0) return EXACT_MATCH_SCORE + headers.length / (headers.length + exactIndex);
+  if (needsExactHeader) return 0;
   const phrases = headers.filter((phrase) => includesPhrase(headerKey, phrase));
   if (phrases.length === 0) return 0;
   const isQualified = findQualifier(headerKey) && !phrases.some(findQualifier);

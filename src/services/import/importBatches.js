@@ -1,18 +1,24 @@
 // Splits an import into ordinary operations. A row is never split, so an interruption leaves it whole.
 
+import maxBy from 'lodash/maxBy';
 import { MAX_CHANGES_PER_OPERATION, MAX_OPERATION_BYTES } from '../../domain/limits';
 import { buildCreateChange, buildOperation } from '../../domain/operations';
 import { splitByLimits } from '../sync/splitByLimits';
 import { listNewLinks } from './importPreview';
 import { RULES_BY_KIND } from './kinds';
 
-// A vendor with its advance and due; or an expense, which can derive two cash entries.
-const MAX_RECORDS_PER_ROW = 3;
-const BATCH_LIMITS = {
-  maxCount: Math.floor(MAX_CHANGES_PER_OPERATION / MAX_RECORDS_PER_ROW),
-  // The remainder is for the operation's id, actor and time.
-  maxBytes: MAX_OPERATION_BYTES - 1024,
-};
+// An expense can derive two cash entries. Only a vendor with several instalments needs more.
+const MIN_RECORDS_PER_ROW = 3;
+
+function getBatchLimits(changeCountPerRow) {
+  return {
+    maxCount: Math.floor(
+      MAX_CHANGES_PER_OPERATION / Math.max(MIN_RECORDS_PER_ROW, changeCountPerRow),
+    ),
+    // The remainder is for the operation's id, actor and time.
+    maxBytes: MAX_OPERATION_BYTES - 1024,
+  };
+}
 
 /**
  * Returns the `{ operation, rowCount }` batches that save `entries`, to be submitted in order. The
@@ -24,19 +30,21 @@ export function buildImportBatches(kind, entries, { records, createId }) {
     buildCreateChange(entity, id, { name, sort: records.getTable(entity).size + index }),
   );
 
+  const getLinkId = (link) => link && (link.id ?? idsByNewLink.get(link));
   const changesPerRow = entries.map((entry) => {
     const linkIds = {};
     for (const [linkName, link] of Object.entries(entry.links))
-      linkIds[`${linkName}_id`] = link && (link.id ?? idsByNewLink.get(link));
-    return RULES_BY_KIND[kind].buildChanges(entry, linkIds, createId);
+      linkIds[`${linkName}_id`] = getLinkId(link);
+    return RULES_BY_KIND[kind].buildChanges(entry, linkIds, { createId, getLinkId });
   });
+  const rowLimits = getBatchLimits(maxBy(changesPerRow, 'length')?.length ?? 1);
 
   return [
-    ...splitByLimits(linkChanges, BATCH_LIMITS).map((changes) => ({
+    ...splitByLimits(linkChanges, getBatchLimits(1)).map((changes) => ({
       operation: buildOperation(...changes),
       rowCount: 0,
     })),
-    ...splitByLimits(changesPerRow, BATCH_LIMITS).map((rowChanges) => ({
+    ...splitByLimits(changesPerRow, rowLimits).map((rowChanges) => ({
       operation: buildOperation(...rowChanges.flat()),
       rowCount: rowChanges.length,
     })),

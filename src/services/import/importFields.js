@@ -4,11 +4,13 @@ import { splitPhrases } from './cellText';
 
 /**
  * @typedef {object} ImportField
- * @property {'name'|'note'|'amount'|'date'|'mode'|'direction'} type How its cells are parsed.
+ * @property {'name'|'note'|'amount'|'date'|'mode'|'direction'|'status'} type How its cells are parsed.
  * @property {string[]} headers Match keys.
  * @property {boolean} [isRequired] The import needs a column for it.
  * @property {boolean} [isUpcoming] A date with no year is taken to be ahead, not past.
  * @property {boolean} [allowsText] Words in this amount column describe a gift.
+ * @property {boolean} [allowsAmount] This text column can hold a gift's amount.
+ * @property {boolean} [needsExactHeader] A header that only contains one of `headers` is no match.
  */
 
 function defineField(type, headers, options) {
@@ -16,6 +18,8 @@ function defineField(type, headers, options) {
 }
 
 const REQUIRED = { isRequired: true };
+const EXACT = { needsExactHeader: true };
+const STATUS_HEADERS = 'status, payment status, transaction status, txn status, स्थिति, स्टेटस';
 const DATE_HEADERS = 'date, dated, dt, tarikh, तारीख, दिनांक, तिथि';
 const AMOUNT_HEADERS = 'amount, amt, rs, inr, rupees, rakam, rashi, रकम, राशि, रुपये, रुपए';
 const VENDOR_HEADERS = 'vendor, vendor name, vendors, supplier, party, shop, वेंडर, दुकान, विक्रेता';
@@ -38,6 +42,7 @@ const mode = defineField(
   'mode, payment mode, payment method, payment type, method, paid via, तरीका, माध्यम',
 );
 const note = defineField('note', NOTE_HEADERS);
+const status = defineField('status', STATUS_HEADERS, EXACT);
 
 /** @type {Record<string, Record<string, ImportField>>} */
 export const FIELDS_BY_KIND = {
@@ -46,8 +51,9 @@ export const FIELDS_BY_KIND = {
       'amount',
       `debit, debit amount, debit amt, debits, withdrawal, withdrawals, withdrawal amt,
        withdrawal amount, dr, dr amount, amount dr, money out, paid out, निकासी, नामे, amount paid,
-       paid amount, actual, actual cost, spent, ${AMOUNT_HEADERS}, total, total amount, total cost,
-       cost, paid, price, expense, expenses, kharcha, खर्च, खर्चा, कीमत, कुल`,
+       paid amount, paid amt, total paid, paid so far, paid, चुकाया, भुगतान, actual, actual cost, spent,
+       ${AMOUNT_HEADERS}, total, total amount, total cost, cost, price, expense, expenses, kharcha,
+       खर्च, खर्चा, कीमत, कुल`,
       REQUIRED,
     ),
     date: defineField(
@@ -72,7 +78,18 @@ export const FIELDS_BY_KIND = {
       `credit, credits, credit amount, credit amt, deposit, deposits, deposit amt, deposit amount,
        cr, cr amount, amount cr, money in, paid in, received, amount received, income, जमा, जमा राशि`,
     ),
-    direction: defineField('direction', 'dr cr, cr dr, debit credit, credit debit'),
+    direction: defineField(
+      'direction',
+      `dr cr, cr dr, debit credit, credit debit, paid received, received paid, income expense,
+       expense income, in out`,
+    ),
+    status: defineField('status', `${STATUS_HEADERS}, paid, paid y n, paid unpaid`, EXACT),
+    pending: defineField(
+      'amount',
+      `pending, pending amount, amount pending, due, due amount, amount due, balance due, outstanding,
+       unpaid, to pay, बकाया, देना बाकी, balance, balance amount, remaining, बाकी, बाकी रकम, शेष`,
+      EXACT,
+    ),
   },
   vendor: {
     name: defineField('name', `${VENDOR_HEADERS}, name, company, firm, नाम`, REQUIRED),
@@ -111,6 +128,7 @@ export const FIELDS_BY_KIND = {
     payer,
     mode,
     note,
+    status,
   },
   gift: {
     guest: defineField(
@@ -126,6 +144,7 @@ export const FIELDS_BY_KIND = {
     item: defineField(
       'note',
       'gift, gifts, item, gift item, description, details, उपहार, सामान, भेंट, तोहफ़ा, विवरण',
+      { allowsAmount: true },
     ),
     worth: defineField(
       'amount',
@@ -136,6 +155,7 @@ export const FIELDS_BY_KIND = {
     date: defineField('date', `${DATE_HEADERS}, received on`),
     event,
     note,
+    status,
   },
 };
 

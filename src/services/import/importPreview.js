@@ -2,6 +2,7 @@
 
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
 import { getDefaultDate } from './importSettings';
 import { RULES_BY_KIND } from './kinds';
 import { createNameResolver } from './nameResolver';
@@ -18,9 +19,10 @@ const INVALID_CELL_CODES = [
   'dateTooFar',
   'tooLong',
   'extraCells',
+  'tooManyInstalments',
 ];
 
-function resolveSignConvention(rows, headerCells, settings) {
+function resolveSignConvention({ rows, headerCells }, settings) {
   const inferredValue =
     settings.kind === 'expense' ? inferIsSpendingNegative(rows, headerCells) : null;
   if (inferredValue === null) return { isSpendingNegative: false };
@@ -31,12 +33,21 @@ function resolveSignConvention(rows, headerCells, settings) {
 
 function listRowNotices({ rows, skippedRows, unmatchedNames }, { defaults }) {
   const countSkipped = (code) => skippedRows.filter((row) => row.skipReason.code === code).length;
+  const countWarned = (code) => rows.filter((row) => row.warning?.code === code).length;
   const entries = rows.map(({ entry }) => entry);
-  const undatedEntries = entries.filter(({ date, hasOwnDate }) => date && !hasOwnDate);
-  const cashEntries = entries.filter(({ mode }) => mode === 'cash');
+  const datedEntries = entries.flatMap((entry) => entry.payments ?? entry);
+  const undatedEntries = datedEntries.filter(({ hasOwnDate }) => !hasOwnDate);
+  const cashEntries = datedEntries.filter(({ mode }) => mode === 'cash');
+  const garbledRowCount =
+    countSkipped('lostLetters') + rows.filter((row) => row.hasLostLetters).length;
   const [selfFundedEntries, sharedCashEntries] = partition(cashEntries, 'isSelfFunded');
   const describeNames = (names) => ({ count: names.size, names: [...names] });
   return [
+    { code: 'lostLetters', count: garbledRowCount },
+    {
+      code: 'savedBeforeRefund',
+      count: countSkipped('savedBeforeReversal') + countWarned('savedBeforeRefund'),
+    },
     { code: 'mistakes', count: sumBy(INVALID_CELL_CODES, countSkipped) },
     { code: 'noCategory', count: countSkipped('noCategory') },
     { code: 'noDate', count: countSkipped('noDate') },
@@ -58,39 +69,42 @@ function listRowNotices({ rows, skippedRows, unmatchedNames }, { defaults }) {
 export function buildPreview(sheet, settings, { records, today, canEditWedding }) {
   const rules = RULES_BY_KIND[settings.kind];
   const table = parseTable(sheet, settings, today);
-  const headerCells = sheet.rows[settings.headerIndex];
-  const { isSpendingNegative, signNotice } = resolveSignConvention(
-    table.rows,
-    headerCells,
-    settings,
-  );
+  const { isSpendingNegative, signNotice } = resolveSignConvention(table, settings);
   const adminEntities = canEditWedding && settings.createsMissing ? ['category', 'event'] : [];
   const { resolveName, unmatchedNames } = createNameResolver(records, ['person', ...adminEntities]);
   const context = {
     settings,
     isSpendingNegative,
+    sheetFacts: rules.inspectSheet(table),
     defaultDate: getDefaultDate(settings, today),
     resolveLink: (entity, name) =>
       resolveName(entity, name) ?? records.getRecord(entity, settings.defaults[entity]),
   };
 
-  const builtRows = table.rows.map((row) =>
+  const groupedRows = rules.groupRows?.(table.rows) ?? table.rows;
+  const builtRows = groupedRows.map((row) =>
     row.values ? { ...row, ...rules.buildEntry(row.values, context) } : row,
   );
-  const [skippedRows, entryRows] = partition(applyRefundRows(builtRows), 'skipReason');
-  const rows = addRowWarnings(entryRows, records, rules);
+  const checkedRows = addRowWarnings(applyRefundRows(builtRows), records, rules);
+  const [skippedRows, rows] = partition(checkedRows, 'skipReason');
   const rowNotices = listRowNotices({ rows, skippedRows, unmatchedNames }, settings);
   return {
     rows,
     skippedRows,
-    notices: [...table.notices, signNotice, ...rowNotices].filter(Boolean),
+    notices: [...table.notices, signNotice, context.sheetFacts.notice, ...rowNotices].filter(
+      Boolean,
+    ),
   };
+}
+
+/** Returns the named records that `entry` and its payments refer to. */
+export function listEntryLinks({ links, payments = [] }) {
+  return uniq([...Object.values(links), ...payments.map(({ payer }) => payer)]).filter(Boolean);
 }
 
 /** Returns the people, categories and events that `entries` name and the wedding lacks. */
 export function listNewLinks(entries) {
-  const links = new Set(entries.flatMap((entry) => Object.values(entry.links)));
-  return [...links].filter((link) => link && !link.id);
+  return uniq(entries.flatMap(listEntryLinks)).filter((link) => !link.id);
 }
 
 /** Returns the totals of `entries`. Only cash gifts add to `totalPaise`. */
@@ -100,6 +114,6 @@ export function summarizeEntries(entries) {
     itemCount: itemEntries.length,
     totalPaise: sumBy(moneyEntries, 'amountPaise'),
     advancePaise: sumBy(entries, (entry) => entry.advancePaise ?? 0),
-    duePaise: sumBy(entries, (entry) => entry.due?.paise ?? 0),
+    duePaise: sumBy(entries, (entry) => sumBy(entry.dues, 'paise')),
   };
 }

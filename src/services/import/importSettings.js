@@ -21,6 +21,7 @@ import { FIELDS_BY_KIND } from './importFields';
  */
 
 const SHEET_NAME_SCORE = 100;
+const BANK_MARK = /^(d|c|dr|db|cr|debit(ed)?|credit(ed)?|withdrawal|deposit|नामे|जमा|निकासी)\.?$/i;
 
 const findKindInName = createPhraseMatcher({
   vendor: 'vendor, vendors, suppliers, वेंडर',
@@ -28,9 +29,10 @@ const findKindInName = createPhraseMatcher({
   expense: 'expense, expenses, kharcha, statement, खर्च, खर्चा',
 });
 
-/** Returns whether `mapping` tells money out from money in, as a bank statement does. */
-export function isStatementMapping(mapping) {
-  return 'credit' in mapping || 'direction' in mapping;
+/** Returns whether a sheet has a bank statement's credit column, or its debit and credit marks. */
+export function isStatementSheet({ rows }, mapping) {
+  if ('credit' in mapping) return true;
+  return 'direction' in mapping && rows.some((cells) => BANK_MARK.test(cells[mapping.direction]));
 }
 
 function suggestSheetIndex(kind, sheets) {
@@ -45,7 +47,7 @@ function suggestSheetIndex(kind, sheets) {
 export function suggestSettings(kind, sheets, sheetIndex = suggestSheetIndex(kind, sheets)) {
   const { headerIndex } = findHeaderRow(kind, sheets[sheetIndex]);
   const mapping = suggestMapping(kind, sheets[sheetIndex], headerIndex);
-  const mode = isStatementMapping(mapping) ? 'bank' : 'upi';
+  const mode = isStatementSheet(sheets[sheetIndex], mapping) ? 'bank' : 'upi';
   return {
     kind,
     sheetIndex,

@@ -10,6 +10,7 @@ import { readXlsxSheets } from './xlsxReader';
  * @property {string} name
  * @property {Array<Array<string|number>>} rows Trimmed cells; an empty cell is ''.
  * @property {boolean} [isDelimited] True for CSV, where a stray separator shifts a row's cells.
+ * @property {object[]} [mergedRanges] A workbook's vertically merged cells; see `listMergedRanges`.
  */
 
 const SIGNATURE_LENGTH = 12;

@@ -1,9 +1,11 @@
 // Recognises the rows of a sheet that are not entries: titles, headers, dividers and totals.
 
 import countBy from 'lodash/countBy';
+import findLastIndex from 'lodash/findLastIndex';
 import maxBy from 'lodash/maxBy';
 import times from 'lodash/times';
-import { toMatchKey } from './cellText';
+import { parseAmountCell } from './amountCells';
+import { isBlankCell, toMatchKey } from './cellText';
 import { isKnownHeader, toHeaderKey } from './headerNames';
 
 const MIN_HEADER_SHARE = 0.5;
@@ -15,6 +17,10 @@ const TOTAL_LABEL =
 const VALUE_WORD =
   /^(cash|gift|item|shagun|upi|paid|pending|due|advance|नकद|शगुन|उपहार|सामान|बाकी)$/i;
 const POSSIBLE_TOTAL_LABEL = /(^| )((sub)?totals?|कुल|टोटल)( |$)/;
+// More entries follow these totals.
+const INTERIM_TOTAL_LABEL = /^(sub ?total|page|opening)|forward$|(^| )[bc] f$/;
+const SUMMARY_LABEL =
+  /^((total|net|overall|amount|cash|कुल) )?(budget|balance|bal|remaining|pending|left|due|outstanding|unpaid|difference|savings?|surplus|shortfall|over budget|in hand|to pay|to be paid|baki|baaki|बजट|बाकी|शेष|बकाया|बचत|बचा|बैलेंस)( (amount|budget|balance|left|remaining|due|pending|rs|राशि|रकम|बजट))?$/;
 
 function hasLabel(cells, pattern) {
   return TOTAL_WORD.test(cells.join(' ')) && cells.some((cell) => pattern.test(toMatchKey(cell)));
@@ -28,6 +34,30 @@ export function isDividerRow(cells) {
 /** Returns whether a cell could label a total, as "Catering total" does, or be a name. */
 export function hasPossibleTotalLabel(cells) {
   return hasLabel(cells, POSSIBLE_TOTAL_LABEL);
+}
+
+/** Returns whether `cell` names a figure that is derived from the entries, such as "Balance". */
+export function isSummaryLabel(cell) {
+  return SUMMARY_LABEL.test(toMatchKey(cell));
+}
+
+/** Returns a key that two rows share when their cells differ only in case. */
+export function getRowContent(cells) {
+  return cells.join('\t').toLowerCase();
+}
+
+function isSummaryRow(cells) {
+  const labels = cells.filter((cell) => !isBlankCell(cell) && parseAmountCell(cell) === null);
+  return labels.length > 0 && labels.every(isSummaryLabel);
+}
+
+/** Returns the index of the total that closes the entries, or Infinity when there is none. */
+export function findClosingTotalIndex(rows, skipCodes) {
+  const totalIndex = findLastIndex(skipCodes, (code) => code === 'total');
+  const firstEntryIndex = skipCodes.indexOf(null);
+  const isClosing =
+    totalIndex > firstEntryIndex && !hasLabel(rows[totalIndex], INTERIM_TOTAL_LABEL);
+  return isClosing ? totalIndex : Infinity;
 }
 
 function isHeaderRow(cells) {
@@ -58,6 +88,7 @@ export function listSkipCodes({ rows, isDelimited }, headerIndex) {
 
   const headerKeys = headerCells?.map(toHeaderKey).join();
   let isInOtherTable = false;
+  let isAfterTotal = false;
 
   return rows.map((cells, rowIndex) => {
     if (isDividerRow(cells)) return 'empty';
@@ -68,7 +99,12 @@ export function listSkipCodes({ rows, isDelimited }, headerIndex) {
       if (!isInOtherTable) return 'header';
     }
     if (isInOtherTable) return 'otherTable';
-    if (hasLabel(cells, TOTAL_LABEL)) return 'total';
+    if (hasLabel(cells, TOTAL_LABEL)) {
+      isAfterTotal = true;
+      return 'total';
+    }
+    if (isAfterTotal && isSummaryRow(cells)) return 'summary';
+    isAfterTotal = false;
     return hasExtraCells(cells) ? 'extraCells' : null;
   });
 }

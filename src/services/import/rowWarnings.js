@@ -1,47 +1,55 @@
-// Finds the rows that start unticked: likely duplicates and possible totals.
+// Finds the rows that start unticked: likely duplicates, possible totals and unreadable text.
 
-import { hasPossibleTotalLabel } from './rowStructure';
+import { getRowContent, hasPossibleTotalLabel, isSummaryLabel } from './rowStructure';
+import { matchSavedEntries } from './savedMatches';
 
-// Each saved record accounts for one row, so two equal fares in a file survive a resumed import.
-function matchExistingRecords(rows, existingEntries, duplicateKeys) {
-  const matchesByRow = new Map();
-  const unmatchedEntries = new Set(existingEntries);
-  for (const getKey of duplicateKeys) {
-    const rowsByKey = new Map();
-    for (const row of rows) {
-      const key = matchesByRow.has(row) ? null : getKey(row.entry);
-      if (rowsByKey.has(key)) rowsByKey.get(key).push(row);
-      else if (key !== null) rowsByKey.set(key, [row]);
-    }
-    if (rowsByKey.size === 0) continue;
-    for (const existingEntry of unmatchedEntries) {
-      const row = rowsByKey.get(getKey(existingEntry))?.shift();
-      if (!row) continue;
-      matchesByRow.set(row, existingEntry);
-      unmatchedEntries.delete(existingEntry);
-    }
-  }
-  return matchesByRow;
+function isSavedBeforeRefund(row, savedEntry) {
+  if (!savedEntry || !row.earlierEntries || savedEntry.isRefunded) return false;
+  return savedEntry.amountPaise !== row.entry?.amountPaise;
 }
 
-/** Returns the importable `rows` with the `warning` of each, which is null for an ordinary row. */
+function findSavedWarning(row, savedEntry) {
+  if (!savedEntry) return null;
+  const { title, amountPaise } = savedEntry;
+  if (isSavedBeforeRefund(row, savedEntry))
+    return { code: 'savedBeforeRefund', paise: amountPaise };
+  return title === row.entry.title ? { code: 'duplicate' } : { code: 'similar', title };
+}
+
+function findTotalWarning({ cells, entry, isBelowTotal }) {
+  const isSummary = (isBelowTotal || !entry.hasOwnDate) && isSummaryLabel(entry.title);
+  if (isSummary || hasPossibleTotalLabel(cells)) return { code: 'possibleTotal' };
+  return isBelowTotal && !entry.hasOwnDate ? { code: 'belowTotal' } : null;
+}
+
+/**
+ * Returns `rows` with the `warning` of each importable one, which is null for an ordinary row. The
+ * `skipReason` of a row that is reversed in the file says so when the row is still saved.
+ */
 export function addRowWarnings(rows, records, { listExistingEntries, duplicateKeys }) {
-  const matchesByRow = matchExistingRecords(rows, listExistingEntries(records), duplicateKeys);
+  const matchesByRow = matchSavedEntries(rows, listExistingEntries(records), duplicateKeys);
   const rowNumbersByContent = new Map();
 
-  function findWarning(row) {
-    const content = row.cells.join('\t').toLowerCase();
+  function findRepeatWarning(row) {
+    const content = getRowContent(row.cells);
     const rowNumber = rowNumbersByContent.get(content);
     if (!rowNumber) rowNumbersByContent.set(content, row.rowNumber);
-
-    if (matchesByRow.has(row)) {
-      const { title } = matchesByRow.get(row);
-      return title === row.entry.title ? { code: 'duplicate' } : { code: 'similar', title };
-    }
-    if (rowNumber) return { code: 'repeatedRow', rowNumber };
-    if (hasPossibleTotalLabel(row.cells)) return { code: 'possibleTotal' };
-    return row.warning ?? null;
+    return rowNumber && { code: 'repeatedRow', rowNumber };
   }
 
-  return rows.map((row) => ({ ...row, warning: findWarning(row) }));
+  return rows.map((row) => {
+    const savedEntry = matchesByRow.get(row);
+    if (row.skipReason)
+      return isSavedBeforeRefund(row, savedEntry)
+        ? { ...row, skipReason: { ...row.skipReason, code: 'savedBeforeReversal' } }
+        : row;
+    const warnings = [
+      findSavedWarning(row, savedEntry),
+      row.hasLostLetters && { code: 'lostLetters' },
+      findRepeatWarning(row),
+      findTotalWarning(row),
+      row.warning,
+    ];
+    return { ...row, warning: warnings.find(Boolean) ?? null };
+  });
 }

@@ -24,5 +24,11 @@ export function inferIsSpendingNegative(rows, headerCells = []) {
   const amountRows = rows.filter(({ values }) => values?.amount?.paise);
   const negativeCount = amountRows.filter(({ values }) => values.amount.paise < 0).length;
   if (negativeCount === 0) return null;
-  return negativeCount > amountRows.length / 2 || hasRunningBalance(amountRows, headerCells);
+  const receivedCount = amountRows.filter(
+    ({ values }) => values.direction === 'credit' && values.amount.paise > 0,
+  ).length;
+  return (
+    negativeCount > (amountRows.length - receivedCount) / 2 ||
+    hasRunningBalance(amountRows, headerCells)
+  );
 }

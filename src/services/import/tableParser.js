@@ -1,12 +1,15 @@
 // Parses the mapped cells of every row of a sheet.
 
+import mapValues from 'lodash/mapValues';
 import { createCellReader } from './cellReaders';
-import { isBlankCell } from './cellText';
+import { hasLostLetters, isBlankCell } from './cellText';
 import { FIELDS_BY_KIND } from './importFields';
-import { isStatementMapping } from './importSettings';
-import { listSkipCodes } from './rowStructure';
+import { isStatementSheet } from './importSettings';
+import { fillMergedCells } from './mergedCells';
+import { findClosingTotalIndex, listSkipCodes } from './rowStructure';
+import { findSheetUnit } from './sheetUnit';
 
-function parseRow({ rowNumber, cells }, readers) {
+function parseRow({ rowNumber, cells, isBelowTotal }, readers) {
   const values = {};
   for (const { fieldName, columnIndex, readCell } of readers) {
     const cell = cells[columnIndex];
@@ -15,29 +18,45 @@ function parseRow({ rowNumber, cells }, readers) {
     if (result.code) return { rowNumber, cells, skipReason: { ...result, value: String(cell) } };
     values[fieldName] = result.value;
   }
-  return { rowNumber, cells, values };
+  const isGarbled = readers.some(({ columnIndex }) => hasLostLetters(cells[columnIndex]));
+  return { rowNumber, cells, values, isBelowTotal, hasLostLetters: isGarbled };
 }
 
 /**
- * Returns `rows`, one for every row but the header, and the `notices` of the columns. A row is
- * `{ rowNumber, cells }` with either `values` by field name or a `skipReason`.
+ * Returns `rows`, one for every row but the header, the `notices` of the columns, the `headerCells`
+ * and the `headers` of the mapped fields. A row is `{ rowNumber, cells }` with either `values` by
+ * field name or a `skipReason`.
  */
-export function parseTable(sheet, { kind, headerIndex, mapping, isMonthFirst }, today) {
+export function parseTable(sheet, settings, today) {
+  const { kind, headerIndex, mapping, isMonthFirst } = settings;
   const skipCodes = listSkipCodes(sheet, headerIndex);
-  const rows = sheet.rows
+  const totalIndex = findClosingTotalIndex(sheet.rows, skipCodes);
+  const rows = fillMergedCells(sheet, settings)
     .map((cells, rowIndex) => {
       const code = skipCodes[rowIndex];
-      return { rowNumber: rowIndex + 1, cells, skipReason: code && { code } };
+      return {
+        rowNumber: rowIndex + 1,
+        cells,
+        skipReason: code && { code },
+        isBelowTotal: rowIndex > totalIndex,
+      };
     })
     .filter((row, rowIndex) => rowIndex !== headerIndex);
   const entryRows = rows.filter(({ skipReason }) => !skipReason);
 
-  const options = { today, isMonthFirst, isStatement: isStatementMapping(mapping) };
+  const headerCells = sheet.rows[headerIndex] ?? [];
+  const headers = mapValues(mapping, (columnIndex) => String(headerCells[columnIndex] ?? ''));
+  const options = {
+    today,
+    isMonthFirst,
+    isStatement: isStatementSheet(sheet, mapping),
+    sheetUnit: findSheetUnit(sheet, headerIndex),
+  };
   const readers = Object.entries(FIELDS_BY_KIND[kind])
     .filter(([fieldName]) => fieldName in mapping)
     .map(([fieldName, field]) => {
       const columnIndex = mapping[fieldName];
-      const header = String(sheet.rows[headerIndex]?.[columnIndex] ?? '');
+      const header = headers[fieldName];
       const cells = entryRows.map((row) => row.cells[columnIndex] ?? '');
       return { fieldName, columnIndex, ...createCellReader({ field, header, cells }, options) };
     });
@@ -45,5 +64,7 @@ export function parseTable(sheet, { kind, headerIndex, mapping, isMonthFirst }, 
   return {
     rows: rows.map((row) => (row.skipReason ? row : parseRow(row, readers))),
     notices: readers.flatMap(({ notices }) => notices),
+    headerCells,
+    headers,
   };
 }

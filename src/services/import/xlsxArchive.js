@@ -12,7 +12,8 @@ const MAX_TAG_LENGTH = 200;
 const DISTANT_CELL = / r=["'](?=[A-Z]{2}|[A-Z]\d{5})([A-Z]+)(\d+)["'][^<>/]*>(?!<\/)/g;
 const IMPOSSIBLE_ROW = / r=["']\d{8}/;
 
-function toColumnNumber(letters) {
+/** Returns the one-based number of a column: "AA" gives 27. */
+export function toColumnNumber(letters) {
   return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 }
 

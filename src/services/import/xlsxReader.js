@@ -5,6 +5,7 @@ import mapValues from 'lodash/mapValues';
 import readExcelFile from 'read-excel-file/universal';
 import { ImportFileError } from './importLimits';
 import { unpackWorkbook, WORKBOOK_PATH } from './xlsxArchive';
+import { listMergedRanges } from './xlsxMerges';
 
 const HALF_SECOND_MS = 500;
 const UNCALCULATED_CELL =
@@ -27,18 +28,20 @@ function toCell(value) {
   return typeof value === 'number' ? value : String(value ?? '');
 }
 
-/** Resolves to `{ name, rows }` per sheet. A date cell becomes YYYY-MM-DD, a formula its result. */
+/** Resolves to the workbook's Sheets. A date cell becomes YYYY-MM-DD, a formula its result. */
 export async function readXlsxSheets(bytes) {
   try {
-    const parts = mapValues(await unpackWorkbook(bytes), (xml, path) =>
-      strToU8(normalizePart(xml, path), true),
-    );
+    const xmlByPath = await unpackWorkbook(bytes);
+    const parts = mapValues(xmlByPath, (xml, path) => strToU8(normalizePart(xml, path), true));
     // read-excel-file inflates a large part in a Worker, which Hermes lacks and the web client's
     // content security policy forbids. An uncompressed archive needs none.
     const sheets = await readExcelFile(zipSync(parts, { level: 0 }));
-    return sheets.map(({ sheet, data }) => ({
+    const mergedRangesPerSheet = listMergedRanges(xmlByPath);
+    // A sheet that holds only a chart has no `data`.
+    return sheets.map(({ sheet, data = [] }, sheetIndex) => ({
       name: sheet,
       rows: data.map((values) => values.map(toCell)),
+      mergedRanges: mergedRangesPerSheet[sheetIndex],
     }));
   } catch (error) {
     if (error instanceof ImportFileError) throw error;

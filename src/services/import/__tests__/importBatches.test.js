@@ -78,6 +78,7 @@ test.each(IMPORT_KINDS)('every ticked row of an arbitrary %s table is saved', as
     date: ['05/02/2027', '2/14/27', '3 Nov', ''],
     mode: ['cash', 'GPay', ''],
     direction: ['DR', 'CR', ''],
+    status: ['Paid', 'Failed', 'Pending', ''],
     name: ['Nani', 'Gold', 'cash', '?', 'x'.repeat(120), ''],
     note: ['Dhol', '=1+1', '501', '__proto__', 'y'.repeat(1500), ''],
   };

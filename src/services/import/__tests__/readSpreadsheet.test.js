@@ -158,3 +158,13 @@ describe('refusals', () => {
     expect(document.readBytes).not.toHaveBeenCalled();
   });
 });
+
+test('a chart sheet is left out, and the next sheet keeps its merged cells', async () => {
+  const list = { rows: [['Haldi'], [null, 5]], mergedRanges: ['A1:A2'] };
+  const workbook = buildWorkbookFile({ Chart: [['x']], List: list }).bytes;
+  const bytes = editPart(workbook, 'xl/_rels/workbook.xml.rels', '/worksheet"', '/chartsheet"');
+
+  expect(await readSpreadsheet(toPickedFile({ name: 'Book.xlsx', bytes }))).toMatchObject([
+    { name: 'List', mergedRanges: [{ columnIndex: 0, firstRowIndex: 0, lastRowIndex: 1 }] },
+  ]);
+});

@@ -32,6 +32,22 @@ describe('vendors', () => {
     expect(rows[0].warning).toEqual({ code: 'balanceMismatch', paise: 800_00 });
   });
 
+  test.each([
+    ['Advance %,Advance Amount', '25,225'],
+    ['Paid percent,Advance given', '25,225'],
+    ['Advance (25%)', '225'],
+  ])('the advance under %p is the rupee amount', async (headers, cells) => {
+    const { entries } = await previewFile('vendor', `Vendor,Total,${headers}\nSur,900,${cells}`);
+
+    expect(entries).toMatchObject([{ advancePaise: 225_00 }]);
+  });
+
+  test('a cancelled vendor starts unticked', async () => {
+    const { rows } = await previewFile('vendor', 'Vendor,Total,Status\nSur,900,Cancelled');
+
+    expect(rows[0].warning).toEqual({ code: 'status', title: 'Cancelled' });
+  });
+
   test('two phone numbers are kept as the contact note', async () => {
     const { records } = await importFile(
       'vendor',

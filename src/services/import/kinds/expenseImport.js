@@ -1,25 +1,17 @@
 // Turns the rows of an expense sheet or a bank statement into expenses.
 
-import { findReversal, isUnreversed } from '../../../domain/ledgerEntries';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { buildCreateChange } from '../../../domain/operations';
 import { joinDetails } from '../../../utils/text';
 import { resolveSpending, skipRow } from './entryFields';
-
-function getAmountSkipCode({ amount, credit, direction }, isSpendingNegative) {
-  const markedDirection = amount?.direction ?? direction;
-  if (markedDirection === 'credit') return 'credit';
-  if (!amount?.paise) return credit?.paise ? 'credit' : 'noAmount';
-  if (isSpendingNegative) return amount.paise > 0 && !markedDirection ? 'credit' : null;
-  return amount.paise < 0 ? 'negativeAmount' : null;
-}
+import { listSavedSpending } from './savedSpending';
+import { inspectExpenseSheet, resolveSpentAmount } from './spentAmount';
+import { isCashWithdrawal } from './withdrawalText';
 
 function buildEntry(values, context) {
-  const amountSkipCode = getAmountSkipCode(values, context.isSpendingNegative);
-  const refundKey = values.vendor ?? values.description;
-  if (amountSkipCode === 'negativeAmount')
-    return { ...skipRow(amountSkipCode), refundKey, refundPaise: -values.amount.paise };
-  if (amountSkipCode) return skipRow(amountSkipCode);
+  const refundKey = (values.vendor ?? values.description)?.toLowerCase();
+  const { spentPaise, ...amountResult } = resolveSpentAmount(values, context);
+  if (amountResult.skipReason) return { ...amountResult, refundKey };
 
   const vendor = context.resolveLink('vendor', values.vendor);
   const description = joinDetails(values.description, !vendor && values.vendor, values.note);
@@ -32,39 +24,29 @@ function buildEntry(values, context) {
   if (!category) return skipRow('noCategory');
 
   const { mode, payer, isSelfFunded } = resolveSpending(values, context);
+  const isWithdrawal = [values.description, values.vendor, values.category].some(isCashWithdrawal);
   const entry = {
     title: description || (vendor ?? category).name,
-    amountPaise: Math.abs(values.amount.paise),
+    amountPaise: spentPaise,
     date,
     hasOwnDate: Boolean(values.date),
     mode,
     isSelfFunded,
+    isWithdrawal,
     links: { category, payer, vendor, event: context.resolveLink('event', values.event) },
   };
-  return { entry, refundKey };
+  return {
+    entry,
+    refundKey,
+    warning: isWithdrawal ? { code: 'withdrawal' } : amountResult.warning,
+  };
 }
 
-// The amount that a vendor kept after a refund left the bank on the original payment's date.
-function getPaidDate(records, record) {
-  const original = records.getRecord('payment', record.retained_from_id);
-  return original ? getPaidDate(records, original) : record.date;
+function getDatedKey({ amountPaise, date, hasOwnDate = true }) {
+  return hasOwnDate ? `${amountPaise}/${date}` : null;
 }
 
-// A statement's debit may already be in the wedding as a vendor payment, even a refunded one.
-function listExistingEntries(records) {
-  const payments = records
-    .listAll('payment')
-    .filter(
-      (payment) => isUnreversed(records, payment) || findReversal(records, payment)?.refund_paise,
-    );
-  return [...records.listActive('expense'), ...payments].map((record) => ({
-    title: record.description ?? records.getRecord('vendor', record.vendor_id)?.name ?? '',
-    amountPaise: record.amount_paise,
-    date: getPaidDate(records, record),
-  }));
-}
-
-function buildChanges(entry, linkIds, createId) {
+function buildChanges(entry, linkIds, { createId }) {
   return [
     buildCreateChange('expense', createId(), {
       ...linkIds,
@@ -78,13 +60,17 @@ function buildChanges(entry, linkIds, createId) {
 }
 
 export const expenseImport = {
+  inspectSheet: inspectExpenseSheet,
   buildEntry,
-  listExistingEntries,
+  listExistingEntries: listSavedSpending,
   duplicateKeys: [
     ({ amountPaise, date, title }) => `${amountPaise}/${date}/${title.toLowerCase()}`,
     ({ amountPaise, hasOwnDate, title }) =>
       hasOwnDate ? null : `${amountPaise}/${title.toLowerCase()}`,
-    ({ amountPaise, date, hasOwnDate = true }) => (hasOwnDate ? `${amountPaise}/${date}` : null),
+    (entry) => (entry.isWithdrawal ? getDatedKey(entry) : null),
+    (entry) => (entry.isWithdrawal ? null : getDatedKey(entry)),
+    // Any bank debit may be a saved withdrawal, but a cash row is that cash being spent.
+    (entry) => (entry.mode === 'cash' ? null : getDatedKey(entry)),
   ],
   buildChanges,
 };

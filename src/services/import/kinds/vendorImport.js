@@ -1,13 +1,21 @@
-// Turns the rows of a vendor list into vendors, each with its advance and its balance due.
+// Turns the rows of a vendor list into vendors, each with its payments and dues.
 
+import findLast from 'lodash/findLast';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
 import * as v from 'valibot';
 import { vendorSchema } from '../../../domain/entities/vendor';
-import { MAX_AMOUNT_PAISE } from '../../../domain/limits';
+import { MAX_AMOUNT_PAISE, MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { buildCreateChange } from '../../../domain/operations';
 import i18n from '../../../i18n';
 import { joinDetails } from '../../../utils/text';
 import { toMatchKey } from '../cellText';
+import { getAmountMeaning } from '../paidColumns';
 import { resolveSpending, skipRow } from './entryFields';
+import { getOpenPaise, groupVendorRows, resolveContract } from './vendorInstalments';
+
+// A vendor is saved in one operation, with up to a payment and a due for each of its rows.
+const MAX_INSTALMENT_COUNT = 50;
 
 // Text that is not one phone number or UPI id, such as two numbers, is kept as the contact note.
 function buildContactFields({ phone, upiId }) {
@@ -20,39 +28,73 @@ function buildContactFields({ phone, upiId }) {
   };
 }
 
-function buildEntry(values, context) {
-  if (!values.name) return skipRow('noName');
-  const { contract, advance, balance } = values;
-  if (contract?.paise < 0 || advance?.paise < 0) return skipRow('negativeAmount');
-  const advancePaise = advance?.paise ?? 0;
-  const amountPaise = contract?.paise ?? (balance?.paise >= 0 ? advancePaise + balance.paise : 0);
-  if (amountPaise > MAX_AMOUNT_PAISE) return skipRow('amountTooLarge');
-  const date = advancePaise > 0 ? (values.advanceDate ?? context.defaultDate) : null;
-  if (advancePaise > 0 && !date) return skipRow('noDate');
-  const category = context.resolveLink('category', values.category);
-  if (!category) return skipRow('noCategory');
-
-  const { payer = null, ...spending } = advancePaise > 0 ? resolveSpending(values, context) : {};
-  const balancePaise = Math.max(0, amountPaise - advancePaise);
-  const entry = {
-    title: values.name,
-    amountPaise,
-    advancePaise,
-    date,
-    hasOwnDate: Boolean(values.advanceDate),
-    ...spending,
-    due: values.dueDate && balancePaise > 0 ? { date: values.dueDate, paise: balancePaise } : null,
-    vendorFields: { ...buildContactFields(values), notes: values.note },
-    links: { category, payer },
-  };
-  const isBalanceMismatched = balance && Math.max(0, balance.paise) !== balancePaise;
+function buildPayment(values, context) {
   return {
-    entry,
-    warning: isBalanceMismatched ? { code: 'balanceMismatch', paise: balancePaise } : null,
+    paise: values.advance.paise,
+    date: values.advanceDate ?? context.defaultDate,
+    hasOwnDate: Boolean(values.advanceDate),
+    ...resolveSpending(values, context),
   };
 }
 
-function buildChanges(entry, linkIds, createId) {
+function listDues(instalments, { isSummed }, balancePaise) {
+  const dues = isSummed
+    ? instalments.map((row) => ({ date: row.dueDate, paise: getOpenPaise(row) }))
+    : [{ date: findLast(instalments, 'dueDate')?.dueDate, paise: balancePaise }];
+  const openDues = dues.filter(({ date, paise }) => date && paise > 0);
+  // When one row overpays its own amount, the rows do not say which other due it covered.
+  return sumBy(openDues, 'paise') > balancePaise
+    ? listDues(instalments, { isSummed: false }, balancePaise)
+    : openDues;
+}
+
+function findWarning(instalments, { isUncertain, statedBalancePaise }, balancePaise) {
+  const voidRow = instalments.find(({ status }) => status?.state === 'void');
+  if (voidRow) return { code: 'status', title: voidRow.status.text };
+  if (isUncertain) return { code: 'uncertainContract' };
+  const isMismatched =
+    statedBalancePaise !== undefined && Math.max(0, statedBalancePaise) !== balancePaise;
+  return isMismatched ? { code: 'balanceMismatch', paise: balancePaise } : null;
+}
+
+function buildEntry({ laterRows = [], ...firstRow }, context) {
+  if (!firstRow.name) return skipRow('noName');
+  const instalments = [firstRow, ...laterRows];
+  if (instalments.length > MAX_INSTALMENT_COUNT)
+    return skipRow('tooManyInstalments', { maxCount: MAX_INSTALMENT_COUNT });
+  if (instalments.some(({ contract, advance }) => contract?.paise < 0 || advance?.paise < 0))
+    return skipRow('negativeAmount');
+  const contract = resolveContract(instalments, context.sheetFacts.isContractTotal);
+  if (contract.contractPaise > MAX_AMOUNT_PAISE) return skipRow('amountTooLarge');
+  const payments = instalments
+    .filter(({ advance }) => advance?.paise > 0)
+    .map((values) => buildPayment(values, context));
+  if (payments.some(({ date }) => !date)) return skipRow('noDate');
+  const findValue = (fieldName) => instalments.find((values) => values[fieldName])?.[fieldName];
+  const category = context.resolveLink('category', findValue('category'));
+  if (!category) return skipRow('noCategory');
+  const notes = joinDetails(...uniq(instalments.map(({ note }) => note)));
+  if (notes.length > MAX_NOTE_LENGTH)
+    return skipRow('tooLong', { maxLength: MAX_NOTE_LENGTH, value: notes });
+
+  const advancePaise = sumBy(payments, 'paise');
+  const balancePaise = Math.max(0, contract.contractPaise - advancePaise);
+  const entry = {
+    title: firstRow.name,
+    amountPaise: contract.contractPaise,
+    advancePaise,
+    payments,
+    dues: listDues(instalments, contract, balancePaise),
+    vendorFields: {
+      ...buildContactFields({ phone: findValue('phone'), upiId: findValue('upiId') }),
+      notes,
+    },
+    links: { category },
+  };
+  return { entry, warning: findWarning(instalments, contract, balancePaise) };
+}
+
+function buildChanges(entry, linkIds, { createId, getLinkId }) {
   const vendorId = createId();
   const vendor = {
     ...linkIds,
@@ -60,29 +102,33 @@ function buildChanges(entry, linkIds, createId) {
     name: entry.title,
     contract_amount_paise: entry.amountPaise,
   };
-  const advance = entry.advancePaise > 0 && {
-    ...linkIds,
+  const payments = entry.payments.map((payment, index) => ({
     vendor_id: vendorId,
-    amount_paise: entry.advancePaise,
-    date: entry.date,
-    mode: entry.mode,
-    is_self_funded: entry.isSelfFunded,
-    is_advance: true,
-  };
-  const due = entry.due && {
+    payer_id: getLinkId(payment.payer),
+    amount_paise: payment.paise,
+    date: payment.date,
+    mode: payment.mode,
+    is_self_funded: payment.isSelfFunded,
+    is_advance: index === 0,
+  }));
+  const dues = entry.dues.map((due) => ({
     vendor_id: vendorId,
     label: i18n.t('import:balanceDueLabel'),
-    amount_paise: entry.due.paise,
-    due_date: entry.due.date,
-  };
+    amount_paise: due.paise,
+    due_date: due.date,
+  }));
   return [
     buildCreateChange('vendor', vendorId, vendor),
-    advance && buildCreateChange('payment', createId(), advance),
-    due && buildCreateChange('due', createId(), due),
-  ].filter(Boolean);
+    ...payments.map((payment) => buildCreateChange('payment', createId(), payment)),
+    ...dues.map((due) => buildCreateChange('due', createId(), due)),
+  ];
 }
 
 export const vendorImport = {
+  inspectSheet: ({ headers }) => ({
+    isContractTotal: getAmountMeaning(headers.contract) === 'total',
+  }),
+  groupRows: groupVendorRows,
   buildEntry,
   listExistingEntries: (records) =>
     records.listActive('vendor').map(({ name }) => ({ title: name })),

@@ -41,6 +41,16 @@ export async function previewFile(kind, source, options = {}) {
   };
 }
 
+/** Returns the paise of each ticked entry of a preview. */
+export function listTickedPaise({ entries }) {
+  return entries.map(({ amountPaise }) => amountPaise);
+}
+
+/** Returns the warning code of each importable row of a preview, or null for a ticked row. */
+export function listWarningCodes({ rows }) {
+  return rows.map(({ warning }) => warning?.code ?? null);
+}
+
 /** Like `previewFile`, but saves the ticked rows and resolves to the builder. */
 export async function importFile(kind, source, options) {
   const { builder, batches } = await previewFile(kind, source, options);

@@ -1,0 +1,133 @@
+// The part of an expense row that counts as spent.
+
+import { listTickedPaise, listWarningCodes, previewFile } from './support/importing';
+
+function previewLines(...lines) {
+  return previewFile('expense', lines.join('\n'));
+}
+
+describe('direction', () => {
+  test.each([
+    ['Type', 'Expense', 'Income'],
+    ['Type', 'Advance', 'Income'],
+    ['Paid/Received', 'Paid', 'Received'],
+    ['In/Out', 'Out', 'In'],
+    ['प्रकार', 'खर्च', 'आय'],
+    ['Payment type', 'Debit', 'Credit'],
+    ['Category', 'Music', 'Income'],
+  ])('under %p, %p is spent and %p is not', async (header, spent, received) => {
+    const preview = await previewLines(
+      `Item,${header},Amount`,
+      `Dhol,${spent},900`,
+      `Mama,${received},5000`,
+    );
+
+    expect(listTickedPaise(preview)).toEqual([900_00]);
+  });
+
+  test('an Expense or Income column leaves the default mode as it is', async () => {
+    const { entries } = await previewLines('Item,Type,Amount', 'Dhol,Expense,900');
+
+    expect(entries[0].mode).toBe('upi');
+  });
+
+  test('a row of the type Refund is taken off its expense', async () => {
+    const preview = await previewLines('Item,Type,Amount', 'Tent,Expense,900', 'Tent,Refund,200');
+
+    expect(listTickedPaise(preview)).toEqual([700_00]);
+  });
+
+  test.each([
+    ['Payment mode', 'Cash', 'cash'],
+    ['Payment mode', 'Credit', 'card'],
+    ['Type', 'Cash', 'cash'],
+  ])('under %p, Credit and Debit beside %p are cards', async (header, cell, mode) => {
+    const { entries } = await previewLines(
+      `Item,${header},Amount`,
+      'Tent,Credit,900',
+      'Dhol,Debit,500',
+      `Tea,${cell},80`,
+    );
+
+    expect(entries.map((entry) => entry.mode)).toEqual(['card', 'card', mode]);
+  });
+});
+
+describe('totals and payments', () => {
+  test.each([
+    ['Total,Paid,Pending', '5000,1000,4000'],
+    ['Amount,Paid', '5000,1000'],
+    ['Total,Advance', '5000,1000'],
+    ['Total,Advance,Balance', '5000,1000,4000'],
+    ['Total,Balance', '5000,4000'],
+    ['Amount,Pending', '5000,4000'],
+    ['Amount,Pending', '1000,4000'],
+    ['Amount,Balance', '1000,400'],
+    ['Total,Remaining', '1000,99000'],
+    ['Total,Paid,Status', '5000,1000,Pending'],
+    ['Amount,Paid', '1000,Yes'],
+    ['Amount,Paid', '1000,1'],
+    ['कुल,चुकाया,बाकी', '5000,1000,4000'],
+  ])('%p of %p is ₹1,000 spent', async (headers, cells) => {
+    const preview = await previewLines(`Item,${headers}`, `Hall,${cells}`);
+
+    expect(listTickedPaise(preview)).toEqual([1000_00]);
+  });
+
+  test.each([
+    ['Total,Pending', '5000,5000'],
+    ['Total,Paid', '5000,0'],
+  ])('%p of %p is skipped as unpaid', async (headers, cells) => {
+    const { skipCodes } = await previewLines(`Item,${headers}`, `Hall,${cells}`);
+
+    expect(skipCodes).toEqual(['unpaid']);
+  });
+});
+
+describe('status', () => {
+  const HEADER = 'Date,Item,Amount,Status';
+
+  test.each(['Failed', 'DECLINED', 'Cancelled', 'Pending', 'Unpaid', 'Not paid', 'रद्द', 'बाकी'])(
+    'a row marked %p is skipped with that word',
+    async (status) => {
+      const { skippedRows } = await previewLines(HEADER, `20/01/27,Tent,900,${status}`);
+
+      expect(skippedRows[0].skipReason).toEqual({ code: 'status', value: status });
+    },
+  );
+
+  test.each([
+    ['Paid', null],
+    ['Success', null],
+    ['Received', null],
+    ['Partly paid', 'status'],
+    ['Refunded', 'refundedStatus'],
+  ])('a row marked %p has the warning %p', async (status, expectedCode) => {
+    const preview = await previewLines(HEADER, `20/01/27,Tent,900,${status}`);
+
+    expect(listWarningCodes(preview)).toEqual([expectedCode]);
+  });
+
+  test('a No under Paid is not spent', async () => {
+    const preview = await previewLines('Item,Amount,Paid?', 'Tent,900,No', 'Dhol,500,Yes');
+
+    expect(listTickedPaise(preview)).toEqual([500_00]);
+  });
+
+  test('a note that only says Pending starts unticked', async () => {
+    const preview = await previewLines('Item,Amount,Remarks', 'Tent,900,Pending');
+
+    expect(listWarningCodes(preview)).toEqual(['status']);
+  });
+
+  test("a failed payment's refund leaves the successful retry as it is", async () => {
+    const preview = await previewLines(
+      HEADER,
+      '20/01/27,Tent,900,Failed',
+      '20/01/27,Tent,900,Success',
+      '21/01/27,Tent,-900,Success',
+    );
+
+    expect(listTickedPaise(preview)).toEqual([900_00]);
+  });
+});

@@ -1,0 +1,70 @@
+// Vendors that a sheet lists once per instalment.
+
+import times from 'lodash/times';
+import { importFile, listWarningCodes, previewFile } from './support/importing';
+
+function buildText(headers, rows) {
+  return [`Vendor,${headers}`, ...rows.map((cells) => `Sur Band,${cells}`)].join('\n');
+}
+
+test.each([
+  ['a repeated total', 'Total,Paid', ['900,200', '900,300']],
+  ['a total in the first row', 'Total,Paid', ['900,200', ',300']],
+  ['a running balance', 'Amount,Paid,Balance', ['900,200,700', '900,300,400']],
+  ['different instalments', 'Amount,Paid', ['200,200', '700,300']],
+  ['equal instalments with balances', 'Amount,Paid,Balance', ['450,450,0', '450,50,400']],
+])('%s gives one ₹900 contract with ₹500 paid', async (_, headers, rows) => {
+  const { entries } = await previewFile('vendor', buildText(headers, rows));
+
+  expect(entries).toMatchObject([{ amountPaise: 900_00, advancePaise: 500_00 }]);
+});
+
+test('each payment keeps its date and payer, and only the first is an advance', async () => {
+  const rows = ['900,200,14/01/27,Papa', '900,300,14/02/27,Nani'];
+
+  const builder = await importFile('vendor', buildText('Total,Paid,Paid on,Paid by', rows));
+
+  expect(builder.records.listAll('payment')).toMatchObject([
+    { date: '2027-01-14', payer_id: builder.findByName('person', 'Papa').id, is_advance: true },
+    { date: '2027-02-14', payer_id: builder.findByName('person', 'Nani').id, is_advance: false },
+  ]);
+});
+
+test('each open instalment becomes a due', async () => {
+  const text = buildText('Amount,Paid,Due date', ['200,50,14/04/27', '700,,14/05/27']);
+
+  const { records } = await importFile('vendor', text);
+
+  expect(records.listAll('due').map((due) => due.amount_paise)).toEqual([150_00, 700_00]);
+});
+
+test.each([
+  ['two different totals', 'Total,Paid', ['900,200', '950,300']],
+  ['equal amounts that may be instalments', 'Amount,Paid', ['900,200', '900,300']],
+])('a vendor with %s starts unticked', async (_, headers, rows) => {
+  const preview = await previewFile('vendor', buildText(headers, rows));
+
+  expect(listWarningCodes(preview)).toEqual(['uncertainContract']);
+});
+
+test('one name under two categories is two vendors', async () => {
+  const text = buildText('Category,Total', ['Music,900', 'Decor,900']);
+
+  expect((await previewFile('vendor', text)).entries).toHaveLength(2);
+});
+
+test('vendors with many instalments stay within the operation limits', async () => {
+  const rows = times(400, (index) => `Stall ${index % 8},90000,${index + 1}`);
+
+  const { records } = await importFile('vendor', ['Vendor,Total,Paid', ...rows].join('\n'));
+
+  expect(records.listAll('payment')).toHaveLength(400);
+});
+
+test('a vendor with more rows than one operation holds is skipped', async () => {
+  const rows = times(51, (index) => `9000,${index + 1}`);
+
+  const { skipCodes } = await previewFile('vendor', buildText('Total,Paid', rows));
+
+  expect(skipCodes[0]).toBe('tooManyInstalments');
+});

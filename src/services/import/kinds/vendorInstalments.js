@@ -1,0 +1,76 @@
+// Combines the rows of a vendor that is listed once per instalment, and works out its contract.
+
+import findLast from 'lodash/findLast';
+import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
+import { toMatchKey } from '../cellText';
+import { getRowContent } from '../rowStructure';
+
+/**
+ * Returns `rows` with each vendor's later rows skipped, and their values in the `laterRows` value of
+ * its first row. One name under two categories is two vendors, and an exact repeat is left apart.
+ */
+export function groupVendorRows(rows) {
+  const groupsByName = new Map();
+  const seenContents = new Set();
+  return rows.map((row) => {
+    const content = getRowContent(row.cells);
+    if (!row.values?.name || seenContents.has(content)) return row;
+    seenContents.add(content);
+
+    const nameKey = toMatchKey(row.values.name);
+    const categoryKey = toMatchKey(row.values.category ?? '');
+    if (!groupsByName.has(nameKey)) groupsByName.set(nameKey, []);
+    const groups = groupsByName.get(nameKey);
+    const group = findLast(
+      groups,
+      (other) => !categoryKey || !other.categoryKey || other.categoryKey === categoryKey,
+    );
+    if (!group) {
+      const laterRows = [];
+      groups.push({ rowNumber: row.rowNumber, categoryKey, laterRows });
+      return { ...row, values: { ...row.values, laterRows } };
+    }
+    group.categoryKey ||= categoryKey;
+    group.laterRows.push(row.values);
+    const skipReason = { code: 'instalment', rowNumber: group.rowNumber };
+    return { rowNumber: row.rowNumber, cells: row.cells, skipReason };
+  });
+}
+
+/** Returns what is open on one row: its amount less its payment. */
+export function getOpenPaise({ contract, advance }) {
+  return Math.max(0, (contract?.paise ?? 0) - (advance?.paise ?? 0));
+}
+
+/**
+ * Returns the `contractPaise` of one vendor's rows, and the `statedBalancePaise` if they give one.
+ * `isSummed` is true when each row holds a part of the contract, and `isUncertain` when the rows
+ * allow both readings.
+ *
+ * @param isContractTotal The amount column is headed "Total", "Contract" or the like.
+ */
+export function resolveContract(instalments, isContractTotal) {
+  const amounts = instalments.map(({ contract }) => contract?.paise).filter(Boolean);
+  const paidPaise = sumBy(instalments, ({ advance }) => advance?.paise ?? 0);
+  const balances = instalments.filter(({ balance }) => balance).map(({ balance }) => balance.paise);
+  // A running balance is lowest after the latest payment, whichever way the rows are sorted.
+  const statedBalancePaise = balances.length > 0 ? Math.min(...balances) : undefined;
+  if (amounts.length === 0) {
+    const isDerivable = statedBalancePaise >= 0 && !instalments.some(({ contract }) => contract);
+    return {
+      contractPaise: isDerivable ? paidPaise + statedBalancePaise : 0,
+      statedBalancePaise,
+      isUncertain: balances.length > 1,
+    };
+  }
+
+  const single = { contractPaise: amounts[0], statedBalancePaise };
+  const summed = { contractPaise: sum(amounts), isSummed: true };
+  if (amounts.length === 1) return single;
+  const isRepeated = amounts.every((paise) => paise === amounts[0]) && paidPaise <= amounts[0];
+  if (isRepeated && isContractTotal) return single;
+  if (instalments.every((row) => row.balance?.paise === getOpenPaise(row))) return summed;
+  if (isRepeated) return { ...single, isUncertain: statedBalancePaise !== amounts[0] - paidPaise };
+  return { ...summed, isUncertain: isContractTotal };
+}
