@@ -2,7 +2,9 @@
 
 import { Mutex } from 'async-mutex';
 import differenceWith from 'lodash/differenceWith';
+import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
+import unionWith from 'lodash/unionWith';
 import { createStore } from 'zustand/vanilla';
 import { LOCAL_USER_ID } from '../domain/ids';
 import { buildWeddingOperation } from '../domain/weddingSetup';
@@ -42,14 +44,28 @@ export function createAppStore(services, { settingsStore }) {
     return differenceWith(weddings, getSettings().discardedWeddings, isSameWedding);
   }
 
+  function listWeddingsToSyncExcept(weddings) {
+    return differenceWith(getSettings().weddingsToSync, weddings, isSameWedding);
+  }
+
   // Deleting takes many writes, so the settings name a discarded wedding until it is gone.
   async function deleteDiscardedWeddings() {
     const { discardedWeddings } = getSettings();
     for (const wedding of discardedWeddings) {
-      await pool.closeStore(wedding);
+      await pool.closeStores((other) => isSameWedding(other, wedding));
       await removeStoredWedding(keyValueStorage, wedding);
     }
     if (discardedWeddings.length > 0) await updateSettings({ discardedWeddings: [] });
+  }
+
+  async function saveActiveWedding(wedding) {
+    const { activeWedding, weddingsToSync } = getSettings();
+    const familyWeddings = isLocalWedding(wedding) ? [] : [wedding];
+    const changes = {
+      activeWedding: wedding,
+      weddingsToSync: unionWith(weddingsToSync, familyWeddings, isSameWedding),
+    };
+    if (!isEqual(changes, { activeWedding, weddingsToSync })) await updateSettings(changes);
   }
 
   async function runWithWorkspace(wedding, runTask) {
@@ -63,18 +79,22 @@ export function createAppStore(services, { settingsStore }) {
   }
 
   return createStore((set, get) => {
+    const isOpenWedding = (wedding) =>
+      isSameWedding(get().workspaceStore?.getState().wedding, wedding);
+
+    // The previous store is released last, so that background sync can acquire it without a reload.
     async function showWedding(wedding) {
       const workspaceStore = wedding && (await pool.acquireStore(wedding));
-      await releaseOpenStore?.();
+      const releasePreviousStore = releaseOpenStore;
       const unsubscribe = workspaceStore?.subscribe(() => {
         if (get().status !== getStatus(workspaceStore)) set({ status: getStatus(workspaceStore) });
       });
       releaseOpenStore = async () => {
-        releaseOpenStore = null;
         unsubscribe?.();
         if (workspaceStore) await pool.releaseStore(workspaceStore);
       };
       set({ status: getStatus(workspaceStore), workspaceStore, loadError: null });
+      await releasePreviousStore?.();
     }
 
     function activateWedding(wedding) {
@@ -85,8 +105,7 @@ export function createAppStore(services, { settingsStore }) {
           );
         }
         // A full disk must not stop a readable wedding from opening.
-        if (!isSameWedding(getSettings().activeWedding, wedding))
-          await updateSettings({ activeWedding: wedding }).catch(() => {});
+        await saveActiveWedding(wedding).catch(() => {});
         await showWedding(wedding);
       });
     }
@@ -102,6 +121,7 @@ export function createAppStore(services, { settingsStore }) {
 
     async function showLoadError(error) {
       await releaseOpenStore?.();
+      releaseOpenStore = null;
       set({ status: 'unreadable', workspaceStore: null, loadError: error });
     }
 
@@ -114,17 +134,19 @@ export function createAppStore(services, { settingsStore }) {
         ...changes,
         discardedWeddings,
         activeWedding: isDiscarded ? null : activeWedding,
+        weddingsToSync: listWeddingsToSyncExcept(discardedWeddings),
       });
       await showActiveWedding().catch(showLoadError);
+      await pool.closeStores((wedding) => !canOpen(wedding));
       await deleteDiscardedWeddings().catch(() => {});
     }
 
     async function describeWedding(wedding) {
-      const openState = get().workspaceStore?.getState();
-      const isOpen = isSameWedding(openState?.wedding, wedding);
+      const loadedStore = pool.findStore(wedding);
+      const isOpen = isOpenWedding(wedding);
       // An unreadable wedding is listed without a name.
-      const workspace = isOpen
-        ? openState.records.getWorkspace()
+      const workspace = loadedStore
+        ? loadedStore.getState().records.getWorkspace()
         : await readWorkspaceRecord(keyValueStorage, wedding).catch(() => null);
       return { wedding, name: workspace?.name ?? null, isFamily: !isLocalWedding(wedding), isOpen };
     }
@@ -177,7 +199,7 @@ export function createAppStore(services, { settingsStore }) {
           applySettings(nextWedding ? { activeWedding: nextWedding } : {}, weddings),
         ),
 
-      /** Forgets the signed-in account and closes its wedding; the arguments are as above. */
+      /** Forgets the signed-in account and closes its weddings; the arguments are as above. */
       clearAccount: (weddingsToDiscard, nextWedding) =>
         mutex.runExclusive(() =>
           applySettings(
@@ -186,6 +208,13 @@ export function createAppStore(services, { settingsStore }) {
           ),
         ),
 
+      /** Removes `wedding` from the `weddingsToSync` setting, unless it has been opened again. */
+      markWeddingSent: (wedding) =>
+        mutex.runExclusive(async () => {
+          if (!isOpenWedding(wedding))
+            await updateSettings({ weddingsToSync: listWeddingsToSyncExcept([wedding]) });
+        }),
+
       /** Resolves to `{ wedding, name, isFamily, isOpen }` for each stored wedding that can be opened. */
       listWeddings: async () =>
         sortBy(await Promise.all((await listOpenableWeddings()).map(describeWedding)), 'name'),
@@ -193,11 +222,13 @@ export function createAppStore(services, { settingsStore }) {
       /** Resolves to `runTask(workspaceStore)` for `wedding`, which need not be the open one. */
       runWithWorkspace,
 
-      /** Finishes the open wedding's writes and stops all background work. */
+      /** Finishes every wedding's writes and stops all background work. */
       stopApp: () =>
         mutex.runExclusive(async () => {
           set({ isRunning: false });
           await releaseOpenStore?.();
+          releaseOpenStore = null;
+          await pool.closeStores(() => true);
         }),
     };
   });

@@ -25,6 +25,10 @@ export const DEFAULT_SETTINGS = {
   unrecordedPurchases: [],
   // `{ userId, workspaceId }` of each wedding whose keys are still to be deleted.
   discardedWeddings: [],
+  // `{ userId, workspaceId }` of each family wedding that may hold unsent operations or files.
+  weddingsToSync: [],
+  // Accounts that were deleted from this device, whose moves to the cloud can never finish.
+  deletedUserIds: [],
 };
 
 /** Creates the store of device settings. */

@@ -42,7 +42,15 @@ export function createWorkspacePool(services) {
         if (entry.referenceCount === 0) await closeEntry(prefix);
       }),
 
-    /** Closes the store of `wedding` whoever holds it, as before deleting its keys. */
-    closeStore: (wedding) => mutex.runExclusive(() => closeEntry(getWeddingPrefix(wedding))),
+    /** Returns the store of `wedding` if it is loaded, without acquiring it. */
+    findStore: (wedding) => entriesByPrefix.get(getWeddingPrefix(wedding))?.store,
+
+    /** Closes the store of each wedding that satisfies `predicate`, whoever holds it. */
+    closeStores: (predicate) =>
+      mutex.runExclusive(async () => {
+        for (const [prefix, { store }] of entriesByPrefix) {
+          if (predicate(store.getState().wedding)) await closeEntry(prefix);
+        }
+      }),
   };
 }
