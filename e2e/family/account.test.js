@@ -1,17 +1,22 @@
 // Switching weddings, signing out and deleting the account, through the rendered app.
 
 import { screen } from '@testing-library/react-native';
+import { createPaidWorkspace } from '../../dev/emulators/seeding';
 import { createWeddingBuilder, storeWedding } from '../../dev/weddingBuilder';
 import { listStoredWeddings } from '../../src/services/storage/weddingCatalog';
 import { openFromMore } from '../support/appFlows';
-import { pressButton } from '../support/phoneDriver';
+import { pressButton, pressTab } from '../support/phoneDriver';
+import { createAccount } from './support/accounts';
 import {
+  addExpense,
   createPhone,
   findSyncButton,
   launchFamilyApp,
+  launchPhone,
   queueOfflineExpense,
   signInByCode,
 } from './support/familyApp';
+import { dropRequest } from './support/SimulatedNetwork';
 import { createFamily, readRecords, readWorkspace } from './support/workspaces';
 
 async function startSignOutWithUnsentEntry(phone) {
@@ -32,6 +37,20 @@ async function switchToLocalWedding() {
   await openFromMore('Settings');
   await pressButton('Switch wedding');
   await pressButton('Kavya & Dev');
+}
+
+async function startMoveThatCannotFinish() {
+  const account = await createAccount();
+  await createPaidWorkspace(account);
+  const { network } = await launchPhone({ builder: createWeddingBuilder() });
+  network.interceptors.finishUpload = dropRequest;
+  await openFromMore('Workspace and plan');
+  await pressButton('Sign in to start');
+  await signInByCode(account.email);
+  await pressButton('Move this wedding to the cloud');
+  await pressButton('Move now');
+  await screen.findByText('Paused');
+  await pressButton('Back');
 }
 
 async function requestDeletion() {
@@ -103,4 +122,23 @@ test('deleting the account from a local wedding returns to its Settings, signed 
 
   await screen.findByText('Your account has been deleted');
   expect(await screen.findByText('Sign in to family workspace')).toBeOnTheScreen();
+});
+
+test('after signing out, a move that cannot finish can be cancelled', async () => {
+  await startMoveThatCannotFinish();
+  await pressButton('Settings');
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+  await screen.findByText('Sign in to family workspace');
+  await pressButton('Back');
+
+  await pressButton('Workspace and plan');
+  await pressButton('Cancel the move');
+  await screen.findByText(/it may already have a copy/);
+  await pressButton('Stop the move');
+  await pressButton('Back');
+  await pressTab('Home');
+  await addExpense('1500');
+
+  expect(await screen.findByLabelText('Spent: ₹1,500')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@
 // move resume: `{ user_id, workspace_id, upload_id, stage }`.
 
 import { Mutex } from 'async-mutex';
+import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
 import { findUserPerson } from '../domain/entities/person';
 import { LOCAL_USER_ID } from '../domain/ids';
@@ -14,10 +15,13 @@ import { waitForState } from '../services/sync/subscriptions';
 // The rest of the progress is the server's check and the download.
 const UPLOAD_PROGRESS_SHARE = 0.9;
 const PROGRESS_BY_STAGE = { idle: 0, uploading: 0, finishing: UPLOAD_PROGRESS_SHARE, done: 1 };
+const SIGNED_OUT = 'unauthenticated';
 
-// Once `finishUpload` may have been received, cancelling could leave two editable weddings.
+// Once `finishUpload` may have been received, cancelling could leave two editable weddings. It is
+// still allowed while the move's account is signed out, since that account may have been deleted.
 function buildStageState(stage, errorCode = null) {
-  return { stage, errorCode, progress: PROGRESS_BY_STAGE[stage], canCancel: stage === 'uploading' };
+  const canCancel = stage === 'uploading' || (stage === 'finishing' && errorCode === SIGNED_OUT);
+  return { stage, errorCode, progress: PROGRESS_BY_STAGE[stage], canCancel };
 }
 
 async function downloadFamilyCopy(familyStore, signal) {
@@ -29,9 +33,10 @@ async function downloadFamilyCopy(familyStore, signal) {
 }
 
 /** Creates the store. `stage` is `idle`, `uploading`, `finishing` or `done`. */
-export function createCloudMoveStore(services, { appStore, sessionStore }) {
+export function createCloudMoveStore(services, { appStore, sessionStore, settingsStore }) {
   const { cloud, connectivity, createId } = services;
   const getOpenStore = () => appStore.getState().workspaceStore;
+  const isOwnMove = ({ user_id }) => user_id === sessionStore.getState().account?.userId;
   const mutex = new Mutex();
   let moveLoop = null;
 
@@ -77,8 +82,11 @@ export function createCloudMoveStore(services, { appStore, sessionStore }) {
     const cloudMove = localStore?.getState().cloudMove;
     if (!cloudMove) {
       store.setState(buildStageState('idle'));
-    } else if (cloudMove.user_id !== sessionStore.getState().account?.userId) {
-      store.setState(buildStageState(cloudMove.stage, 'unauthenticated'));
+    } else if (!isOwnMove(cloudMove)) {
+      store.setState(buildStageState(cloudMove.stage, SIGNED_OUT));
+      // If storage fails, the user can still cancel, and the next launch tries again.
+      if (settingsStore.getState().settings.deletedUserIds.includes(cloudMove.user_id))
+        localStore.getState().saveCloudMove(null).then(resumeMove, noop);
     } else {
       store.setState(buildStageState(cloudMove.stage));
       moveLoop = createRetryLoop((signal) => attemptMove(localStore, signal), {
@@ -119,9 +127,10 @@ export function createCloudMoveStore(services, { appStore, sessionStore }) {
     const { cloudMove, saveCloudMove } = getOpenStore().getState();
     moveLoop?.stopLoop();
     await saveCloudMove(null).finally(resumeMove);
+    if (!cloudMove || !isOwnMove(cloudMove)) return;
     // If this call fails, the next upload or the account's deletion discards the chunks.
     const input = { workspace_id: cloudMove.workspace_id };
-    await cloud.callFunction('cancelUpload', input).catch(() => {});
+    await cloud.callFunction('cancelUpload', input).catch(noop);
   }
 
   const store = createStore(() => ({

@@ -33,8 +33,9 @@ export function createSessionStore(services, { appStore, settingsStore }) {
     });
   }
 
-  // A deleted account can never sign out here, so a client without private storage erases now.
-  async function endExpiredSession({ userId }) {
+  // For a session that expires or is replaced. The account may never sign out here, so a client
+  // without private storage erases now, except for what only it holds.
+  async function endSessionWithoutSignOut({ userId }) {
     const { clearAccount, closeWedding } = appStore.getState();
     if (services.canStoreLocalWeddings) return clearAccount();
     // Closed first, so that no operation is queued between the count and the erasure.
@@ -76,7 +77,7 @@ export function createSessionStore(services, { appStore, settingsStore }) {
     /** Signs in. The open local wedding, if any, stays open. */
     async verifyCode(email, code) {
       const { token } = await cloud.callFunction('verifyCode', { email, code });
-      if (get().account) await appStore.getState().clearAccount();
+      if (get().account) await endSessionWithoutSignOut(get().account);
       await settingsStore.getState().updateSettings({ account: await cloud.signIn(token) });
       set({ isExpired: false });
     },
@@ -127,6 +128,8 @@ export function createSessionStore(services, { appStore, settingsStore }) {
     async deleteAccount({ canStoreLocalWedding = true } = {}) {
       const options = { userId: getUserId(), canStoreLocalWedding };
       const [nextWedding] = await deleteCloudAccount(services, appStore, options);
+      const { settings, updateSettings } = settingsStore.getState();
+      await updateSettings({ deletedUserIds: [...settings.deletedUserIds, options.userId] });
       await endSession({ shouldEraseCopies: true, nextWedding });
     },
   }));
@@ -141,7 +144,7 @@ export function createSessionStore(services, { appStore, settingsStore }) {
       if (userId === account.userId) return;
       store.setState({ isExpired: true });
       // If storage fails, the next launch finds the session ended again.
-      endExpiredSession(account).catch(() => {});
+      endSessionWithoutSignOut(account).catch(() => {});
     }),
   );
 

@@ -102,6 +102,66 @@ test('the move cannot be cancelled once the server may have finished it', async 
   expect(phone.workspace.access.isMovingToCloud).toBe(true);
 });
 
+describe.each([
+  ['before', () => {}],
+  ['after', (sendRequest) => sendRequest()],
+])('a move that stalls %s the server finishes it', (timing, handleRequest) => {
+  beforeEach(async () => {
+    const request = phone.network.suspendRequest('finishUpload');
+    await phone.cloudMove.startMove();
+    await handleRequest(await request);
+  });
+
+  async function deleteAccountOnLaptop() {
+    await phone.killApp();
+    const laptop = await startDevice();
+    await laptop.signIn(account);
+    await laptop.session.deleteAccount();
+  }
+
+  // Resolves to the spend in paise that the open wedding has gained over the stored one.
+  async function addExpense(amount_paise) {
+    await waitUntil(() => phone.cloudMove.stage === 'idle');
+    await phone.createRecord('expense', { amount_paise });
+    return phone.totals.actualSpendPaise - calculateTotals(wedding.records).actualSpendPaise;
+  }
+
+  test('ends when the account is deleted on this phone', async () => {
+    const localWedding = phone.workspace.wedding;
+    await phone.session.deleteAccount();
+    await phone.app.openWedding(localWedding);
+
+    expect(await addExpense(700_00)).toBe(700_00);
+  });
+
+  test('can be cancelled once a deletion on another device has ended the session', async () => {
+    await deleteAccountOnLaptop();
+    phone.network.storedUser = null;
+    await phone.startApp();
+    await waitUntil(() => phone.session.account === null);
+    await phone.cloudMove.cancelMove();
+
+    expect(await addExpense(700_00)).toBe(700_00);
+  });
+});
+
+test('cancelling while signed out does not initialise Firebase', async () => {
+  await moveUntil('uploadChunk');
+  await phone.session.signOut();
+  await phone.restartApp();
+  await phone.cloudMove.cancelMove();
+
+  expect(phone.network.clients).toBeNull();
+});
+
+test('a move that is paused by signing out finishes after the next sign-in', async () => {
+  await moveUntil('finishUpload');
+  await phone.session.signOut();
+  await phone.signIn(account);
+
+  expect(await readMovedWedding()).toEqual(getExpectedWedding());
+});
+
 test('a refusal is reported and frees the wedding', async () => {
   await expirePlan(workspaceId);
   await phone.cloudMove.startMove();

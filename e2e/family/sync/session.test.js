@@ -136,6 +136,18 @@ describe('an offline device with an unsent expense and receipt', () => {
     expect(admin.totals.actualSpendPaise).toBe(10_000_00);
   });
 
+  test('keeps them in a browser where another account signs in without a sign-out', async () => {
+    editor.serviceOverrides = BROWSER_SERVICES;
+    await editor.restartApp();
+    editor.network.interceptors.writeBatch = dropRequest;
+    await editor.network.setOnline(true);
+    await editor.signIn(family.admin);
+
+    editor.network.interceptors = {};
+    await signInAgain(family.editor);
+    expect(admin.totals.actualSpendPaise).toBe(10_000_00);
+  });
+
   test("can erase the account's copy and files on signing out, leaving a local wedding", async () => {
     const localWedding = await storeLocalWedding(editor);
     await editor.session.signOut({ shouldEraseCopies: true });
@@ -206,6 +218,16 @@ describe('an expired session with an empty operation queue', () => {
     expect(await listStoredWeddings(editor.keyValueStorage)).toEqual([wedding]);
     expect(editor.fileStore.bytesByPath.size).toBe(1);
   });
+});
+
+test("signing in over another account erases that account's sent copy from a browser", async () => {
+  const { family, editor } = await startFamilyDevices();
+  editor.serviceOverrides = BROWSER_SERVICES;
+  await editor.restartApp();
+
+  await editor.signIn(family.admin);
+
+  expect(await listStoredWeddings(editor.keyValueStorage)).toEqual([]);
 });
 
 test("leaving a workspace erases this device's copy", async () => {

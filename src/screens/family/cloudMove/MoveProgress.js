@@ -9,7 +9,7 @@ import EmptyState from '../../../components/EmptyState';
 import PercentProgress from '../../../components/PercentProgress';
 import { useSheets } from '../../../components/sheets/SheetContext';
 import { useCloudAction } from '../../../hooks/useCloudAction';
-import { useCloudMove } from '../../../hooks/useFamilyStores';
+import { useCloudMove, useSession } from '../../../hooks/useFamilyStores';
 
 /** The move goes on when this screen closes, and resumes after a restart. */
 export default function MoveProgress() {
@@ -18,25 +18,23 @@ export default function MoveProgress() {
   const { askConfirmation } = useSheets();
   const { runAction } = useCloudAction();
   const { stage, progress, errorCode, canCancel, startMove, cancelMove } = useCloudMove();
+  const isSignedIn = useSession((state) => state.account !== null);
 
   async function handleCancel() {
     const prompt = { tone: 'warning', ...t('move.cancelPrompt', { returnObjects: true }) };
+    if (stage === 'finishing') prompt.message = t('move.cancelFinishingMessage');
     if (await askConfirmation(prompt)) await runAction('cancel', cancelMove);
   }
 
-  const pause =
-    errorCode === 'unauthenticated'
-      ? {
-          message: t('move.pausedSignedOut'),
-          action: {
-            label: t('signIn:title'),
-            onPress: () => navigation.navigate('SignIn', { next: 'back' }),
-          },
-        }
-      : {
-          message: t('move.pausedOffline'),
-          action: { label: t('move.resume'), onPress: () => runAction('resume', startMove) },
-        };
+  function getPauseProps() {
+    if (errorCode !== 'unauthenticated') {
+      const onPress = () => runAction('resume', startMove);
+      return { message: t('move.pausedOffline'), action: { label: t('move.resume'), onPress } };
+    }
+    if (isSignedIn) return { message: t('move.pausedOtherAccount') };
+    const onPress = () => navigation.navigate('SignIn', { next: 'back' });
+    return { message: t('move.pausedSignedOut'), action: { label: t('signIn:title'), onPress } };
+  }
 
   return (
     <>
@@ -52,7 +50,12 @@ export default function MoveProgress() {
         />
       </Card>
       {errorCode && (
-        <Banner tone="warning" icon="pause-circle-outline" title={t('move.paused')} {...pause} />
+        <Banner
+          tone="warning"
+          icon="pause-circle-outline"
+          title={t('move.paused')}
+          {...getPauseProps()}
+        />
       )}
       {canCancel && <Button variant="text" label={t('move.cancel')} onPress={handleCancel} />}
     </>
