@@ -1,6 +1,7 @@
 // Signs in, then shows the account's invitations and weddings.
 
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -17,7 +18,8 @@ export default function SignInScreen({ params }) {
   const navigation = useNavigation();
   const { account, isAvailable } = useSession();
   const { width } = useWindowDimensions();
-  const shouldGoBack = params.next === 'back';
+  // A signed-in user gets no form: changing accounts starts with signing out.
+  const [shouldGoBack] = useState(params.next === 'back' && account === null);
 
   function handleSignedIn() {
     if (shouldGoBack && navigation.isFocused()) navigation.goBack();
