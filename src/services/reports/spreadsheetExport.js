@@ -117,9 +117,8 @@ export function writeWorkbook(report) {
   for (const table of report.tables)
     utils.book_append_sheet(workbook, buildTableSheet(table), table.title);
   utils.book_append_sheet(workbook, buildSummarySheet(report), i18n.t('reports:summary'));
-  return new Uint8Array(
-    write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true, compression: true }),
-  );
+  // The zip is not compressed: without a JIT, Deflate takes about as long as all other steps.
+  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }));
 }
 
 /** Returns UTF-8 CSV bytes with a byte order mark: the main table, then each other under its title. */
