@@ -3,7 +3,7 @@
 import { execFileSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 import { launchChromium, serveDirectory } from '../browser';
-import { performStep, scaleText } from './sceneSteps';
+import { performSteps, scaleText } from './sceneSteps';
 
 const STEP_TIMEOUT_MS = 20_000;
 const LOAD_TIMEOUT_MS = 300_000;
@@ -64,13 +64,7 @@ async function captureScene(page, scene) {
     fontScale: Number(options['text-scale']),
   });
   await page.waitForTimeout(RENDER_SETTLE_MS);
-  for (const step of scene.steps) await performStep(page, step);
-  // Steps name controls in English, so the language changes after them.
-  if (options.language !== 'en')
-    await page.evaluate(
-      (language) => window.toranGallery.changeLanguage(language),
-      options.language,
-    );
+  await performSteps(page, scene.steps, options.language);
   await page.mouse.move(0, 0);
   for (const [index, colorScheme] of options.theme.entries()) {
     await page.emulateMedia({ colorScheme });
