@@ -29,10 +29,8 @@ async function receiveUpdate(record, values) {
   await runAndSettle(() => {});
 }
 
-function waitForStoredExpense(expected) {
-  return waitFor(async () =>
-    expect((await readRecords(family.workspaceId)).listActive('expense')).toMatchObject([expected]),
-  );
+async function listStoredExpenses() {
+  return (await readRecords(family.workspaceId)).listActive('expense');
 }
 
 function createBill(entity, values) {
@@ -52,7 +50,8 @@ test("the expense form keeps a bill's new amount", async () => {
   await typeText('Description', 'Stage');
   await pressButton('Save expense');
 
-  await waitForStoredExpense({ description: 'Stage', amount_paise: 40_000_00 });
+  const expected = [{ description: 'Stage', amount_paise: 40_000_00 }];
+  await waitFor(async () => expect(await listStoredExpenses()).toMatchObject(expected));
 });
 
 test("the item form keeps an item's purchase", async () => {
@@ -67,5 +66,6 @@ test("the item form keeps an item's purchase", async () => {
   await typeText('Item', 'Silk suits');
   await pressButton('Save item');
 
-  await waitForStoredExpense({ description: 'Silk suits', amount_paise: 16_000_00 });
+  const expected = [{ description: 'Silk suits', amount_paise: 16_000_00 }];
+  await waitFor(async () => expect(await listStoredExpenses()).toMatchObject(expected));
 });
