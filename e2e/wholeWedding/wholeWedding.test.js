@@ -1,15 +1,24 @@
-// One whole wedding, entered once through the rendered app and compared with independent totals.
+// One whole wedding, entered once through the rendered phone app. Each client that shows it is
+// compared with independent totals.
 
 import { screen } from '@testing-library/react-native';
 import mapValues from 'lodash/mapValues';
 import { readSheet } from 'read-excel-file/universal';
+import { launchChromium } from '../../dev/browser';
+import { serveWebClient } from '../../dev/web/hosting';
+import { CONTEXT_OPTIONS, showPath, signIn, waitForSync } from '../../dev/web/webSession';
 import { openFromMore } from '../support/appFlows';
 import { pressButton, pressTab } from '../support/phoneDriver';
 import { shareOpenReport } from '../support/reportFlows';
-import { closePhone, findSyncButton, launchFamilyApp, launchPhone } from './support/familyApp';
-import * as expected from './support/wholeWedding/expectedTotals';
-import { runFamilyModeSteps } from './support/wholeWedding/familyModeSteps';
-import { runFreeModeSteps } from './support/wholeWedding/freeModeSteps';
+import {
+  closePhone,
+  findSyncButton,
+  launchFamilyApp,
+  launchPhone,
+} from '../family/support/familyApp';
+import * as expected from './support/expectedTotals';
+import { runFamilyModeSteps } from './support/familyModeSteps';
+import { runFreeModeSteps } from './support/freeModeSteps';
 
 const WEDDING_TIMEOUT_MS = 10 * 60_000;
 
@@ -44,12 +53,15 @@ function formatPaise(paise) {
   return `₹${(paise / 100).toLocaleString('en-IN', { minimumFractionDigits: paise % 100 ? 2 : 0 })}`;
 }
 
+function parseLabelledPaise(accessibleName) {
+  return Math.round(100 * Number(accessibleName.split(': ₹')[1].replaceAll(',', '')));
+}
+
 /** Returns the amount in paise that the screen shows for each key of `amountsByLabel`. */
 function readShownAmounts(amountsByLabel) {
   return mapValues(amountsByLabel, (_, label) => {
     const { props } = screen.getByLabelText(new RegExp(`^${label}: ₹`));
-    const rupeesText = (props['aria-label'] ?? props.accessibilityLabel).split(': ₹')[1];
-    return Math.round(100 * Number(rupeesText.replaceAll(',', '')));
+    return parseLabelledPaise(props['aria-label'] ?? props.accessibilityLabel);
   });
 }
 
@@ -148,4 +160,48 @@ describe('a second phone', () => {
 
     expect(await screen.findByRole('img', { name: /^Photo / })).toBeOnTheScreen();
   });
+});
+
+describe('the web client', () => {
+  let browser;
+  let server;
+  let page;
+
+  async function readPageAmounts(amountsByLabel) {
+    const amounts = {};
+    for (const label of Object.keys(amountsByLabel)) {
+      const figure = page.getByLabel(new RegExp(`^${label}: ₹`)).filter({ visible: true });
+      amounts[label] = parseLabelledPaise(await figure.getAttribute('aria-label'));
+    }
+    return amounts;
+  }
+
+  beforeAll(async () => {
+    [browser, server] = await Promise.all([launchChromium(), serveWebClient()]);
+    page = await browser.newPage(CONTEXT_OPTIONS);
+    await page.goto(server.url);
+    await signIn(page, family.editor.email);
+    await waitForSync(page);
+  });
+
+  afterAll(async () => {
+    await browser.close();
+    await server.closeServer();
+  });
+
+  test('shows the expected totals', async () => {
+    await showPath(page, '');
+
+    expect(await readPageAmounts(expected.DASHBOARD_TOTALS)).toEqual(expected.DASHBOARD_TOTALS);
+  });
+
+  test.each(Object.entries(FIGURES_BY_REPORT))(
+    'shows the expected totals in the report "%s"',
+    async (title, expectedFigures) => {
+      await showPath(page, 'reports');
+      await page.getByRole('button', { name: title }).click();
+
+      expect(await readPageAmounts(expectedFigures)).toEqual(expectedFigures);
+    },
+  );
 });

@@ -1,9 +1,9 @@
 // The whole wedding from its move to the cloud. Each step ends on the dashboard.
 
 import { screen } from '@testing-library/react-native';
-import { callAs } from '../../../../dev/emulators/server';
-import { openFromMore } from '../../../support/appFlows';
-import { openDashboard, reverseOpenEntry } from '../../../support/moneyFlows';
+import { callAs } from '../../../dev/emulators/server';
+import { openFromMore } from '../../support/appFlows';
+import { openDashboard, reverseOpenEntry } from '../../support/moneyFlows';
 import {
   pressButton,
   pressRadio,
@@ -12,12 +12,12 @@ import {
   setSwitch,
   typeText,
   waitUntilGone,
-} from '../../../support/phoneDriver';
-import { shareOpenReport } from '../../../support/reportFlows';
-import { createAccount, createEmail } from '../accounts';
-import { findSyncButton, restartPhone, signInByCode } from '../familyApp';
-import { startDevice } from '../TestDevice';
-import { expirePlan } from '../workspaces';
+} from '../../support/phoneDriver';
+import { shareOpenReport } from '../../support/reportFlows';
+import { createAccount, createEmail } from '../../family/support/accounts';
+import { findSyncButton, restartPhone, signInByCode } from '../../family/support/familyApp';
+import { startDevice } from '../../family/support/TestDevice';
+import { expirePlan } from '../../family/support/workspaces';
 import { fillFields, importFile } from './commonSteps';
 import { buildGiftFile } from './spreadsheets';
 

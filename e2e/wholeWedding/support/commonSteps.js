@@ -1,8 +1,8 @@
 // Steps that several phases of the whole wedding use.
 
 import { screen } from '@testing-library/react-native';
-import { openFromMore } from '../../../support/appFlows';
-import { pressButton, pressRadio, pressTab, typeText } from '../../../support/phoneDriver';
+import { openFromMore } from '../../support/appFlows';
+import { pressButton, pressRadio, pressTab, typeText } from '../../support/phoneDriver';
 
 /** Types each text of `textsByLabel` into its field. */
 export async function fillFields(textsByLabel) {

@@ -1,10 +1,10 @@
 // The whole wedding before it moves to the cloud. Each step ends on the dashboard.
 
 import { screen } from '@testing-library/react-native';
-import { buildSamplePhoto } from '../../../../dev/sampleFiles';
-import { addDays, getToday } from '../../../../src/domain/dates';
-import { openFromMore } from '../../../support/appFlows';
-import { openDashboard } from '../../../support/moneyFlows';
+import { buildSamplePhoto } from '../../../dev/sampleFiles';
+import { addDays, getToday } from '../../../src/domain/dates';
+import { openFromMore } from '../../support/appFlows';
+import { openDashboard } from '../../support/moneyFlows';
 import {
   pressButton,
   pressControl,
@@ -13,7 +13,7 @@ import {
   selectDate,
   selectOption,
   typeText,
-} from '../../../support/phoneDriver';
+} from '../../support/phoneDriver';
 import { fillFields, importFile } from './commonSteps';
 import { buildVendorFile } from './spreadsheets';
 

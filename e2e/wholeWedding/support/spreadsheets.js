@@ -1,11 +1,7 @@
 // The vendor and gift lists that the whole wedding imports. Amounts are in rupees.
 
 import times from 'lodash/times';
-import {
-  buildCsvFile,
-  buildWorkbookFile,
-  formatSheetDate,
-} from '../../../../dev/sampleSpreadsheets';
+import { buildCsvFile, buildWorkbookFile, formatSheetDate } from '../../../dev/sampleSpreadsheets';
 
 const ENVELOPE_RUPEES = [501, 1_100, 2_100, 5_100, 11_000];
 
