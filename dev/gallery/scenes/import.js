@@ -38,6 +38,22 @@ function buildFamilyWorkbook() {
   });
 }
 
+function buildWarningsFile() {
+  return buildCsvFile([
+    ['Item', 'Category', 'Amount', 'Advance', 'Status'],
+    ['Banquet hall', 'Venue', 200000, 50000],
+    ['Tea for the cooks', 'Catering', 600],
+    ['ATM cash', 'Other', 20000, 20000],
+    ['Extra chairs', 'Decor', 4000, 4000, 'Refunded'],
+    ['???? ????', 'Rituals', 1100, 1100],
+    ['Total', '', 225700, 75100],
+    [],
+    ['Papa', 'Other', 225700, 75100],
+    ['Total', '', 225700, 75100],
+    ['Mama’s share', 'Other', 25000, 25000],
+  ]);
+}
+
 function defineScene(name, steps, { buildFile = buildFamilyWorkbook, height } = {}) {
   return {
     name: `import-${name}`,
@@ -73,6 +89,10 @@ export default [
   defineScene('columns-missing', PREVIEW, { buildFile: () => buildCsvFile('Dhol,900\nTea,80') }),
   defineScene('preview', PREVIEW),
   defineScene('preview-duplicates', [...PREVIEW, 'To check']),
+  defineScene('preview-warnings', [...PREVIEW, 'To check'], {
+    buildFile: buildWarningsFile,
+    height: 1300,
+  }),
   defineScene('preview-skipped', [...PREVIEW, 'Skipped']),
   defineScene('preview-vendors', [{ role: 'radio', name: 'Vendors' }, ...PREVIEW]),
   defineScene('preview-gifts', [{ role: 'radio', name: 'Gifts' }, ...PREVIEW]),

@@ -14,7 +14,7 @@ import {
 } from './dateCells';
 import { findMode, parseDirection } from './directionCells';
 import { parseGiftText } from './giftText';
-import { parseStatus } from './statusCells';
+import { parseStatus, tracksOtherSubject } from './statusCells';
 
 const MAX_AGE_DAY_COUNT = 3653;
 // A date with no year falls in the twelve months that start this many days before today.
@@ -48,9 +48,9 @@ function createAmountReader({ field, header, cells }, { isStatement, sheetUnit }
     if (field.allowsText && isGiftText(cell)) return { value: { paise: 0, text: cell } };
     return { code: hasLostLetters(cell) ? 'lostLetters' : 'invalidAmount' };
   }
-  if (!options.unit) return { readCell };
-  const notice = { code: `unit.${options.unit}`, header: headerUnit ? header : sheetUnit.label };
-  return { readCell, notices: [notice] };
+  const unitLabel = headerUnit ? header : sheetUnit?.label;
+  const code = `unit.${options.unit ?? 'rupee'}`;
+  return { readCell, notices: unitLabel ? [{ code, header: unitLabel }] : [] };
 }
 
 function createDateReader({ field, cells }, { today, isMonthFirst: chosenOrder }) {
@@ -92,6 +92,14 @@ function createDateReader({ field, cells }, { today, isMonthFirst: chosenOrder }
   return { readCell, notices: notices.filter(Boolean) };
 }
 
+function createStatusReader(column) {
+  const isMixedColumn = tracksOtherSubject(column);
+  const readCell = (cell) => ({
+    value: { state: parseStatus(cell, isMixedColumn), text: String(cell) },
+  });
+  return { readCell };
+}
+
 const READER_FACTORIES = {
   name: () => createTextReader(MAX_NAME_LENGTH),
   note: () => createTextReader(MAX_NOTE_LENGTH),
@@ -99,9 +107,7 @@ const READER_FACTORIES = {
   date: createDateReader,
   mode: () => ({ readCell: (cell) => ({ value: findMode(cell) }) }),
   direction: () => ({ readCell: (cell) => ({ value: parseDirection(cell) }) }),
-  status: () => ({
-    readCell: (cell) => ({ value: { state: parseStatus(cell), text: String(cell) } }),
-  }),
+  status: createStatusReader,
 };
 
 /**

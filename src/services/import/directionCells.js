@@ -2,6 +2,7 @@
 
 import { createCellMatcher, createPhraseMatcher } from './cellText';
 
+const BANK_MARK = /^(d|c|dr|db|cr|debit(ed)?|credit(ed)?|withdrawal|नामे|जमा|निकासी)\.?$/i;
 const INCOME_PHRASES = 'income, received, recd, money in, cash in, आय, आमदनी, प्राप्त, मिला, आया';
 
 /** Returns 'debit', 'credit' or 'refund' for a cell such as "DR" or "Income", otherwise null. */
@@ -11,6 +12,11 @@ export const parseDirection = createCellMatcher({
   credit: `c, cr, credit, credited, deposit, receipt, in, जमा, ${INCOME_PHRASES}`,
   refund: 'refund, return, वापसी',
 });
+
+/** Returns whether `cell` is a debit or credit mark that only banks and accountants write. */
+export function isBankMark(cell) {
+  return BANK_MARK.test(cell);
+}
 
 const findIncome = createCellMatcher({ income: INCOME_PHRASES });
 

@@ -14,6 +14,8 @@ const REMOVABLE_WORD = new RegExp(
 // A dash before a space is punctuation; one before a digit is a minus sign.
 const LEFTOVER_PUNCTUATION = /[():–]|(^|\s)-(?=\s|$)|,(?=\s|$)/g;
 const PART_SEPARATOR = /[+&]|\s(?:and|with|plus|और|व)\s/i;
+// The digits of "Sofa 3+2" are counts, not rupees.
+const COUNTED_GOODS = /^\D*(\d\s*)?(\+\s*\d\s*)+$/;
 const POSSIBLE_AMOUNT = /[\d०-९][\d०-९,]{2,}(?![\d०-९,]|\s*(g|gms?|grams?|mg|ml|w|ग्राम)(\W|$))/i;
 
 const findCashWord = createPhraseMatcher({ cash: CASH_WORDS });
@@ -47,7 +49,8 @@ export function hasWorthWord(text) {
  * known goods, otherwise null. `hasUnreadAmount` is true when `otherText` may hold a sum of cash.
  */
 export function parseGiftText(text = '') {
-  const parts = text.split(PART_SEPARATOR).map((part) => parsePart(part.trim()));
+  const partTexts = COUNTED_GOODS.test(text) ? [text] : text.split(PART_SEPARATOR);
+  const parts = partTexts.map((part) => parsePart(part.trim()));
   const amountParts = parts.filter(({ paise }) => paise !== null);
   const hasCashPart = parts.some(({ isCash }) => isCash);
   const otherParts = parts.filter(({ isCash }) => !isCash).map((part) => part.text);

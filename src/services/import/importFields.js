@@ -90,6 +90,8 @@ export const FIELDS_BY_KIND = {
        unpaid, to pay, बकाया, देना बाकी, balance, balance amount, remaining, बाकी, बाकी रकम, शेष`,
       EXACT,
     ),
+    // Its headers are those of `amount`; `selectPaidColumns` maps it beside a paid column.
+    bill: { type: 'amount', headers: [] },
   },
   vendor: {
     name: defineField('name', `${VENDOR_HEADERS}, name, company, firm, नाम`, REQUIRED),

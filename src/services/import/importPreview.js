@@ -75,6 +75,7 @@ export function buildPreview(sheet, settings, { records, today, canEditWedding }
   const context = {
     settings,
     isSpendingNegative,
+    isStatement: table.isStatement,
     sheetFacts: rules.inspectSheet(table),
     defaultDate: getDefaultDate(settings, today),
     resolveLink: (entity, name) =>

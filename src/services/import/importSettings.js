@@ -4,6 +4,7 @@ import maxBy from 'lodash/maxBy';
 import omitBy from 'lodash/omitBy';
 import { createPhraseMatcher } from './cellText';
 import { findHeaderRow, suggestMapping } from './columnMapping';
+import { isBankMark } from './directionCells';
 import { FIELDS_BY_KIND } from './importFields';
 
 /**
@@ -21,7 +22,6 @@ import { FIELDS_BY_KIND } from './importFields';
  */
 
 const SHEET_NAME_SCORE = 100;
-const BANK_MARK = /^(d|c|dr|db|cr|debit(ed)?|credit(ed)?|withdrawal|deposit|नामे|जमा|निकासी)\.?$/i;
 
 const findKindInName = createPhraseMatcher({
   vendor: 'vendor, vendors, suppliers, वेंडर',
@@ -32,7 +32,7 @@ const findKindInName = createPhraseMatcher({
 /** Returns whether a sheet has a bank statement's credit column, or its debit and credit marks. */
 export function isStatementSheet({ rows }, mapping) {
   if ('credit' in mapping) return true;
-  return 'direction' in mapping && rows.some((cells) => BANK_MARK.test(cells[mapping.direction]));
+  return 'direction' in mapping && rows.some((cells) => isBankMark(cells[mapping.direction]));
 }
 
 function suggestSheetIndex(kind, sheets) {

@@ -1,10 +1,12 @@
 // Finds what was paid in an expense sheet that also lists each bill's total.
 
+import maxBy from 'lodash/maxBy';
 import omit from 'lodash/omit';
 import sumBy from 'lodash/sumBy';
 import { parseAmountCell } from './amountCells';
 import { createCellMatcher, createPhraseMatcher } from './cellText';
-import { toHeaderKey } from './headerNames';
+import { scoreHeader, toHeaderKey } from './headerNames';
+import { FIELDS_BY_KIND } from './importFields';
 
 const findAmountMeaning = createPhraseMatcher({
   debit: 'debit, debits, withdrawal, withdrawals, dr, out, निकासी, नामे',
@@ -23,38 +25,64 @@ export function getAmountMeaning(header) {
   return findAmountMeaning(toHeaderKey(header));
 }
 
-function getColumnRole({ header }) {
-  return findColumnRole(toHeaderKey(header));
+/** Returns whether `header` names a column of advances. */
+export function isAdvanceHeader(header) {
+  return findColumnRole(toHeaderKey(header)) === 'advance';
 }
 
 function hasAmounts({ samples }) {
   return samples.some((cell) => parseAmountCell(cell) !== null);
 }
 
+function hasOnlyAmounts({ samples }) {
+  return samples.length > 0 && samples.every((cell) => parseAmountCell(cell) !== null);
+}
+
 function sumSamples({ samples }) {
   return sumBy(samples, (cell) => parseAmountCell(cell)?.paise ?? 0);
 }
 
-function isUnpaidPart(pendingColumn, amountColumn, advanceColumn) {
-  if (!hasAmounts(pendingColumn)) return false;
-  if (getColumnRole(pendingColumn) !== 'balance') return true;
-  const isBillList = Boolean(advanceColumn) || getAmountMeaning(amountColumn.header) === 'total';
-  return isBillList && sumSamples(pendingColumn) <= sumSamples(amountColumn);
+function isUnpaidPart(pendingColumn, billColumn, paidColumn) {
+  if (!pendingColumn || !hasAmounts(pendingColumn)) return false;
+  if (findColumnRole(toHeaderKey(pendingColumn.header)) !== 'balance') return true;
+  const isBillList = Boolean(paidColumn) || getAmountMeaning(billColumn.header) === 'total';
+  return isBillList && sumSamples(pendingColumn) <= sumSamples(billColumn);
+}
+
+function findBillColumn(columns, mapping) {
+  const isBillColumn = (column) =>
+    !Object.values(mapping).includes(column.index) &&
+    ['total', 'amount'].includes(getAmountMeaning(column.header)) &&
+    scoreHeader(toHeaderKey(column.header), FIELDS_BY_KIND.expense.amount) > 0 &&
+    hasOnlyAmounts(column);
+  // "Total" exceeds the "Price" of one unit.
+  return maxBy(columns.filter(isBillColumn), sumSamples);
 }
 
 /**
- * Returns an expense `mapping` that gives the amount paid: a paid column, a total less its `pending`
- * column, or an advance column.
+ * Returns an expense `mapping` that gives the amount paid: a paid or advance column with its `bill`
+ * column, or a total less its `pending` column.
  */
 export function selectPaidColumns(mapping, columns) {
   const findColumn = (fieldName) => columns.find(({ index }) => index === mapping[fieldName]);
   const [amountColumn, pendingColumn] = ['amount', 'pending'].map(findColumn);
   const otherFields = omit(mapping, 'pending');
-  if (!amountColumn || ['debit', 'paid'].includes(getAmountMeaning(amountColumn.header)))
-    return otherFields;
+  const amountMeaning = amountColumn && getAmountMeaning(amountColumn.header);
+  if (!amountColumn || amountMeaning === 'debit') return otherFields;
+
+  if (amountMeaning === 'paid') {
+    const billColumn = findBillColumn(columns, mapping);
+    if (!billColumn) return otherFields;
+    // Beside a paid column, `pending` is rarely read, so its text must not fail a row.
+    const hasUnpaidPart =
+      isUnpaidPart(pendingColumn, billColumn, amountColumn) && hasOnlyAmounts(pendingColumn);
+    return { ...(hasUnpaidPart ? mapping : otherFields), bill: billColumn.index };
+  }
   const advanceColumn = columns.find(
-    (column) => getColumnRole(column) === 'advance' && hasAmounts(column),
+    (column) => isAdvanceHeader(column.header) && hasAmounts(column),
   );
-  if (pendingColumn && isUnpaidPart(pendingColumn, amountColumn, advanceColumn)) return mapping;
-  return advanceColumn ? { ...otherFields, amount: advanceColumn.index } : otherFields;
+  if (isUnpaidPart(pendingColumn, amountColumn, advanceColumn)) return mapping;
+  return advanceColumn
+    ? { ...otherFields, amount: advanceColumn.index, bill: amountColumn.index }
+    : otherFields;
 }

@@ -2,6 +2,7 @@
 
 import { getRowContent, hasPossibleTotalLabel, isSummaryLabel } from './rowStructure';
 import { matchSavedEntries } from './savedMatches';
+import { findSummaryBlockRows } from './summaryBlocks';
 
 function isSavedBeforeRefund(row, savedEntry) {
   if (!savedEntry || !row.earlierEntries || savedEntry.isRefunded) return false;
@@ -28,6 +29,7 @@ function findTotalWarning({ cells, entry, isBelowTotal }) {
  */
 export function addRowWarnings(rows, records, { listExistingEntries, duplicateKeys }) {
   const matchesByRow = matchSavedEntries(rows, listExistingEntries(records), duplicateKeys);
+  const summaryBlockRows = findSummaryBlockRows(rows);
   const rowNumbersByContent = new Map();
 
   function findRepeatWarning(row) {
@@ -46,6 +48,7 @@ export function addRowWarnings(rows, records, { listExistingEntries, duplicateKe
     const warnings = [
       findSavedWarning(row, savedEntry),
       row.hasLostLetters && { code: 'lostLetters' },
+      summaryBlockRows.has(row) && { code: 'summaryBlock' },
       findRepeatWarning(row),
       findTotalWarning(row),
       row.warning,

@@ -23,9 +23,9 @@ function parseRow({ rowNumber, cells, isBelowTotal }, readers) {
 }
 
 /**
- * Returns `rows`, one for every row but the header, the `notices` of the columns, the `headerCells`
- * and the `headers` of the mapped fields. A row is `{ rowNumber, cells }` with either `values` by
- * field name or a `skipReason`.
+ * Returns `rows`, one for every row but the header, the `notices` of the columns, the `headerCells`,
+ * the `headers` of the mapped fields and `isStatement`. A row is `{ rowNumber, cells }` with either
+ * `values` by field name or a `skipReason`.
  */
 export function parseTable(sheet, settings, today) {
   const { kind, headerIndex, mapping, isMonthFirst } = settings;
@@ -46,12 +46,8 @@ export function parseTable(sheet, settings, today) {
 
   const headerCells = sheet.rows[headerIndex] ?? [];
   const headers = mapValues(mapping, (columnIndex) => String(headerCells[columnIndex] ?? ''));
-  const options = {
-    today,
-    isMonthFirst,
-    isStatement: isStatementSheet(sheet, mapping),
-    sheetUnit: findSheetUnit(sheet, headerIndex),
-  };
+  const isStatement = isStatementSheet(sheet, mapping);
+  const options = { today, isMonthFirst, isStatement, sheetUnit: findSheetUnit(sheet, settings) };
   const readers = Object.entries(FIELDS_BY_KIND[kind])
     .filter(([fieldName]) => fieldName in mapping)
     .map(([fieldName, field]) => {
@@ -66,5 +62,6 @@ export function parseTable(sheet, settings, today) {
     notices: readers.flatMap(({ notices }) => notices),
     headerCells,
     headers,
+    isStatement,
   };
 }

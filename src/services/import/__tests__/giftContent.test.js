@@ -23,6 +23,9 @@ test.each([
   ['Shagun,Gift', '5100,Saree', 'cash', 5100_00, 'Saree'],
   ['Gift', '"Gold chain, 22k"', 'gold', null, 'Gold chain, 22k'],
   ['Gift', 'Silver coin 100 g', 'item', null, 'Silver coin 100 g'],
+  ['Gift', 'Sofa 3+2', 'item', null, 'Sofa 3+2'],
+  ['Type,Amount', 'Family,5100', 'cash', 5100_00, 'Family'],
+  ['Details,Amount', 'From Jaipur,5100', 'cash', 5100_00, 'From Jaipur'],
   ['Gift', 'Cup and saucer', 'item', null, 'Cup and saucer'],
 ])(
   '%p of %p is ticked as %s of %p paise',
@@ -53,6 +56,15 @@ test.each([
   ['Amount,Status', '5100,Bounced', 'status'],
 ])('%p of %p starts unticked as %s', async (headers, cells, expectedCode) => {
   expect(listWarningCodes(await previewGifts(headers, cells))).toEqual([expectedCode]);
+});
+
+test.each([
+  ['a remark under Details', 'Details,Amount', ['From Jaipur,5100', 'Cash,1100']],
+  ['a gift where some cash has no label', 'Gift,Amount', ['Sweets,5100', 'Cash,1100', ',501']],
+])('beside a "Cash" row, %s starts unticked', async (_, headers, rows) => {
+  const preview = await previewGifts(headers, ...rows);
+
+  expect(preview.rows[0].warning).toEqual({ code: 'amountAsCash' });
 });
 
 test('"Cash" with no amount is skipped', async () => {

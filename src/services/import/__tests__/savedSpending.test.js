@@ -109,6 +109,19 @@ test.each([
   expect(listWarningCodes(preview)).toEqual([expectedCode]);
 });
 
+test.each([
+  ['ATM', 'withdrawal'],
+  ['Cash from ATM', 'withdrawal'],
+  ['Self cheque', 'withdrawal'],
+  ['Tea near ATM', null],
+  ['ATM Caterers', null],
+  ['Gift to self', null],
+])('outside a statement, %p has the warning %p', async (description, expectedCode) => {
+  const preview = await previewFile('expense', `Item,Amount\n${description},900`);
+
+  expect(listWarningCodes(preview)).toEqual([expectedCode]);
+});
+
 describe('importing a file again with a refund row added', () => {
   const TEXT = 'Date,Item,Amount\n14/01/27,Tent,1000\n15/01/27,Tea,80\n15/01/27,Dhol,500';
 

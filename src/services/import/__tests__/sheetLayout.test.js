@@ -49,6 +49,40 @@ describe('footers', () => {
   });
 });
 
+describe('summary blocks', () => {
+  const ENTRY_LINES = ['Item,Amount', 'Dhol,900', 'Tea,100'];
+  const BLOCK_LINES = ['Papa,700', 'Mummy,300', 'Total,1000'];
+
+  test.each([
+    ['a total', ['Total,1000', 'By person,']],
+    ['an empty row', ['']],
+  ])('a block that repeats the sum after %s starts unticked', async (_, separatorLines) => {
+    const preview = await previewLines(...ENTRY_LINES, ...separatorLines, ...BLOCK_LINES);
+
+    expect(listWarningCodes(preview)).toEqual([null, null, 'summaryBlock', 'summaryBlock']);
+  });
+
+  test('a second summary block starts unticked too', async () => {
+    const categoryLines = ['Music,900', 'Food,100', 'Total,1000'];
+
+    const preview = await previewLines(...ENTRY_LINES, '', ...categoryLines, ...BLOCK_LINES);
+
+    expect(listTickedPaise(preview)).toEqual([900_00, 100_00]);
+  });
+
+  test('a dated section with the same sum holds entries', async () => {
+    const preview = await previewLines(
+      'Date,Item,Amount',
+      '20/01/27,Dhol,900',
+      ',Total,900',
+      '21/01/27,Tent,900',
+      ',Total,900',
+    );
+
+    expect(listTickedPaise(preview)).toEqual([900_00, 900_00]);
+  });
+});
+
 describe('units', () => {
   test.each([
     ['Wedding costs (all amounts in lakhs)', 5_50_000_00],
@@ -62,6 +96,25 @@ describe('units', () => {
     const preview = await previewLines(`${title},`, 'Item,Amount', 'Hall,5.5');
 
     expect(listTickedPaise(preview)).toEqual([expectedPaise]);
+  });
+
+  test('rupee amounts under a title in lakhs stay rupees, with a notice', async () => {
+    const preview = await previewLines('Budget (lakhs),25', 'Item,Amount', 'Hall,500000', 'Tea,80');
+
+    expect(listTickedPaise(preview)).toEqual([5_00_000_00, 80_00]);
+    expect(preview.notices).toContainEqual({ code: 'unit.rupee', header: 'Budget (lakhs)' });
+  });
+
+  test('one large number does not cancel the unit', async () => {
+    const preview = await previewLines('In lakhs,', 'Item,Amount', 'Tent,5.5', 'Palace,120');
+
+    expect(listTickedPaise(preview)).toEqual([5_50_000_00, 1_20_00_000_00]);
+  });
+
+  test('an entry with no amount is not a footnote', async () => {
+    const preview = await previewLines('Item,Amount', 'Tea,80', 'Bangles (lac),');
+
+    expect(listTickedPaise(preview)).toEqual([80_00]);
   });
 
   test('a footnote gives the unit too', async () => {

@@ -25,6 +25,30 @@ describe('direction', () => {
     expect(listTickedPaise(preview)).toEqual([900_00]);
   });
 
+  test.each([
+    ['Delivery', 'Received', 'Received'],
+    ['Trip', 'Return', 'Return'],
+    ['Type', 'Deposit', 'Payment'],
+  ])('under %p, %p and %p are both spent', async (header, firstCell, secondCell) => {
+    const preview = await previewLines(
+      `Item,${header},Amount`,
+      `Hall,${firstCell},900`,
+      `Bus,${secondCell},500`,
+    );
+
+    expect(listTickedPaise(preview)).toEqual([900_00, 500_00]);
+  });
+
+  test('a Deposit beside a Withdrawal is not spent', async () => {
+    const preview = await previewLines(
+      'Item,Type,Amount',
+      'Dhol,Withdrawal,900',
+      'Salary,Deposit,5000',
+    );
+
+    expect(listTickedPaise(preview)).toEqual([900_00]);
+  });
+
   test('an Expense or Income column leaves the default mode as it is', async () => {
     const { entries } = await previewLines('Item,Type,Amount', 'Dhol,Expense,900');
 
@@ -65,6 +89,7 @@ describe('totals and payments', () => {
     ['Amount,Balance', '1000,400'],
     ['Total,Remaining', '1000,99000'],
     ['Total,Paid,Status', '5000,1000,Pending'],
+    ['Total,Paid,Status', '1000,,Paid'],
     ['Amount,Paid', '1000,Yes'],
     ['Amount,Paid', '1000,1'],
     ['कुल,चुकाया,बाकी', '5000,1000,4000'],
@@ -77,10 +102,23 @@ describe('totals and payments', () => {
   test.each([
     ['Total,Pending', '5000,5000'],
     ['Total,Paid', '5000,0'],
+    ['Total,Paid,Balance', '5000,,5000'],
   ])('%p of %p is skipped as unpaid', async (headers, cells) => {
     const { skipCodes } = await previewLines(`Item,${headers}`, `Hall,${cells}`);
 
     expect(skipCodes).toEqual(['unpaid']);
+  });
+
+  test.each([
+    ['Amount,Paid', '5000,'],
+    ['Amount,Advance', '5000,0'],
+    ['Amount,Advance,Status', '5000,1000,Paid'],
+  ])('%p of %p starts unticked as the whole bill', async (headers, cells) => {
+    const { rows } = await previewLines(`Item,${headers}`, `Hall,${cells}`);
+
+    expect(rows).toMatchObject([
+      { entry: { amountPaise: 5000_00 }, warning: { code: 'wholeBill' } },
+    ]);
   });
 });
 
@@ -100,12 +138,28 @@ describe('status', () => {
     ['Paid', null],
     ['Success', null],
     ['Received', null],
+    ['Delivery pending', null],
+    ['Balance paid', null],
+    ['Nothing pending', null],
+    ['Processing', 'status'],
+    ['Delivered but payment pending', 'status'],
+    ['Paid after the first cheque bounced', 'status'],
     ['Partly paid', 'status'],
     ['Refunded', 'refundedStatus'],
   ])('a row marked %p has the warning %p', async (status, expectedCode) => {
     const preview = await previewLines(HEADER, `20/01/27,Tent,900,${status}`);
 
     expect(listWarningCodes(preview)).toEqual([expectedCode]);
+  });
+
+  test('Pending in a column that tracks delivery starts unticked', async () => {
+    const preview = await previewLines(
+      'Item,Amount,Status',
+      'Cards,900,Delivered',
+      'Lehenga,500,Pending',
+    );
+
+    expect(listWarningCodes(preview)).toEqual([null, 'status']);
   });
 
   test('a No under Paid is not spent', async () => {

@@ -40,6 +40,8 @@ test('each open instalment becomes a due', async () => {
 
 test.each([
   ['two different totals', 'Total,Paid', ['900,200', '950,300']],
+  ['one total for each event', 'Event,Total,Paid', ['Haldi,900,200', 'Baraat,900,300']],
+  ['a repeated total and no payment', 'Total,Note', ['900,Haldi', '900,Baraat']],
   ['equal amounts that may be instalments', 'Amount,Paid', ['900,200', '900,300']],
 ])('a vendor with %s starts unticked', async (_, headers, rows) => {
   const preview = await previewFile('vendor', buildText(headers, rows));
@@ -51,6 +53,15 @@ test('one name under two categories is two vendors', async () => {
   const text = buildText('Category,Total', ['Music,900', 'Decor,900']);
 
   expect((await previewFile('vendor', text)).entries).toHaveLength(2);
+});
+
+test.each([
+  [2, '00000 00002'],
+  [1, '+91 0000000001'],
+])('one name is %i vendors when its second phone number is %p', async (expectedCount, phone) => {
+  const text = buildText('Phone,Total,Paid', ['00000 00001,900,200', `${phone},900,300`]);
+
+  expect((await previewFile('vendor', text)).entries).toHaveLength(expectedCount);
 });
 
 test('vendors with many instalments stay within the operation limits', async () => {

@@ -24,7 +24,9 @@ function buildEntry(values, context) {
   if (!category) return skipRow('noCategory');
 
   const { mode, payer, isSelfFunded } = resolveSpending(values, context);
-  const isWithdrawal = [values.description, values.vendor, values.category].some(isCashWithdrawal);
+  const isWithdrawal = [values.description, values.vendor, values.category].some((text) =>
+    isCashWithdrawal(text, context.isStatement),
+  );
   const entry = {
     title: description || (vendor ?? category).name,
     amountPaise: spentPaise,

@@ -8,6 +8,7 @@ import { hasCashWord, hasWorthWord, parseGiftText } from '../giftText';
 const findPlainTypeName = createCellMatcher({
   plain: 'gold, item, gift, kind, in kind, सोना, सामान, वस्तु, उपहार',
 });
+const findDetailsHeader = createCellMatcher({ details: 'description, details, विवरण' });
 
 function listGiftTexts({ giftType, amount, item }) {
   return [giftType, amount?.text, item].filter(Boolean);
@@ -15,20 +16,32 @@ function listGiftTexts({ giftType, amount, item }) {
 
 /**
  * Returns what the whole sheet says about its amounts. `isAmountCash`: the amount column holds only
- * cash. `labelsCashRows`: an amount is marked "Cash" in some row, so other labels name goods.
+ * cash. `labelsCashRows`: cash amounts are marked "Cash", so other labels name goods.
+ * `hasDetailsColumn`: the gift column's header also suits remarks, such as "From Jaipur".
  */
 export function inspectGiftSheet({ rows, headers }) {
   const parseText = memoize(parseGiftText);
+  const listLabels = ({ giftType, item }) =>
+    [giftType, item].filter(Boolean).map((text) => parseText(text));
+  const rowValues = rows.map(({ values }) => values).filter((values) => values?.guest);
+  const labelsPerAmount = rowValues
+    .filter(({ amount, worth }) => amount?.paise || worth?.paise)
+    .map(listLabels);
+
   const amountHeader = headers.amount ?? '';
-  const isLabelledCash = ({ giftType, item, amount, worth }) =>
-    (amount?.paise || worth?.paise) &&
-    [giftType, item].some(
-      (text) => text && parseText(text).namesCash && !parseText(text).otherText,
-    );
+  const hasCashHeader = hasCashWord(amountHeader) && !hasWorthWord(amountHeader);
+  const hasDetailsColumn = findDetailsHeader(headers.item ?? '') !== null;
+  // "Type" can hold "Family" and "Friend", which say nothing about the gift.
+  const hasGiftLabels =
+    ('item' in headers && !hasDetailsColumn) ||
+    rowValues.flatMap(listLabels).some(({ namesCash, goodsType }) => namesCash || goodsType);
   return {
     parseText,
-    isAmountCash: 'worth' in headers || (hasCashWord(amountHeader) && !hasWorthWord(amountHeader)),
-    labelsCashRows: rows.some(({ values }) => values && isLabelledCash(values)),
+    hasDetailsColumn,
+    isAmountCash: 'worth' in headers || hasCashHeader || !hasGiftLabels,
+    labelsCashRows:
+      labelsPerAmount.every((labels) => labels.length > 0) &&
+      labelsPerAmount.flat().some(({ namesCash, otherText }) => namesCash && !otherText),
   };
 }
 
@@ -39,7 +52,7 @@ function buildDescription({ giftType, amount, item, note }, parseText) {
   return joinDetails(!isTypeRedundant && getOtherText(giftType), details);
 }
 
-function classifyGift(values, { parseText, isAmountCash, labelsCashRows }) {
+function classifyGift(values, { parseText, isAmountCash, labelsCashRows, hasDetailsColumn }) {
   const texts = listGiftTexts(values).map((text) => parseText(text));
   const statedType = parseText(values.giftType ?? '');
   const columnPaise = values.amount?.paise || null;
@@ -75,7 +88,8 @@ function classifyGift(values, { parseText, isAmountCash, labelsCashRows }) {
     return toCash(amountPaise, goodsType && !isStatedCash && 'amountAsCash');
   }
   if (!hasOtherText && !values.note) return toCash(amountPaise, 'amountAsCash');
-  if (!columnPaise || labelsCashRows) return toGoods(amountPaise);
+  const isLabelledGoods = labelsCashRows && (goodsType || !hasDetailsColumn);
+  if (!columnPaise || isLabelledGoods) return toGoods(amountPaise);
   return goodsType ? toGoods(amountPaise, 'amountAsWorth') : toCash(amountPaise, 'amountAsCash');
 }
 

@@ -6,7 +6,8 @@ import { skipRow } from './entryFields';
 import { inspectGiftSheet, resolveGiftContent } from './giftContent';
 
 function findWarning({ status }, warningCode) {
-  if (['void', 'unpaid'].includes(status?.state)) return { code: 'status', title: status.text };
+  if (['void', 'unpaid', 'unclear'].includes(status?.state))
+    return { code: 'status', title: status.text };
   return warningCode ? { code: warningCode } : null;
 }
 

@@ -1,25 +1,32 @@
 // Decides how much of an expense row was spent, from its sign, direction, status and unpaid part.
 
 import { isIncomeLabel } from '../directionCells';
-import { getAmountMeaning } from '../paidColumns';
+import { getAmountMeaning, isAdvanceHeader } from '../paidColumns';
 import { parseStatusNote } from '../statusCells';
 import { skipRow } from './entryFields';
 
+const OUTSTANDING_STATES = ['unpaid', 'partial', 'unclear'];
+
 /**
  * Returns `isAmountPaid`, true when the amount column holds payments and not whole bills,
- * `hasBillTotals`, true when other columns then give the bill, and the `notice` of an assumption.
+ * `isAmountAdvance`, true when those are only advances, `hasBillTotals`, true when other columns
+ * then give the bill, and the `notice` of an assumption.
  */
-export function inspectExpenseSheet({ rows, headers, headerCells }) {
-  const isBillHeader = (header) => ['total', 'amount'].includes(getAmountMeaning(header));
+export function inspectExpenseSheet({ rows, headers }) {
+  const hasPendingColumn = 'pending' in headers;
   // An amount that is less than its unpaid part cannot be the whole bill.
-  const isPendingAdditional = rows.some(
-    ({ values }) => values?.amount?.paise > 0 && values.pending?.paise > values.amount.paise,
-  );
-  const isAmountPaid = isPendingAdditional || getAmountMeaning(headers.amount) === 'paid';
+  const isPendingAdditional =
+    hasPendingColumn &&
+    rows.some(
+      ({ values }) => values?.amount?.paise > 0 && values.pending?.paise > values.amount.paise,
+    );
+  const hasBillTotals = isPendingAdditional || 'bill' in headers;
+  const isAmountPaid = hasBillTotals || getAmountMeaning(headers.amount) === 'paid';
   return {
     isAmountPaid,
-    hasBillTotals: isAmountPaid && (isPendingAdditional || headerCells.some(isBillHeader)),
-    notice: 'pending' in headers &&
+    isAmountAdvance: isAdvanceHeader(headers.amount),
+    hasBillTotals,
+    notice: hasPendingColumn &&
       !isAmountPaid && { code: 'pendingSubtracted', header: headers.pending },
   };
 }
@@ -32,27 +39,50 @@ function isMoneyReceived({ amount, credit, direction, category }, isSpendingNega
 }
 
 function findStatusWarning({ status, note }, isPaidPartKnown) {
-  const isOutstanding = ['unpaid', 'partial'].includes(status?.state) && !isPaidPartKnown;
-  if (isOutstanding) return { code: 'status', title: status.text };
   if (status?.state === 'refunded') return { code: 'refundedStatus' };
-  return note && !isPaidPartKnown && parseStatusNote(note) ? { code: 'status', title: note } : null;
+  if (isPaidPartKnown) return null;
+  if (OUTSTANDING_STATES.includes(status?.state)) return { code: 'status', title: status.text };
+  return note && parseStatusNote(note) ? { code: 'status', title: note } : null;
 }
 
-/** Returns `{ spentPaise, warning }`, or a `skipReason` with the fields that `applyRefundRows` reads. */
-export function resolveSpentAmount(values, { isSpendingNegative, sheetFacts }) {
+// An empty paid cell, or no advance, does not say that nothing was paid.
+function isPaidPartMissing({ amount, bill, status }, { isAmountAdvance }) {
+  if (!(bill?.paise > 0)) return false;
+  if (!isAmountAdvance) return !amount;
+  return !amount?.paise || (status?.state === 'paid' && amount.paise < bill.paise);
+}
+
+function resolveAmount(values, isSpendingNegative, { isAmountPaid, hasBillTotals }) {
   const { amount, direction, pending, status } = values;
-  if (isMoneyReceived(values, isSpendingNegative)) return skipRow('credit');
-  if (!amount?.paise) return skipRow(sheetFacts.hasBillTotals ? 'unpaid' : 'noAmount');
+  if (!amount?.paise) return skipRow(hasBillTotals ? 'unpaid' : 'noAmount');
 
   const paise = Math.abs(amount.paise);
   const isRefund = direction === 'refund' || (amount.paise < 0 && !isSpendingNegative);
-  const pendingPaise = sheetFacts.isAmountPaid ? 0 : Math.max(0, pending?.paise ?? 0);
-  const hasPaidPart = sheetFacts.isAmountPaid || pendingPaise > 0;
+  const pendingPaise = isAmountPaid ? 0 : Math.max(0, pending?.paise ?? 0);
+  const hasPaidPart = isAmountPaid || pendingPaise > 0;
   if (status?.state === 'void' || (status?.state === 'unpaid' && !hasPaidPart))
     return { ...skipRow('status', { value: status.text }), voidPaise: isRefund ? null : paise };
   if (isRefund) return { ...skipRow('negativeAmount'), refundPaise: paise };
   if (pendingPaise >= paise) return skipRow('unpaid');
 
-  const isPaidPartKnown = sheetFacts.hasBillTotals || pendingPaise > 0;
+  const isPaidPartKnown = hasBillTotals || pendingPaise > 0;
   return { spentPaise: paise - pendingPaise, warning: findStatusWarning(values, isPaidPartKnown) };
+}
+
+function resolveBill(values) {
+  const { amount, bill, pending, status } = values;
+  const result = resolveAmount({ ...values, amount: bill }, false, { isAmountPaid: false });
+  // Beside an advance, "Paid" may refer to the advance alone.
+  const isConfirmed = Boolean(pending) || (status?.state === 'paid' && !amount?.paise);
+  return isConfirmed || result.skipReason || result.warning
+    ? result
+    : { ...result, warning: { code: 'wholeBill' } };
+}
+
+/** Returns `{ spentPaise, warning }`, or a `skipReason` with the fields that `applyRefundRows` reads. */
+export function resolveSpentAmount(values, { isSpendingNegative, sheetFacts }) {
+  if (isMoneyReceived(values, isSpendingNegative)) return skipRow('credit');
+  return isPaidPartMissing(values, sheetFacts)
+    ? resolveBill(values)
+    : resolveAmount(values, isSpendingNegative, sheetFacts);
 }

@@ -10,12 +10,23 @@ import { buildCreateChange } from '../../../domain/operations';
 import i18n from '../../../i18n';
 import { joinDetails } from '../../../utils/text';
 import { toMatchKey } from '../cellText';
+import { EXACT_MATCH_SCORE, scoreHeader, toHeaderKey } from '../headerNames';
+import { FIELDS_BY_KIND } from '../importFields';
 import { getAmountMeaning } from '../paidColumns';
 import { resolveSpending, skipRow } from './entryFields';
 import { getOpenPaise, groupVendorRows, resolveContract } from './vendorInstalments';
 
 // A vendor is saved in one operation, with up to a payment and a due for each of its rows.
 const MAX_INSTALMENT_COUNT = 50;
+
+function inspectSheet({ headers, headerCells }) {
+  const isEventHeader = (cell) =>
+    scoreHeader(toHeaderKey(cell), FIELDS_BY_KIND.expense.event) >= EXACT_MATCH_SCORE;
+  return {
+    isContractTotal: getAmountMeaning(headers.contract) === 'total',
+    hasEventColumn: headerCells.some(isEventHeader),
+  };
+}
 
 // Text that is not one phone number or UPI id, such as two numbers, is kept as the contact note.
 function buildContactFields({ phone, upiId }) {
@@ -64,7 +75,7 @@ function buildEntry({ laterRows = [], ...firstRow }, context) {
     return skipRow('tooManyInstalments', { maxCount: MAX_INSTALMENT_COUNT });
   if (instalments.some(({ contract, advance }) => contract?.paise < 0 || advance?.paise < 0))
     return skipRow('negativeAmount');
-  const contract = resolveContract(instalments, context.sheetFacts.isContractTotal);
+  const contract = resolveContract(instalments, context.sheetFacts);
   if (contract.contractPaise > MAX_AMOUNT_PAISE) return skipRow('amountTooLarge');
   const payments = instalments
     .filter(({ advance }) => advance?.paise > 0)
@@ -125,9 +136,7 @@ function buildChanges(entry, linkIds, { createId, getLinkId }) {
 }
 
 export const vendorImport = {
-  inspectSheet: ({ headers }) => ({
-    isContractTotal: getAmountMeaning(headers.contract) === 'total',
-  }),
+  inspectSheet,
   groupRows: groupVendorRows,
   buildEntry,
   listExistingEntries: (records) =>

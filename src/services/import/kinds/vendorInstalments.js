@@ -1,14 +1,32 @@
 // Combines the rows of a vendor that is listed once per instalment, and works out its contract.
 
 import findLast from 'lodash/findLast';
+import pickBy from 'lodash/pickBy';
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import { toMatchKey } from '../cellText';
 import { getRowContent } from '../rowStructure';
 
+const PHONE_DIGIT_COUNT = 10;
+
+function getIdentity({ category, phone, upiId }) {
+  return pickBy({
+    category: toMatchKey(category ?? ''),
+    phone: phone?.replace(/\D/g, '').slice(-PHONE_DIGIT_COUNT),
+    upiId: upiId?.toLowerCase(),
+  });
+}
+
+function isSameVendor(identity, otherIdentity) {
+  return Object.entries(identity).every(
+    ([name, value]) => (otherIdentity[name] ?? value) === value,
+  );
+}
+
 /**
  * Returns `rows` with each vendor's later rows skipped, and their values in the `laterRows` value of
- * its first row. One name under two categories is two vendors, and an exact repeat is left apart.
+ * its first row. One name with two categories, phone numbers or UPI ids is two vendors, and an exact
+ * repeat is left apart.
  */
 export function groupVendorRows(rows) {
   const groupsByName = new Map();
@@ -19,19 +37,16 @@ export function groupVendorRows(rows) {
     seenContents.add(content);
 
     const nameKey = toMatchKey(row.values.name);
-    const categoryKey = toMatchKey(row.values.category ?? '');
+    const identity = getIdentity(row.values);
     if (!groupsByName.has(nameKey)) groupsByName.set(nameKey, []);
     const groups = groupsByName.get(nameKey);
-    const group = findLast(
-      groups,
-      (other) => !categoryKey || !other.categoryKey || other.categoryKey === categoryKey,
-    );
+    const group = findLast(groups, (other) => isSameVendor(identity, other.identity));
     if (!group) {
       const laterRows = [];
-      groups.push({ rowNumber: row.rowNumber, categoryKey, laterRows });
+      groups.push({ rowNumber: row.rowNumber, identity, laterRows });
       return { ...row, values: { ...row.values, laterRows } };
     }
-    group.categoryKey ||= categoryKey;
+    Object.assign(group.identity, identity);
     group.laterRows.push(row.values);
     const skipReason = { code: 'instalment', rowNumber: group.rowNumber };
     return { rowNumber: row.rowNumber, cells: row.cells, skipReason };
@@ -48,9 +63,10 @@ export function getOpenPaise({ contract, advance }) {
  * `isSummed` is true when each row holds a part of the contract, and `isUncertain` when the rows
  * allow both readings.
  *
- * @param isContractTotal The amount column is headed "Total", "Contract" or the like.
+ * @param sheetFacts.isContractTotal The amount column is headed "Total", "Contract" or the like.
+ * @param sheetFacts.hasEventColumn A repeated total may then be one booking for each event.
  */
-export function resolveContract(instalments, isContractTotal) {
+export function resolveContract(instalments, { isContractTotal, hasEventColumn }) {
   const amounts = instalments.map(({ contract }) => contract?.paise).filter(Boolean);
   const paidPaise = sumBy(instalments, ({ advance }) => advance?.paise ?? 0);
   const balances = instalments.filter(({ balance }) => balance).map(({ balance }) => balance.paise);
@@ -69,7 +85,9 @@ export function resolveContract(instalments, isContractTotal) {
   const summed = { contractPaise: sum(amounts), isSummed: true };
   if (amounts.length === 1) return single;
   const isRepeated = amounts.every((paise) => paise === amounts[0]) && paidPaise <= amounts[0];
-  if (isRepeated && isContractTotal) return single;
+  const isPaymentSchedule =
+    !hasEventColumn && instalments.slice(1).every(({ advance, dueDate }) => advance || dueDate);
+  if (isRepeated && isContractTotal && isPaymentSchedule) return single;
   if (instalments.every((row) => row.balance?.paise === getOpenPaise(row))) return summed;
   if (isRepeated) return { ...single, isUncertain: statedBalancePaise !== amounts[0] - paidPaise };
   return { ...summed, isUncertain: isContractTotal };
