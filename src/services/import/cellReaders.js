@@ -1,10 +1,9 @@
 // Builds the parser of each mapped column. A parser returns `{ value }`, or `{ code }` for a refusal.
 
-import memoize from 'lodash/memoize';
 import { addDays, getLatestAllowedDate } from '../../domain/dates';
 import { MAX_AMOUNT_PAISE, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
 import { findHeaderUnit, parseAmountCell } from './amountCells';
-import { hasLostLetters } from './cellText';
+import { hasLostLetters, memoizeByCell } from './cellText';
 import {
   countUnambiguousDates,
   hasSwappedDateCells,
@@ -118,5 +117,5 @@ const READER_FACTORIES = {
  */
 export function createCellReader(column, options) {
   const { readCell, notices = [] } = READER_FACTORIES[column.field.type](column, options);
-  return { readCell: memoize(readCell), notices };
+  return { readCell: memoizeByCell(readCell), notices };
 }

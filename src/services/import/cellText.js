@@ -1,5 +1,6 @@
 // Normalises the words in a cell, and recognises the ones that have a fixed meaning.
 
+import memoize from 'lodash/memoize';
 import { normalizeText } from '../../utils/text';
 
 const PUNCTUATION = /[\s!-/:-@[-`{-~₹–—‘’“”·।\u200b-\u200f\ufeff]+/g;
@@ -18,7 +19,14 @@ export function isBlankCell(cell) {
 
 /** Returns whether `cell` has the "?" that a non-Unicode CSV leaves for each Hindi letter and ₹. */
 export function hasLostLetters(cell) {
-  return typeof cell === 'string' && LOST_WORD.test(cell);
+  return typeof cell === 'string' && cell.includes('?') && LOST_WORD.test(cell);
+}
+
+/** Returns `parseCell` with its results cached in a Map, which is faster than lodash's own cache. */
+export function memoizeByCell(parseCell) {
+  const memoizedParser = memoize(parseCell);
+  memoizedParser.cache = new Map();
+  return memoizedParser;
 }
 
 /** Splits a comma-separated list of phrases into match keys. */

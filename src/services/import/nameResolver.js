@@ -3,7 +3,7 @@
 import memoize from 'lodash/memoize';
 import { COMMON_EVENTS } from '../../domain/weddingSetup';
 import i18n, { LANGUAGE_NAMES } from '../../i18n';
-import { splitPhrases, toMatchKey } from './cellText';
+import { memoizeByCell, splitPhrases, toMatchKey } from './cellText';
 
 const CATEGORY_SYNONYMS = {
   catering: 'food, caterer, caterers, khana, खाना, केटरिंग',
@@ -51,7 +51,7 @@ function indexByName(records) {
  */
 export function createNameResolver(records, creatableEntities) {
   const getIndex = memoize((entity) => indexByName(records.listActive(entity)));
-  const getKey = memoize(toMatchKey);
+  const getKey = memoizeByCell(toMatchKey);
   const emptyKeys = ['', ...listTranslations('noEvent')];
   const unmatchedNames = { category: new Set(), event: new Set() };
 

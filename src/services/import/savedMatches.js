@@ -1,7 +1,14 @@
 // Pairs the rows of a file with the saved records that they repeat.
 
-function listCurrentEntries({ entry }) {
-  return entry ? [entry] : [];
+function groupRowsByKey(candidates, getKey) {
+  const rowsByKey = new Map();
+  for (const { row, entry } of candidates) {
+    const key = getKey(entry);
+    if (key === null) continue;
+    if (rowsByKey.has(key)) rowsByKey.get(key).push(row);
+    else rowsByKey.set(key, [row]);
+  }
+  return rowsByKey;
 }
 
 /**
@@ -13,27 +20,28 @@ export function matchSavedEntries(rows, savedEntries, duplicateKeys) {
   const matchesByRow = new Map();
   const matchedSources = new Set();
 
-  function matchByKey(listEntries, getKey) {
-    const rowsByKey = new Map();
-    for (const row of rows.filter((candidate) => !matchesByRow.has(candidate))) {
-      for (const key of listEntries(row).map(getKey)) {
-        if (rowsByKey.has(key)) rowsByKey.get(key).push(row);
-        else if (key !== null) rowsByKey.set(key, [row]);
-      }
-    }
+  function matchByKey(candidates, getKey) {
+    const rowsByKey = groupRowsByKey(candidates, getKey);
     if (rowsByKey.size === 0) return;
     for (const savedEntry of savedEntries) {
+      const keyRows = rowsByKey.get(getKey(savedEntry));
+      if (!keyRows) continue;
       const sources = savedEntry.sourceRecords ?? [savedEntry];
       if (sources.some((source) => matchedSources.has(source))) continue;
-      const candidates = rowsByKey.get(getKey(savedEntry)) ?? [];
-      while (matchesByRow.has(candidates[0])) candidates.shift();
-      if (candidates.length === 0) continue;
-      matchesByRow.set(candidates.shift(), savedEntry);
+      while (matchesByRow.has(keyRows[0])) keyRows.shift();
+      if (keyRows.length === 0) continue;
+      matchesByRow.set(keyRows.shift(), savedEntry);
       for (const source of sources) matchedSources.add(source);
     }
   }
 
-  for (const listEntries of [listCurrentEntries, (row) => row.earlierEntries ?? []])
-    for (const getKey of duplicateKeys) matchByKey(listEntries, getKey);
+  const currentCandidates = rows
+    .filter(({ entry }) => entry)
+    .map((row) => ({ row, entry: row.entry }));
+  const earlierCandidates = rows
+    .filter(({ earlierEntries }) => earlierEntries)
+    .flatMap((row) => row.earlierEntries.map((entry) => ({ row, entry })));
+  for (const candidates of [currentCandidates, earlierCandidates])
+    for (const getKey of duplicateKeys) matchByKey(candidates, getKey);
   return matchesByRow;
 }

@@ -27,12 +27,11 @@ function getListedPaise({ values, cells, skipReason }) {
 
 /** Returns the Set of rows in each undated block that has a total and adds up to the rows above. */
 export function findSummaryBlockRows(rows) {
-  const blocks = splitIntoBlocks(rows);
-  if (!blocks.slice(1).some(({ hasTotal }) => hasTotal)) return new Set();
+  if (!rows.some(({ skipReason }) => skipReason?.code === 'total')) return new Set();
 
   const summaryBlocks = [];
   let earlierPaise = 0;
-  for (const block of blocks) {
+  for (const block of splitIntoBlocks(rows)) {
     const blockPaise = sumBy(block.rows, getListedPaise);
     const isUndated = block.rows.every(({ values }) => !values?.date);
     if (block.hasTotal && isUndated && blockPaise !== 0 && blockPaise === earlierPaise)

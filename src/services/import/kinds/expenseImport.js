@@ -10,7 +10,7 @@ import { isCashWithdrawal } from './withdrawalText';
 
 function buildEntry(values, context) {
   const refundKey = (values.vendor ?? values.description)?.toLowerCase();
-  const { spentPaise, ...amountResult } = resolveSpentAmount(values, context);
+  const amountResult = resolveSpentAmount(values, context);
   if (amountResult.skipReason) return { ...amountResult, refundKey };
 
   const vendor = context.resolveLink('vendor', values.vendor);
@@ -29,7 +29,7 @@ function buildEntry(values, context) {
   );
   const entry = {
     title: description || (vendor ?? category).name,
-    amountPaise: spentPaise,
+    amountPaise: amountResult.spentPaise,
     date,
     hasOwnDate: Boolean(values.date),
     mode,

@@ -1,8 +1,7 @@
 // Decides whether a row of a gift list is cash, gold or an item, and what its amount means.
 
-import memoize from 'lodash/memoize';
 import { joinDetails } from '../../../utils/text';
-import { createCellMatcher } from '../cellText';
+import { createCellMatcher, memoizeByCell } from '../cellText';
 import { hasCashWord, hasWorthWord, parseGiftText } from '../giftText';
 
 const findPlainTypeName = createCellMatcher({
@@ -20,7 +19,7 @@ function listGiftTexts({ giftType, amount, item }) {
  * `hasDetailsColumn`: the gift column's header also suits remarks, such as "From Jaipur".
  */
 export function inspectGiftSheet({ rows, headers }) {
-  const parseText = memoize(parseGiftText);
+  const parseText = memoizeByCell(parseGiftText);
   const listLabels = ({ giftType, item }) =>
     [giftType, item].filter(Boolean).map((text) => parseText(text));
   const rowValues = rows.map(({ values }) => values).filter((values) => values?.guest);

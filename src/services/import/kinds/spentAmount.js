@@ -1,5 +1,6 @@
 // Decides how much of an expense row was spent, from its sign, direction, status and unpaid part.
 
+import { memoizeByCell } from '../cellText';
 import { isIncomeLabel } from '../directionCells';
 import { getAmountMeaning, isAdvanceHeader } from '../paidColumns';
 import { parseStatusNote } from '../statusCells';
@@ -10,7 +11,7 @@ const OUTSTANDING_STATES = ['unpaid', 'partial', 'unclear'];
 /**
  * Returns `isAmountPaid`, true when the amount column holds payments and not whole bills,
  * `isAmountAdvance`, true when those are only advances, `hasBillTotals`, true when other columns
- * then give the bill, and the `notice` of an assumption.
+ * then give the bill, the `notice` of an assumption, and a cached `isIncomeCategory(name)`.
  */
 export function inspectExpenseSheet({ rows, headers }) {
   const hasPendingColumn = 'pending' in headers;
@@ -23,6 +24,7 @@ export function inspectExpenseSheet({ rows, headers }) {
   const hasBillTotals = isPendingAdditional || 'bill' in headers;
   const isAmountPaid = hasBillTotals || getAmountMeaning(headers.amount) === 'paid';
   return {
+    isIncomeCategory: memoizeByCell(isIncomeLabel),
     isAmountPaid,
     isAmountAdvance: isAdvanceHeader(headers.amount),
     hasBillTotals,
@@ -31,9 +33,13 @@ export function inspectExpenseSheet({ rows, headers }) {
   };
 }
 
-function isMoneyReceived({ amount, credit, direction, category }, isSpendingNegative) {
+function isMoneyReceived(
+  { amount, credit, direction, category },
+  { isSpendingNegative, sheetFacts },
+) {
   const markedDirection = amount?.direction ?? direction;
-  if (markedDirection === 'credit' || (category && isIncomeLabel(category))) return true;
+  if (markedDirection === 'credit' || (category && sheetFacts.isIncomeCategory(category)))
+    return true;
   if (!amount?.paise) return Boolean(credit?.paise);
   return isSpendingNegative && amount.paise > 0 && !markedDirection;
 }
@@ -80,8 +86,9 @@ function resolveBill(values) {
 }
 
 /** Returns `{ spentPaise, warning }`, or a `skipReason` with the fields that `applyRefundRows` reads. */
-export function resolveSpentAmount(values, { isSpendingNegative, sheetFacts }) {
-  if (isMoneyReceived(values, isSpendingNegative)) return skipRow('credit');
+export function resolveSpentAmount(values, context) {
+  const { isSpendingNegative, sheetFacts } = context;
+  if (isMoneyReceived(values, context)) return skipRow('credit');
   return isPaidPartMissing(values, sheetFacts)
     ? resolveBill(values)
     : resolveAmount(values, isSpendingNegative, sheetFacts);
