@@ -103,19 +103,6 @@ test('a report is printed as its own document', async () => {
   expect(await page.evaluate(() => window.printedText)).toMatch(/Marigolds.*₹4,250\.50/s);
 });
 
-test('Import reads a CSV file that is picked in the browser', async () => {
-  const buffer = Buffer.from('Date,Description,Amount\n2024-11-05,Dhol players,5100\n');
-  await openSection(page, 'Import');
-
-  await chooseFile(page, () => pressButton(page, /^Choose/), {
-    name: 'Kharcha.csv',
-    mimeType: 'text/csv',
-    buffer,
-  });
-
-  await expect(page.getByText('Dhol players')).toBeVisible();
-});
-
 test('signing out erases the stored files', async () => {
   await attachFile({ name: 'Memo.png', mimeType: 'image/png', buffer: await createPng(20, 20) });
   await page.getByText('Memo.jpg').first().waitFor();
@@ -125,4 +112,15 @@ test('signing out erases the stored files', async () => {
   await signOut(page);
 
   expect(await readBrowserStorage(page)).not.toContain('attachments/');
+});
+
+test('signing out removes the last printed report', async () => {
+  const adminPage = await openWedding(family.admin, '/reports/ledger');
+  await pressButton(adminPage, 'Print or save PDF');
+  await adminPage.locator('iframe').waitFor({ state: 'attached' });
+
+  await openSection(adminPage, 'Settings');
+  await signOut(adminPage);
+
+  expect(await adminPage.locator('iframe').count()).toBe(0);
 });

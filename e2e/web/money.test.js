@@ -14,6 +14,7 @@ import {
   addExpense,
   disconnectNetwork,
   getRow,
+  listRowTitles,
   listServerExpenses,
   reconnectNetwork,
 } from './support/steps';
@@ -35,6 +36,8 @@ beforeAll(async () => {
     is_advance: true,
   });
   tentPayment = createVendorPayment(wedding, 'Tent House', { amount_paise: 8000_00 });
+  wedding.createRecord('cash_entry', { kind: 'withdrawal', note: 'From the bank' });
+  wedding.createRecord('cash_entry', { kind: 'deposit', note: 'Back to the bank' });
   family = await createFamily({ wedding });
   page = await openWedding(family.editor);
 });
@@ -72,6 +75,26 @@ test('a reversed payment stays in the table and leaves the total', async () => {
   await expect(getRow(page, 'Reversed').getByText('₹8,000')).toBeVisible();
   await expect(getRow(page, 'Correction: Tent House')).toBeVisible();
   await expect(getByRole(page, 'group', 'Total: ₹50,000')).toBeVisible();
+});
+
+test('a changed filter survives a reload', async () => {
+  await page.goto(`/spending?vendorId=${tentPayment.vendor_id}`);
+  await pressButton(page, /^Vendor: /);
+  await getByRole(page, 'radio', 'Raja Band').click();
+  await page.waitForURL(`**/spending?vendorId=${advance.vendor_id}`);
+
+  await page.reload();
+
+  await expect(getByRole(page, 'group', 'Total: ₹50,000')).toBeVisible();
+});
+
+test('the cash table sorted oldest first keeps the order of one day', async () => {
+  await page.goto('/cash');
+
+  await pressButton(page, 'Date');
+  await pressButton(page, 'Date');
+
+  expect(await listRowTitles(page)).toEqual(['From the bank', 'Back to the bank']);
 });
 
 test('an expense entered offline is sent after reconnecting', async () => {

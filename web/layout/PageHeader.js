@@ -1,6 +1,6 @@
 // The title row of a page: back, title, sync state, search and actions.
 
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, usePreventRemoveContext, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../src/components/AppText';
@@ -20,6 +20,9 @@ export default function PageHeader({ title, subtitle, actions, width, slotRef })
   const navigation = useNavigation();
   const route = useRoute();
   const { hasSidebar, hasColumns } = useBreakpoints();
+  // A section that intercepts Back, as Import does, has an earlier step to return to.
+  const { preventedRoutes } = usePreventRemoveContext();
+  const hasBackButton = !isSectionRoute(route.name) || route.key in preventedRoutes;
 
   function renderAction({ isIconOnly = !hasColumns, ...action }) {
     return isIconOnly ? (
@@ -31,7 +34,7 @@ export default function PageHeader({ title, subtitle, actions, width, slotRef })
 
   return (
     <View style={[styles.row, hasColumns && styles.spaced]}>
-      {!isSectionRoute(route.name) && (
+      {hasBackButton && (
         <View style={styles.back}>
           <IconButton
             icon="arrow-left"

@@ -6,13 +6,17 @@ import RootNavigator from '../../src/navigation/RootNavigator';
 import { useDocumentAppearance } from '../layout/useDocumentAppearance';
 import { useSpaceKeySelection } from '../layout/useKeyboard';
 import StartPage from '../pages/StartPage';
+import { removePrintFrame } from '../platform/fileOutput';
 import StartNavigator from './StartNavigator';
 import WeddingNavigator from './WeddingNavigator';
 
-// A URL belongs to the wedding that was open. One that was opened before sign-in is kept.
-function resetUrlOnClose(state, previousState) {
-  if (previousState.status === 'ready' && state.workspaceStore !== previousState.workspaceStore)
-    window.history.replaceState(null, '', '/');
+// The URL and the printed report belong to the wedding that was open. A URL that was opened
+// before sign-in is kept.
+function resetPageOnClose(state, previousState) {
+  if (previousState.status !== 'ready' || state.workspaceStore === previousState.workspaceStore)
+    return;
+  window.history.replaceState(null, '', '/');
+  removePrintFrame();
 }
 
 /** Must be rendered inside AppProviders. */
@@ -24,7 +28,7 @@ export default function WebRoot() {
 
   useEffect(() => {
     tabLock.setState({ stopApp: appStore.getState().stopApp });
-    return appStore.subscribe(resetUrlOnClose);
+    return appStore.subscribe(resetPageOnClose);
   }, [tabLock, appStore]);
 
   return (

@@ -1,6 +1,8 @@
 // The Expenses and Payments tables.
 
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import pickBy from 'lodash/pickBy';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getListedPaise, getSpendingCategoryId } from '../../src/domain/spendingList';
 import SpendingEmptyState from '../../src/screens/money/lists/SpendingEmptyState';
@@ -13,9 +15,18 @@ import { describeCategoryPart, describeEventPart, listLargestParts } from './bre
 import TablePage from './TablePage';
 import TableSummary from './TableSummary';
 
-function SpendingPage({ entity, initialFilters }) {
+// Keeps the filters in the URL, so that a reload or a shared link shows the same rows.
+function useFilterParams({ category_id: categoryId, event_id: eventId, vendor_id: vendorId }) {
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.replaceParams(pickBy({ categoryId, eventId, vendorId }));
+  }, [navigation, categoryId, eventId, vendorId]);
+}
+
+function SpendingPage({ entity, params }) {
   const { t } = useTranslation();
-  const list = useSpendingList(entity, initialFilters);
+  const list = useSpendingList(entity, toSpendingFilters(params));
+  useFilterParams(list.filters);
   const { records, entries, isEmpty } = list;
   const { label: description, onPress } = useAddAction(list);
   const title = t(`sections.${entity}s`);
@@ -51,10 +62,10 @@ function SpendingPage({ entity, initialFilters }) {
 
 /** `params` are the initial `categoryId`, `eventId` and `vendorId`. */
 export function ExpensesPage({ params }) {
-  return <SpendingPage entity="expense" initialFilters={toSpendingFilters(params)} />;
+  return <SpendingPage entity="expense" params={params} />;
 }
 
-/** Lists every payment to a vendor. */
-export function PaymentsPage() {
-  return <SpendingPage entity="payment" />;
+/** Lists the payments to vendors; `params` are as above. */
+export function PaymentsPage({ params }) {
+  return <SpendingPage entity="payment" params={params} />;
 }

@@ -20,10 +20,15 @@ export function downloadFile({ bytes, ...file }) {
   return downloadStream({ ...file, writeContents: (writeChunk) => writeChunk(bytes) });
 }
 
+/** Removes the last printed document from the page. */
+export function removePrintFrame() {
+  document.getElementById(PRINT_FRAME_ID)?.remove();
+}
+
 /** Opens the print dialog, which can also save a PDF, for the complete document `html`. */
 export async function printHtml({ html }) {
   // `print` returns before the dialog closes in some browsers, so a frame stays until the next call.
-  document.getElementById(PRINT_FRAME_ID)?.remove();
+  removePrintFrame();
   const frame = Object.assign(document.createElement('iframe'), {
     id: PRINT_FRAME_ID,
     sandbox: 'allow-modals allow-same-origin',

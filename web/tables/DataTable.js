@@ -33,7 +33,10 @@ export default function DataTable({ label, items, columns, describeItem, isSorta
 
   const sortedItems = useMemo(() => {
     const column = columns.find(({ key }) => key === sort?.key);
-    return column ? sortItems(items, column.getValue, sort.direction) : items;
+    if (!column) return items;
+    // `items` are newest first, and a running balance must also read in order within one day.
+    const isOldestFirst = column.type === 'date' && sort.direction === 'ascending';
+    return sortItems(isOldestFirst ? [...items].reverse() : items, column.getValue, sort.direction);
   }, [items, columns, sort]);
 
   // `onLayout` first fires after a paint, which would show the wrong columns for one frame.

@@ -1,6 +1,6 @@
 // Imports expenses, vendors or gifts from a spreadsheet: file, columns, preview and result.
 
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheets } from '../../components/sheets/SheetContext';
@@ -28,13 +28,19 @@ function ImportFlow({ initialKind, onRestart }) {
   const [file, setFile] = useState(null);
   const [settings, setSettings] = useState(null);
 
-  usePreventRemove(run ? run.status === 'saving' : canEdit && step !== 'file', async ({ data }) => {
+  // In a browser, an import that the user has left stays mounted, and must not block the tab.
+  const hasOpenFile = useIsFocused() && canEdit && step !== 'file';
+
+  usePreventRemove(run ? run.status === 'saving' : hasOpenFile, async ({ data }) => {
     if (!run && BACK_ACTION_TYPES.includes(data.action.type)) {
       setStep(PREVIOUS_STEPS[step]);
       return;
     }
-    const prompt = { tone: 'warning', ...t('stopPrompt', { returnObjects: true }) };
-    if (run && !(await askConfirmation(prompt))) return;
+    const prompt = {
+      tone: 'warning',
+      ...t(run ? 'stopPrompt' : 'common:discard', { returnObjects: true }),
+    };
+    if (!(await askConfirmation(prompt))) return;
     stopImport();
     navigation.dispatch(data.action);
   });

@@ -1,5 +1,6 @@
 // The preview of an import, and which of its rows are ticked.
 
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useWorkspaceStore } from '../../contexts/WorkspaceContext';
 import { getToday } from '../../domain/dates';
@@ -13,17 +14,20 @@ import { buildPreview } from '../../services/import/importPreview';
 export function useImportPreview(sheet, settings) {
   const store = useWorkspaceStore();
   const { canEditWedding } = usePermissions();
+  const isFocused = useIsFocused();
   const [result, setResult] = useState(null);
   const [choicesByRowNumber, setChoicesByRowNumber] = useState(() => new Map());
   const preview = result?.settings === settings ? result.preview : null;
 
+  // Rows may be saved from another screen, so the preview is built again on each return.
   useEffect(() => {
+    if (!isFocused) return undefined;
     const timer = setTimeout(() => {
       const options = { records: store.getState().records, today: getToday(), canEditWedding };
       setResult({ settings, preview: buildPreview(sheet, settings, options) });
     });
     return () => clearTimeout(timer);
-  }, [store, sheet, settings, canEditWedding]);
+  }, [store, sheet, settings, canEditWedding, isFocused]);
 
   const isSelected = useCallback(
     (row) => choicesByRowNumber.get(row.rowNumber) ?? row.warning === null,

@@ -19,13 +19,19 @@ export default function RecentGifts() {
   const records = useRecords();
   const gifts = records.listActive('gift');
   const latestGifts = useMemo(() => listLatestGifts(gifts, ROW_COUNT), [gifts]);
+
+  function handleOpenGiftBook() {
+    if (navigation.getState().routes.at(-2)?.name === 'Gifts') navigation.goBack();
+    else navigation.replace('Gifts');
+  }
+
   if (gifts.length === 0) return null;
   return (
     <Section
       title={t('justAdded')}
       action={{
         label: t('common:allCount', { count: gifts.length }),
-        onPress: () => navigation.popTo('Gifts'),
+        onPress: handleOpenGiftBook,
       }}
     >
       <RowCard>
