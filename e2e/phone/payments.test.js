@@ -7,6 +7,7 @@ import {
   openMoneySection,
   pressButtonTwice,
   readDashboardTotal,
+  reverseOpenEntry,
   VENDOR_NAME,
 } from '../support/moneyFlows';
 import {
@@ -147,4 +148,50 @@ describe('a due that a payment outside the schedule has partly covered', () => {
 
     expect(screen.getByText(/₹60,000 over what was agreed/)).toBeOnTheScreen();
   });
+});
+
+test('a typed amount is kept when the vendor changes, even if it equals a due', async () => {
+  const builder = buildWeddingWithDues();
+  builder.createRecord('vendor', { name: 'Sharma Tents' });
+  await launchApp({ builder });
+  await pressButton('Record payment');
+  await typeText('Amount', '100000');
+
+  await selectOption('Vendor', VENDOR_NAME);
+  await selectOption('Vendor', 'Sharma Tents');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('₹1,00,000');
+});
+
+test('the amount and event follow the bill that is ticked last', async () => {
+  const builder = buildWeddingWithVendor();
+  const vendor_id = builder.findByName('vendor', VENDOR_NAME).id;
+  for (const [description, amount_paise, name] of [
+    ['Dhol', 30_000_00, 'Haldi'],
+    ['Lights', 20_000_00, 'Reception'],
+  ]) {
+    const event_id = builder.createRecord('event', { name }).id;
+    builder.createRecord('expense', { vendor_id, description, amount_paise, event_id });
+  }
+  await openPaymentForm(builder);
+
+  for (const name of [/Dhol/, /Dhol/, /Lights/]) await pressControl('checkbox', name);
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('₹20,000');
+  expect(screen.getByRole('button', { name: 'Event: Reception' })).toBeOnTheScreen();
+});
+
+test('a payment that is entered again keeps its amount under another vendor', async () => {
+  const builder = buildWeddingWithDues();
+  const vendor_id = builder.createRecord('vendor', { name: 'Sharma Tents' }).id;
+  const due_id = builder.createRecord('due', { vendor_id, amount_paise: 50_000_00 }).id;
+  builder.createRecord('payment', { vendor_id, due_id, amount_paise: 50_000_00 });
+  await openMoneySection(builder, 'Payments');
+  await pressButton('Sharma Tents');
+  await reverseOpenEntry('Wrong vendor');
+  await pressButton('Add the right entry');
+
+  await selectOption('Vendor', VENDOR_NAME);
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('₹50,000');
 });

@@ -18,7 +18,7 @@ import { formatShortDate } from '../../../utils/dateFormats';
 
 const PAGE_SIZE = 5;
 
-/** Calls `onSelect(previousExpenses, nextExpenses)` when the checked bills change. */
+/** Calls `onSelect(expenses)` when the checked bills change. */
 export default function PaymentBillsField({ records, onSelect }) {
   const { t } = useTranslation('payments');
   const [vendorId, amountPaise] = useWatch({ name: ['vendor_id', 'amount_paise'] });
@@ -44,7 +44,7 @@ export default function PaymentBillsField({ records, onSelect }) {
             subtitle={formatShortDate(expense.date)}
             trailing={<AmountText paise={expense.amount_paise} />}
             isChecked={checkedExpenses.includes(expense)}
-            onPress={() => onSelect(checkedExpenses, xor(checkedExpenses, [expense]))}
+            onPress={() => onSelect(xor(checkedExpenses, [expense]))}
           />
         ))}
         {visibleExpenses.length < expenses.length && (

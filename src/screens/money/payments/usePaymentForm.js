@@ -1,5 +1,6 @@
 // The state and saving of the payment form.
 
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { useWorkspaceStore } from '../../../contexts/WorkspaceContext';
 import { findDuplicateAdvances } from '../../../domain/duplicateAdvances';
@@ -16,9 +17,16 @@ import {
 } from '../../../domain/paymentOperation';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
+import { useSuggestValues } from '../../../hooks/useSuggestValues';
 import { useSubmitChanges } from '../../../hooks/useWorkspace';
 import { usePendingAttachments } from '../../attachments/usePendingAttachments';
 import { useDuplicateAdvancePrompt } from '../advances/useDuplicateAdvancePrompt';
+
+// A value that comes from the route is as deliberate as a typed one.
+function listEnteredFields({ copyId, expenseId, eventId }) {
+  if (copyId) return ['amount_paise', 'is_advance', 'event_id'];
+  return compact([expenseId && 'amount_paise', eventId && 'event_id']);
+}
 
 /**
  * Returns the `form`, its `pendingAttachments`, the `buildPreview` of CashNotices, and
@@ -39,7 +47,7 @@ export function usePaymentForm(records, params) {
       return false;
     // Another device may have paid a due while the prompt was open, so the records are read again.
     const { changes } = buildPaymentFormOperation(store.getState().records, id, values, duplicates);
-    await submitChanges(...changes, ...pendingAttachments.buildChanges('payment', id));
+    await submitChanges(...changes, ...(await pendingAttachments.buildChanges('payment', id)));
     rememberSpending(values);
     return true;
   }
@@ -58,38 +66,43 @@ export function usePaymentForm(records, params) {
     hasUnsavedInput: pendingAttachments.hasFiles,
   });
 
-  function setField(name, value) {
+  const suggestValues = useSuggestValues(form, listEnteredFields(params));
+  const setField = (name, value) =>
     form.setValue(name, value, { shouldDirty: true, shouldValidate: value !== null });
+
+  function suggestCurrentValues() {
+    const { due_id, expense_ids } = form.getValues();
+    const bills = expense_ids.map((id) => records.getRecord('expense', id));
+    const { amount_paise, is_advance } = suggestDueValues(
+      records,
+      records.getRecord('due', due_id),
+    );
+    suggestValues({
+      amount_paise: amount_paise ?? (sumAmounts(bills) || null),
+      is_advance,
+      // A linked bill counts under the payment's event, so the payment takes the bill's event.
+      event_id: bills[0]?.event_id ?? null,
+    });
   }
 
-  // A value that differs from the previous due's suggestion was entered by the user, and is kept.
   function selectDue(dueId) {
-    const values = form.getValues();
-    const previous = suggestDueValues(records, records.getRecord('due', values.due_id));
-    const next = suggestDueValues(records, records.getRecord('due', dueId));
-    for (const name of Object.keys(next)) {
-      if (values[name] === null || values[name] === previous[name]) setField(name, next[name]);
-    }
+    setField('due_id', dueId ?? null);
+    suggestCurrentValues();
   }
 
   function selectVendor(vendorId) {
     if (vendorId === form.getValues('vendor_id')) return;
-    selectDue(findOldestUnpaidDue(records, vendorId)?.id);
     setField('vendor_id', vendorId);
     setField('expense_ids', []);
+    selectDue(findOldestUnpaidDue(records, vendorId)?.id);
   }
 
-  // A linked bill counts under the payment's event, so the payment takes the bill's event.
-  function selectBills(previousExpenses, expenses) {
-    const { amount_paise, event_id } = form.getValues();
+  function selectBills(expenses) {
     setField(
       'expense_ids',
       expenses.map(({ id }) => id),
     );
-    if (expenses.length === 0) return;
-    if (!amount_paise || amount_paise === sumAmounts(previousExpenses))
-      setField('amount_paise', sumAmounts(expenses));
-    if (!event_id) setField('event_id', expenses[0].event_id);
+    suggestCurrentValues();
   }
 
   const buildPreview = (values) => buildPaymentFormOperation(records, form.recordId, values);
