@@ -69,3 +69,20 @@ test("the item form keeps an item's purchase", async () => {
   const expected = [{ description: 'Silk suits', amount_paise: 16_000_00 }];
   await waitFor(async () => expect(await listStoredExpenses()).toMatchObject(expected));
 });
+
+test("the vendor form keeps a vendor's new contract", async () => {
+  const vendor = wedding.createRecord('vendor', { name: 'Raja', contract_amount_paise: 80_000_00 });
+  await startTwoPhones();
+  await pressTab('Vendors');
+  await pressButton('Raja');
+  await pressButton('Edit');
+  await receiveUpdate(vendor, { contract_amount_paise: 70_000_00 });
+
+  await typeText('Vendor name', 'Raja Band');
+  await pressButton('Save vendor');
+
+  const expected = [{ name: 'Raja Band', contract_amount_paise: 70_000_00 }];
+  await waitFor(async () =>
+    expect((await readRecords(family.workspaceId)).listActive('vendor')).toMatchObject(expected),
+  );
+});

@@ -48,6 +48,19 @@ export function buildSaveChange(entity, id, values, record) {
   return record ? buildUpdateChange(record, values) : buildCreateChange(entity, id, values);
 }
 
+/**
+ * Returns a form's `change` with the values of `currentRecord` in the fields that the user did not
+ * edit, so that it keeps what synced while the form was open. A create has no `currentRecord`.
+ */
+export function rebaseChange(change, currentRecord) {
+  if (!currentRecord) return change;
+  const editedFields = pick(change.fields, Object.keys(change.previous_fields));
+  return {
+    ...change,
+    fields: pickEditableFields(change.entity, { ...currentRecord, ...editedFields }),
+  };
+}
+
 /** Builds the change that moves `record` to the trash. */
 export function buildDeleteChange({ entity, id }) {
   return { action: 'delete', entity, id };

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { RULES_BY_ENTITY } from '../domain/entities';
-import { buildSaveChange, pickEditableFields } from '../domain/operations';
+import { buildSaveChange, pickEditableFields, rebaseChange } from '../domain/operations';
 import { useOpenedVersion } from './useOpenedVersion';
 import { useSaveForm } from './useSaveForm';
 import { useSubmitChanges } from './useWorkspace';
@@ -23,14 +23,14 @@ export function useRecordForm({
   const submitChanges = useSubmitChanges();
   const openedRecord = useOpenedVersion(record);
 
-  // A field that the form's schema omits keeps its current value.
   function buildChange(values) {
-    return buildSaveChange(entity, form.recordId, { ...record, ...values }, openedRecord);
+    return rebaseChange(buildSaveChange(entity, form.recordId, values, openedRecord), record);
   }
 
   async function saveRecord(values) {
     const change = buildChange(values);
-    await submitChanges(change, ...(pendingAttachments?.buildChanges(entity, change.id) ?? []));
+    const attachmentChanges = await pendingAttachments?.buildChanges(entity, change.id);
+    await submitChanges(change, ...(attachmentChanges ?? []));
   }
 
   const form = useSaveForm({

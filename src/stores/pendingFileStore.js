@@ -7,6 +7,7 @@ import { buildAttachmentChanges, deleteUnsavedFiles } from '../services/attachme
 /** A file that leaves this store is deleted, unless `workspaceStore` has its attachment by then. */
 export function createPendingFileStore({ fileStore }, workspaceStore) {
   let isFormOpen = false;
+  let runningPicks = Promise.resolve();
 
   return createStore((set, get) => {
     function releaseFiles(files) {
@@ -33,9 +34,18 @@ export function createPendingFileStore({ fileStore }, workspaceStore) {
         return isFormOpen;
       },
 
+      /** Makes `buildChanges` wait for `pickPromise`, which resolves once its files are added. */
+      trackPick(pickPromise) {
+        runningPicks = Promise.allSettled([runningPicks, pickPromise]);
+      },
+
       removeFile: (file) => releaseFiles([file]),
       clearFiles: () => releaseFiles(get().files),
-      buildChanges: (ownerType, ownerId) => buildAttachmentChanges(get().files, ownerType, ownerId),
+
+      async buildChanges(ownerType, ownerId) {
+        await runningPicks;
+        return buildAttachmentChanges(get().files, ownerType, ownerId);
+      },
     };
   });
 }

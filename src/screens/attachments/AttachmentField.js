@@ -14,9 +14,9 @@ export default function AttachmentField({ pendingAttachments }) {
   const { t } = useTranslation('attachments');
   const { showFailure } = useNotices();
   const { pickFiles, ...picker } = useFilePicker();
-  const { files, addFiles, removeFile } = pendingAttachments;
+  const { files, addFiles, removeFile, trackPick } = pendingAttachments;
 
-  async function handlePick(source) {
+  async function pickAndAddFiles(source) {
     const pickedFiles = await pickFiles(source);
     if (pickedFiles.length > 0 && !addFiles(pickedFiles)) showFailure(t('errors.form_closed'));
   }
@@ -39,7 +39,7 @@ export default function AttachmentField({ pendingAttachments }) {
           />
         ))}
       </RowCard>
-      <SourceButtons {...picker} onPick={handlePick} />
+      <SourceButtons {...picker} onPick={(source) => trackPick(pickAndAddFiles(source))} />
     </FieldGroup>
   );
 }

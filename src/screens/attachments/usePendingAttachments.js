@@ -8,9 +8,9 @@ import { createPendingFileStore } from '../../stores/pendingFileStore';
 import { useCopiedAttachments } from './useCopiedAttachments';
 
 /**
- * Pass the result to AttachmentField. `buildChanges(ownerType, ownerId)` returns the changes to
- * save with the record, and `clearFiles()` empties the field for the next record. Files that were
- * not saved are deleted when the form closes. The attachments of `copiedRecord` prefill the field.
+ * Pass the result to AttachmentField. `buildChanges(ownerType, ownerId)` resolves to the changes
+ * to save with the record, and `clearFiles()` empties the field for the next record. Files that
+ * were not saved are deleted when the form closes. The attachments of `copiedRecord` prefill it.
  */
 export function usePendingAttachments(copiedRecord = null) {
   const services = useServices();

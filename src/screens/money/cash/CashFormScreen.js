@@ -48,7 +48,7 @@ export default function CashFormScreen({ params }) {
 
   async function saveEntry(values, id) {
     const change = buildCashChange(records, id, values);
-    await submitChanges(change, ...pendingAttachments.buildChanges(change.entity, id));
+    await submitChanges(change, ...(await pendingAttachments.buildChanges(change.entity, id)));
     rememberSpending(values);
   }
 

@@ -7,7 +7,7 @@ import {
   expenseFormSchema,
   suggestExpenseValues,
 } from '../../../domain/expenseOperation';
-import { buildOperation } from '../../../domain/operations';
+import { buildOperation, rebaseChange } from '../../../domain/operations';
 import { useOpenedVersion } from '../../../hooks/useOpenedVersion';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
@@ -25,9 +25,13 @@ export function useExpenseForm(records, expense, params) {
   const openedExpense = useOpenedVersion(expense);
   const sourceExpense = expense ?? records.getRecord('expense', params.copyId);
 
-  async function saveExpense(values, id) {
-    const change = buildExpenseChange(records, id, values, openedExpense);
-    await submitChanges(change, ...pendingAttachments.buildChanges('expense', change.id));
+  function buildChange(values) {
+    return rebaseChange(buildExpenseChange(records, form.recordId, values, openedExpense), expense);
+  }
+
+  async function saveExpense(values) {
+    const change = buildChange(values);
+    await submitChanges(change, ...(await pendingAttachments.buildChanges('expense', change.id)));
     if (!expense) rememberSpending(values);
   }
 
@@ -41,7 +45,6 @@ export function useExpenseForm(records, expense, params) {
     successMessage: t('saved'),
     hasUnsavedInput: pendingAttachments.hasFiles,
   });
-  const buildPreview = (values) =>
-    buildOperation(buildExpenseChange(records, form.recordId, values, openedExpense));
+  const buildPreview = (values) => buildOperation(buildChange(values));
   return { form, pendingAttachments, buildPreview };
 }

@@ -36,7 +36,7 @@ export default function ShoppingPurchaseFormScreen({ record: item }) {
   async function savePurchase(values) {
     await submitChanges(
       buildChange(values),
-      ...pendingAttachments.buildChanges('shopping_item', item.id),
+      ...(await pendingAttachments.buildChanges('shopping_item', item.id)),
     );
     if (!expense) rememberSpending(values);
   }
