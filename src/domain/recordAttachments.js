@@ -12,11 +12,31 @@ function findSourceRecord(records, record) {
   );
 }
 
+/** Returns the record that holds the files attached from the screen of `record`. */
+export function findAttachmentOwner(records, record) {
+  const source =
+    record.entity === 'cash_entry'
+      ? findCashSource(records, record)
+      : records.getRecord('gold_purchase', record.gold_purchase_id);
+  return source ? findAttachmentOwner(records, source) : record;
+}
+
+// The parts of a payment that was split across dues share one receipt.
+function listParts(records, record) {
+  const isOriginalPayment = ({ entity, reverses_id, retained_from_id }) =>
+    entity === 'payment' && !reverses_id && !retained_from_id;
+  if (!isOriginalPayment(record)) return [record];
+  return records
+    .findRecords('payment', 'vendor_id', record.vendor_id)
+    .filter(({ group_id, date }) => group_id === record.group_id && date === record.date)
+    .filter(isOriginalPayment);
+}
+
 /** Returns the attachments of `record`, its sources' first. One trashed with its owner is included. */
 export function listAttachments(records, record) {
   const source = findSourceRecord(records, record);
-  const ownAttachments = records
-    .findRecords('attachment', 'owner_id', record.id)
+  const ownAttachments = listParts(records, record)
+    .flatMap(({ id }) => records.findRecords('attachment', 'owner_id', id))
     .filter(({ deleted_at, deleted_with_id }) => !deleted_at || deleted_with_id === record.id);
   return [
     ...(source ? listAttachments(records, source) : []),

@@ -1,5 +1,6 @@
 import { createWeddingBuilder } from '../../../dev/weddingBuilder';
-import { listAttachments } from '../recordAttachments';
+import { buildPaymentOperation } from '../paymentOperation';
+import { findAttachmentOwner, listAttachments } from '../recordAttachments';
 
 let builder;
 
@@ -41,4 +42,31 @@ test('a receipt that was trashed on its own is not listed', () => {
   builder.trashRecord(attachReceipt(builder.createRecord('expense')));
 
   expect(listAttachmentsPerRecord('expense')).toEqual([[]]);
+});
+
+test("a file attached from a gold purchase's cash entries belongs to the purchase", () => {
+  const payer_id = builder.createRecord('person').id;
+  const purchase = builder.createRecord('gold_purchase', {
+    mode: 'cash',
+    payer_id,
+    is_self_funded: true,
+  });
+
+  const entries = builder.records.listAll('cash_entry');
+  expect(entries.map((entry) => findAttachmentOwner(builder.records, entry))).toEqual([
+    purchase,
+    purchase,
+  ]);
+});
+
+test('the receipt of a payment that is split across dues is listed on each part', () => {
+  const { vendor_id } = builder.createRecord('due', { amount_paise: 1_00_000_00 });
+  const id = builder.createId();
+  const values = { vendor_id, amount_paise: 1_50_000_00, mode: 'upi', date: builder.today };
+  builder.submitOperation(
+    buildPaymentOperation(builder.records, id, values, { isSplitAcrossDues: true }),
+  );
+  const receipt = attachReceipt({ entity: 'payment', id });
+
+  expect(listAttachmentsPerRecord('payment')).toEqual([[receipt], [receipt]]);
 });

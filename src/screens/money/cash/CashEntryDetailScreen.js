@@ -8,6 +8,7 @@ import { findCashSource } from '../../../domain/cashLedger';
 import { findReversal, isUnreversed } from '../../../domain/ledgerEntries';
 import { getCashKind } from '../../../domain/ledgerSums';
 import { formatRupees } from '../../../domain/money';
+import { findAttachmentOwner } from '../../../domain/recordAttachments';
 import { joinDetails } from '../../../utils/text';
 import RecordDetailScreen from '../../shared/RecordDetailScreen';
 import { useDetailRows } from '../../shared/useDetailRows';
@@ -34,7 +35,7 @@ export default function CashEntryDetailScreen({ record: entry }) {
   return (
     <RecordDetailScreen
       record={entry}
-      attachmentOwner={source ?? entry}
+      attachmentOwner={findAttachmentOwner(records, entry)}
       hero={<EntryHero summary={describeEntry(records, entry)} date={entry.date} />}
       footer={
         isUnreversed(records, entry) && (

@@ -5,6 +5,7 @@ import Banner from '../../../components/Banner';
 import DetailCard from '../../../components/DetailCard';
 import { ENTITY_APPEARANCE } from '../../../constants/appearance';
 import { findLinkedCashEntry } from '../../../domain/entities/linkedCash';
+import { findAttachmentOwner } from '../../../domain/recordAttachments';
 import { getLinkStatus } from '../../../domain/vendorBills';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { useRecords } from '../../../hooks/useWorkspace';
@@ -43,7 +44,7 @@ export default function ExpenseDetailScreen({ record: expense }) {
   return (
     <RecordDetailScreen
       record={expense}
-      attachmentOwner={expense.gold_purchase_id ? owner : expense}
+      attachmentOwner={findAttachmentOwner(records, expense)}
       formRoute={expense.gold_purchase_id ? null : 'ExpenseForm'}
       {...trashProps}
       hero={<EntryHero summary={describeEntry(records, expense)} date={expense.date} />}
