@@ -3,7 +3,9 @@
 import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
-import { launchAndOpen } from '../support/appFlows';
+import { addDays } from '../../src/domain/dates';
+import { launchAndOpen, trashOpenRecord } from '../support/appFlows';
+import { changeAppState } from '../support/appState';
 import { pressButtonTwice, readDashboardTotal } from '../support/moneyFlows';
 import {
   launchApp,
@@ -14,6 +16,7 @@ import {
   setSwitch,
   typeText,
 } from '../support/phoneDriver';
+import { readStoredWedding } from '../support/storedWeddings';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const LARGE_CASH_NOTICE = /Income-tax law restricts cash receipts/;
@@ -71,13 +74,26 @@ describe('the queue', () => {
     expect(screen.getByRole('button', { name: 'Event: Sangeet' })).toBeOnTheScreen();
   });
 
-  test('moves on to the new date after midnight', async () => {
-    await openQueue();
+  test('dates the first gift after midnight with the new day', async () => {
+    const builder = createWeddingBuilder();
+    const services = await openQueue(builder);
     const readRealTime = Date.now;
     const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => readRealTime() + DAY_MS);
+    await changeAppState('background', 'active');
     await saveCashGift('Anita Rao', '₹501').finally(() => clockSpy.mockRestore());
 
-    expect(screen.getByRole('button', { name: 'Date: Today' })).toBeOnTheScreen();
+    const { records } = await readStoredWedding(services);
+    expect(records.find(({ guest }) => guest === 'Anita Rao').date).toBe(addDays(builder.today, 1));
+  });
+
+  test("shows an item's description as the note once the gift is changed to cash", async () => {
+    await openQueue();
+    await pressTab('Item');
+    await typeText('What they gave', 'Dinner set');
+
+    await pressTab('Cash');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Dinner set');
   });
 
   test('saves one gift on a double tap', async () => {
@@ -181,4 +197,17 @@ describe('the book', () => {
 
     expect(screen.getByText(/cash in hand goes down by ₹11,000/)).toBeOnTheScreen();
   });
+});
+
+test('the event filter still names its event after that event is trashed', async () => {
+  await launchAndOpen(buildGiftBook(), 'Gift book');
+  await selectOption('Event', 'Reception');
+  await pressButton(/Kavita/);
+  await pressButton('Event: Reception');
+  await trashOpenRecord();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Event: Reception' })).toBeOnTheScreen();
+  expect(screen.getByText('Kavita Joshi')).toBeOnTheScreen();
 });

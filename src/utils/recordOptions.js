@@ -37,9 +37,11 @@ export function findCategoryId(records, appearance) {
   return find(listSortedRecords(records, 'category'), { appearance })?.id ?? null;
 }
 
-/** Returns `listSortedRecords` as the options of a sheet, filter or chip row. */
-export function listRecordOptions(records, entity) {
-  return listSortedRecords(records, entity).map((record) => ({
+/** Returns `listSortedRecords` as the options of a sheet, filter or chip row, and `selectedId` even if it is trashed. */
+export function listRecordOptions(records, entity, selectedId = null) {
+  const selected = records.getRecord(entity, selectedId);
+  const trashedRecords = selected?.deleted_at ? [selected] : [];
+  return [...listSortedRecords(records, entity), ...trashedRecords].map((record) => ({
     value: record.id,
     label: record.name,
     ...getRecordAppearance(records, record),

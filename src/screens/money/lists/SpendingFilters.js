@@ -8,7 +8,7 @@ import FilterChip from '../../../components/FilterChip';
 import { useModeOptions } from '../../../components/forms/ModeField';
 import { NONE_APPEARANCE } from '../../../constants/appearance';
 import { NONE_FILTER_VALUE } from '../../../domain/spendingList';
-import { getRecordAppearance, listRecordOptions } from '../../../utils/recordOptions';
+import { listRecordOptions } from '../../../utils/recordOptions';
 
 const FILTERS = {
   category_id: { entity: 'category', labelKey: 'entities.category' },
@@ -34,14 +34,8 @@ export default function SpendingFilters({
   function listOptions(field) {
     const { entity, noneLabelKey } = FILTERS[field];
     if (!entity) return modeOptions;
-    const selected = records.getRecord(entity, filters[field]);
     return [
-      ...listRecordOptions(records, entity),
-      selected?.deleted_at && {
-        value: selected.id,
-        label: selected.name,
-        ...getRecordAppearance(records, selected),
-      },
+      ...listRecordOptions(records, entity, filters[field]),
       noneLabelKey && {
         value: NONE_FILTER_VALUE,
         label: t(noneLabelKey),

@@ -28,7 +28,7 @@ export default function GiftFilters({ giftList: { records, filters, setFilter } 
       <ChipRow>
         <FilterChip
           label={t('common:entities.event')}
-          options={[...listRecordOptions(records, 'event'), noEventOption]}
+          options={[...listRecordOptions(records, 'event', filters.eventId), noEventOption]}
           value={filters.eventId}
           onChange={(eventId) => setFilter('eventId', eventId)}
         />

@@ -10,7 +10,7 @@ import FormScreen from '../../../components/forms/FormScreen';
 import SwitchField from '../../../components/forms/SwitchField';
 import TextField from '../../../components/forms/TextField';
 import RowCard from '../../../components/RowCard';
-import { buildOperation, buildUpdateChange } from '../../../domain/operations';
+import { buildOperation } from '../../../domain/operations';
 import AttachmentField from '../../attachments/AttachmentField';
 import CashNotices from '../../money/forms/CashNotices';
 import RecordField from '../../shared/RecordField';
@@ -23,8 +23,11 @@ import { useGiftForm } from './useGiftForm';
 export default function GiftFormScreen({ record, params }) {
   const { t } = useTranslation('gifts');
   const { form, pendingAttachments } = useGiftForm(record, params.eventId);
-  const isCash = useWatch({ control: form.control, name: 'type' }) === 'cash';
+  const [type, description] = useWatch({ control: form.control, name: ['type', 'description'] });
+  const isCash = type === 'cash';
   const [isExpanded, setIsExpanded] = useState(Boolean(record));
+  // An item's description becomes a cash gift's note, which must not be saved unseen.
+  if (isCash && description && !isExpanded) setIsExpanded(true);
 
   return (
     <FormScreen
@@ -40,7 +43,7 @@ export default function GiftFormScreen({ record, params }) {
         </RowCard>
       )}
       {record && (
-        <CashNotices buildPreview={(values) => buildOperation(buildUpdateChange(record, values))} />
+        <CashNotices buildPreview={(values) => buildOperation(form.buildChange(values))} />
       )}
       <ChipRow>
         <DateField isChip />
