@@ -146,6 +146,14 @@ describe("an item billed to a vendor's account", () => {
     expect(screen.getByText(/The payments to the vendor stay as they are/)).toBeOnTheScreen();
   });
 
+  test('offers to correct the payments once it is unticked', async () => {
+    await toggleSuits();
+    await pressButton('Untick');
+    await pressButton('Correct or refund a payment');
+
+    expect(await screen.findByRole('button', { name: 'Record refund' })).toBeOnTheScreen();
+  });
+
   test('says that a higher cost is recorded as a payment', async () => {
     await pressButton('Silk suits');
     await pressButton('Change cost');

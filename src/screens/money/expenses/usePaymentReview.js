@@ -1,6 +1,7 @@
 // The offer to correct a vendor's payments after a linked bill is lowered or trashed.
 
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSheets } from '../../../components/sheets/SheetContext';
 import { useWorkspaceStore } from '../../../contexts/WorkspaceContext';
@@ -10,6 +11,7 @@ import { isLinkedAmountLowered } from '../../../domain/vendorBills';
 import { listPaymentOptions } from '../payments/paymentOptions';
 
 /**
+ * `offerPaymentReview(vendorId)` opens the payment that the user chooses, if any.
  * `closeWithPaymentReview(vendorId)` closes the screen, or replaces it with the chosen payment.
  * `closeBillForm(records, expense, bill)` makes that offer only when `bill` lowers the stored `expense`.
  */
@@ -19,34 +21,41 @@ export function usePaymentReview() {
   const { askConfirmation, chooseOption } = useSheets();
   const store = useWorkspaceStore();
 
-  async function choosePayment(vendorId) {
-    const { records } = store.getState();
-    const vendor = records.getRecord('vendor', vendorId);
-    const amount = formatRupees(getVendorBalance(records, vendor).paidPaise);
-    const isAccepted = await askConfirmation({
-      icon: 'link-variant',
-      title: t('review.title'),
-      message: t('review.message', { name: vendor.name, amount }),
-      confirmLabel: t('review.confirm'),
-      cancelLabel: t('review.cancel'),
-    });
-    if (!isAccepted) return null;
-    const options = listPaymentOptions(records, vendorId);
-    return options.length > 1 ? chooseOption({ title: t('review.choose'), options }) : options[0];
-  }
+  return useMemo(() => {
+    async function choosePayment(vendorId) {
+      const { records } = store.getState();
+      const vendor = records.getRecord('vendor', vendorId);
+      const amount = formatRupees(getVendorBalance(records, vendor).paidPaise);
+      const isAccepted = await askConfirmation({
+        icon: 'link-variant',
+        title: t('review.title'),
+        message: t('review.message', { name: vendor.name, amount }),
+        confirmLabel: t('review.confirm'),
+        cancelLabel: t('review.cancel'),
+      });
+      if (!isAccepted) return null;
+      const options = listPaymentOptions(records, vendorId);
+      return options.length > 1 ? chooseOption({ title: t('review.choose'), options }) : options[0];
+    }
 
-  async function closeWithPaymentReview(vendorId) {
-    const choice = await choosePayment(vendorId);
-    if (choice) navigation.replace('PaymentDetail', { id: choice.value });
-    else navigation.goBack();
-  }
+    async function offerPaymentReview(vendorId) {
+      const choice = await choosePayment(vendorId);
+      if (choice) navigation.navigate('PaymentDetail', { id: choice.value });
+    }
 
-  async function closeBillForm(records, expense, bill) {
-    if (!navigation.isFocused()) return;
-    if (expense && isLinkedAmountLowered(records, expense, bill))
-      await closeWithPaymentReview(expense.vendor_id);
-    else navigation.goBack();
-  }
+    async function closeWithPaymentReview(vendorId) {
+      const choice = await choosePayment(vendorId);
+      if (choice) navigation.replace('PaymentDetail', { id: choice.value });
+      else navigation.goBack();
+    }
 
-  return { closeWithPaymentReview, closeBillForm };
+    async function closeBillForm(records, expense, bill) {
+      if (!navigation.isFocused()) return;
+      if (expense && isLinkedAmountLowered(records, expense, bill))
+        await closeWithPaymentReview(expense.vendor_id);
+      else navigation.goBack();
+    }
+
+    return { offerPaymentReview, closeWithPaymentReview, closeBillForm };
+  }, [askConfirmation, chooseOption, navigation, store, t]);
 }

@@ -7,8 +7,10 @@ import { useSheets } from '../../../components/sheets/SheetContext';
 import { useWorkspaceStore } from '../../../contexts/WorkspaceContext';
 import { formatRupees } from '../../../domain/money';
 import { buildUpdateChange } from '../../../domain/operations';
+import { getLinkStatus } from '../../../domain/vendorBills';
 import { useNotices } from '../../../hooks/useNotices';
 import { useSubmitChanges } from '../../../hooks/useWorkspace';
+import { usePaymentReview } from '../../money/expenses/usePaymentReview';
 
 function getUntickMessageKey(expense) {
   if (expense.payment_id) return 'untick.linkedMessage';
@@ -26,6 +28,7 @@ export function useSetBought() {
   const { runSave } = useNotices();
   const store = useWorkspaceStore();
   const submitChanges = useSubmitChanges();
+  const { offerPaymentReview } = usePaymentReview();
 
   return useCallback(
     async ({ id, name, expense_id }, isBought) => {
@@ -48,12 +51,15 @@ export function useSetBought() {
           confirmLabel: t('untick.confirm'),
         }));
       if (!isConfirmed) return;
-      const item = store.getState().records.getRecord('shopping_item', id);
-      await runSave(
+      const { records } = store.getState();
+      const item = records.getRecord('shopping_item', id);
+      const isSaved = await runSave(
         () => submitChanges(buildUpdateChange(item, { bought: false })),
         t('untick.done'),
       );
+      if (isSaved && expense && getLinkStatus(records, expense) === 'linked')
+        await offerPaymentReview(expense.vendor_id);
     },
-    [askConfirmation, navigation, runSave, store, submitChanges, t],
+    [askConfirmation, navigation, offerPaymentReview, runSave, store, submitChanges, t],
   );
 }
