@@ -63,6 +63,17 @@ test('a suggested category can be renamed and given another budget', async () =>
   expect(await screen.findByLabelText('Halwai: ₹0 spent of ₹3,00,000')).toBeOnTheScreen();
 });
 
+test('a category that is only renamed keeps following the total budget', async () => {
+  await fillSetupForm();
+  await pressButton('Catering');
+  await typeText('Name', 'Halwai');
+  await pressButton('Done');
+  await typeText('Total budget', '1000000');
+  await pressButton('Start planning');
+
+  expect(await screen.findByLabelText('Halwai: ₹0 spent of ₹2,20,000')).toBeOnTheScreen();
+});
+
 test('an unticked category is not created', async () => {
   await fillSetupForm();
   await pressControl('checkbox', 'Include Music');

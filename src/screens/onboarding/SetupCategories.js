@@ -1,6 +1,7 @@
 // The default categories on the setup form, each of which can be edited or left out.
 
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import pickBy from 'lodash/pickBy';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AmountText from '../../components/AmountText';
@@ -48,7 +49,10 @@ export default function SetupCategories({ categories }) {
 
   async function handleEdit(category) {
     const edit = await openSheet(CategoryEditSheet, { title: t('categories:edit'), category });
-    if (edit) applyEdit(category, { ...edit, isIncluded: true });
+    if (!edit) return;
+    // A budget that the user left as it was keeps following the total.
+    const changedValues = pickBy(edit, (value, field) => value !== category[field]);
+    applyEdit(category, { ...changedValues, isIncluded: true });
   }
 
   return (

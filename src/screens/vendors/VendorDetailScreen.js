@@ -59,7 +59,7 @@ export default function VendorDetailScreen({ record: vendor }) {
       }
     >
       <VendorActions vendor={vendor} />
-      <PaymentSchedule account={account} />
+      {!vendor.deleted_at && <PaymentSchedule account={account} />}
       <SpendingSections field="vendor_id" value={vendor.id} />
       <VendorContract vendor={vendor} />
     </RecordDetailScreen>
