@@ -10,10 +10,22 @@ import Icon from './Icon';
 
 const SHORT_SCREEN_HEIGHT = 700;
 
-/** `action` and `secondaryAction` hold the props of a Button; omit them for a Viewer. */
-export default function EmptyState({ icon, title, message, action, secondaryAction, children }) {
+/**
+ * `action` and `secondaryAction` hold the props of a Button; omit them for a Viewer.
+ * A state that `isBelowFilters` has no illustration on a short screen, so that its action shows.
+ */
+export default function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+  isBelowFilters,
+  children,
+}) {
   const { colors } = useTheme();
-  const size = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 132 : 184;
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const size = isShortScreen ? 132 : 184;
   const archStyle = {
     width: size,
     height: size,
@@ -23,13 +35,15 @@ export default function EmptyState({ icon, title, message, action, secondaryActi
   };
   return (
     <View style={styles.container}>
-      <View
-        aria-hidden
-        style={[styles.arch, archStyle, { backgroundColor: colors.primaryContainer }]}
-      >
-        <Garland width={size} />
-        <Icon name={icon} size={size * 0.75 - 54} color="primary" />
-      </View>
+      {!(isBelowFilters && isShortScreen) && (
+        <View
+          aria-hidden
+          style={[styles.arch, archStyle, { backgroundColor: colors.primaryContainer }]}
+        >
+          <Garland width={size} />
+          <Icon name={icon} size={size * 0.75 - 54} color="primary" />
+        </View>
+      )}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>

@@ -8,6 +8,7 @@ export default function NoMatchState({ onClear }) {
   const { t } = useTranslation();
   return (
     <EmptyState
+      isBelowFilters
       icon="magnify"
       title={t('noMatch.title')}
       message={t('noMatch.message')}

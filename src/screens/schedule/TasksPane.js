@@ -56,6 +56,7 @@ export default function TasksPane() {
   const isFiltered = hasTasks && filter !== 'all';
   const emptyState = isFiltered ? (
     <EmptyState
+      isBelowFilters
       icon={ENTITY_APPEARANCE.task.icon}
       title={t(`tasks.noMatch.${filter}`)}
       action={{
