@@ -1,5 +1,9 @@
 // Performs the steps of a gallery scene in a Playwright page.
 
+import dropRightWhile from 'lodash/dropRightWhile';
+
+// Replaces a final wait for English text.
+const TRANSLATED_TEXT_WAIT_MS = 2_000;
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
 function locateControls(page, roles, options) {
@@ -14,6 +18,14 @@ async function findControl(page, step) {
   await partialMatches.first().waitFor();
   const exactMatches = locateControls(page, roles, { name, exact: true });
   return ((await exactMatches.count()) > 0 ? exactMatches : partialMatches).first();
+}
+
+// A control's name changes with the language, and its index among all controls does not.
+async function locateByIndex(control) {
+  const index = await control.evaluate((element) =>
+    [...document.querySelectorAll('[role]')].indexOf(element),
+  );
+  return control.page().locator('[role]').nth(index);
 }
 
 function isPressStep(step) {
@@ -32,17 +44,29 @@ async function performStep(page, step) {
   return page.evaluate((index) => window.toranGallery.runFunctionStep(index), step.functionIndex);
 }
 
+/** Performs `steps` in English; see the scene format in index.js. */
+export async function performSteps(page, steps) {
+  for (const step of steps) await performStep(page, step);
+}
+
 /**
- * Performs `steps`, whose format is in index.js, and leaves the app in `language`. Steps name
- * controls in English, so the language changes just before a final press: a sheet or toast keeps
- * the language in which it opened.
+ * Like `performSteps`, and leaves the app in `language`. Steps name controls in English, so the
+ * language changes just before a final press: a sheet or toast keeps the language in which it opened.
  */
-export async function performSteps(page, steps, language) {
-  const endsWithPress = isPressStep(steps.at(-1));
-  for (const step of endsWithPress ? steps.slice(0, -1) : steps) await performStep(page, step);
-  const control = endsWithPress && (await (await findControl(page, steps.at(-1))).elementHandle());
-  await page.evaluate((code) => window.toranGallery.changeLanguage(code), language);
-  if (control) await control.click();
+export async function performTranslatedSteps(page, steps, language) {
+  const changeLanguage = () =>
+    page.evaluate((code) => window.toranGallery.changeLanguage(code), language);
+  const actionSteps = dropRightWhile(steps, 'waitFor');
+  if (!isPressStep(actionSteps.at(-1))) {
+    await performSteps(page, steps);
+    await changeLanguage();
+    return;
+  }
+  await performSteps(page, actionSteps.slice(0, -1));
+  const control = await locateByIndex(await findControl(page, actionSteps.at(-1)));
+  await changeLanguage();
+  await control.click();
+  if (actionSteps.length < steps.length) await page.waitForTimeout(TRANSLATED_TEXT_WAIT_MS);
 }
 
 /** Imitates the system text size. Headings and labels of 11 px are capped, as they are in the app. */

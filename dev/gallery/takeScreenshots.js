@@ -3,7 +3,7 @@
 import { execFileSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 import { launchChromium, serveDirectory } from '../browser';
-import { performSteps, scaleText } from './sceneSteps';
+import { performSteps, performTranslatedSteps, scaleText } from './sceneSteps';
 
 const STEP_TIMEOUT_MS = 20_000;
 const LOAD_TIMEOUT_MS = 300_000;
@@ -64,7 +64,8 @@ async function captureScene(page, scene) {
     fontScale: Number(options['text-scale']),
   });
   await page.waitForTimeout(RENDER_SETTLE_MS);
-  await performSteps(page, scene.steps, options.language);
+  if (options.language === 'en') await performSteps(page, scene.steps);
+  else await performTranslatedSteps(page, scene.steps, options.language);
   await page.mouse.move(0, 0);
   for (const [index, colorScheme] of options.theme.entries()) {
     await page.emulateMedia({ colorScheme });
