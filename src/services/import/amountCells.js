@@ -10,6 +10,8 @@ const NEGATIVE_AMOUNT = /^(?:₹\s*)?\((.+)\)$|^(.*\d)-$/;
 const ENDS_WITHOUT_UNIT = /\d$/;
 // Three decimals could be a thousands separator; more can only be an unrounded calculation.
 const UNROUNDED_NUMBER = /^-?\d+\.\d{4,}$/;
+// Among amounts in lakhs, "Rs 800" may be rupees or lakhs.
+const LARGE_MARKED_AMOUNT = /^-?(?:₹|rs\.?|inr)\s*\d[\d,]{2,}(?:\.\d+)?$/i;
 const SPACE_SEPARATOR = /(\d)[ \u00a0\u202f](?=\d)/g;
 const UNIT_FACTORS = { thousand: 1e3, lakh: 1e5, crore: 1e7 };
 
@@ -30,6 +32,7 @@ function roundToPaise(number, unit) {
 function parseAmountText(text, unit) {
   if (UNROUNDED_NUMBER.test(text)) return roundToPaise(Number(text), unit);
   const groupedText = text.replace(/^\+/, '').replace(SPACE_SEPARATOR, '$1,');
+  if (unit && LARGE_MARKED_AMOUNT.test(groupedText)) return null;
   return parseRupees(
     unit && ENDS_WITHOUT_UNIT.test(groupedText) ? `${groupedText} ${unit}` : groupedText,
   );

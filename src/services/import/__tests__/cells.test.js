@@ -147,3 +147,10 @@ describe('dates', () => {
     fc.assert(property, FUZZ_OPTIONS);
   });
 });
+
+test.each([
+  ['Rs 2.5', { paise: 2_50_000_00, direction: null }],
+  ['Rs 800', null],
+])('%s among amounts in lakhs reads as %j', (cell, expected) => {
+  expect(parseAmountCell(cell, { unit: 'lakh' })).toEqual(expected);
+});
