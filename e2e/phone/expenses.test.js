@@ -12,6 +12,7 @@ import {
 import {
   launchApp,
   pressButton,
+  pressControl,
   pressRadio,
   pressTab,
   restartApp,
@@ -187,6 +188,21 @@ describe('a linked ₹50,000 bill', () => {
     await pressButton('Unlink');
 
     expect(await readDashboardTotal('Spent')).toBe('₹50,000');
+  });
+
+  test("paid anew with another of the vendor's bills suggests their sum", async () => {
+    builder.reverseEntry(payment);
+    builder.createRecord('expense', {
+      description: 'Lights',
+      amount_paise: 30_000_00,
+      vendor_id: payment.vendor_id,
+    });
+    await openExpense('Sweets');
+    await pressButton('Link to a payment');
+
+    await pressControl('checkbox', /Lights/);
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('₹80,000');
   });
 
   test('can be relinked from a reversed payment to another', async () => {

@@ -48,7 +48,7 @@ export function isCompleted(records, record) {
   if (record.entity !== 'due') return record.status === 'done';
   return (
     getDueBalance(records, record).status === 'paid' ||
-    calculatePayableAmount(records, record) === 0
+    calculatePayableAmount(records, [record]) === 0
   );
 }
 
@@ -89,9 +89,10 @@ export function listMonthDays(records, month) {
   return listCalendarDays(records).filter(({ key }) => key.startsWith(month));
 }
 
-/** Returns what is left to pay on the dues among `calendarRecords`. */
+/** Returns what is left to pay on the dues among `calendarRecords`, up to what each vendor is owed. */
 export function sumPayablePaise(records, calendarRecords) {
-  return sumBy(calendarRecords, (record) =>
-    record.entity === 'due' ? calculatePayableAmount(records, record) : 0,
+  const dues = calendarRecords.filter(({ entity }) => entity === 'due');
+  return sumBy(Object.values(groupBy(dues, 'vendor_id')), (vendorDues) =>
+    calculatePayableAmount(records, vendorDues),
   );
 }

@@ -1,5 +1,6 @@
 // The payment form's initial values, and the operation that its values describe.
 
+import { sumAmounts } from './money';
 import { pickEditableFields } from './operations';
 import { buildPaymentOperation, findOldestUnpaidDue, suggestDueValues } from './paymentOperation';
 import { listLinkableExpenses } from './vendorBills';
@@ -15,6 +16,13 @@ export function copyPaymentValues(records, payment) {
   };
 }
 
+/** Returns what the vendor's credit leaves of `bills`, or their whole amount when it leaves nothing. */
+export function suggestBillsAmount(records, bills) {
+  if (bills.length === 0) return null;
+  const total = { vendor_id: bills[0].vendor_id, amount_paise: sumAmounts(bills) };
+  return calculateShortfall(records, total, null) || total.amount_paise;
+}
+
 /** Returns the values of a new payment; each id is optional, and an unknown one is ignored. */
 export function suggestPaymentValues(records, { vendorId, dueId, eventId, expenseId }) {
   const due = records.getRecord('due', dueId) ?? findOldestUnpaidDue(records, vendorId);
@@ -27,7 +35,7 @@ export function suggestPaymentValues(records, { vendorId, dueId, eventId, expens
     expense_ids: [],
     ...suggestDueValues(records, due),
     ...(expense && {
-      amount_paise: calculateShortfall(records, expense, null) || expense.amount_paise,
+      amount_paise: suggestBillsAmount(records, [expense]),
       expense_ids: [expense.id],
     }),
   };

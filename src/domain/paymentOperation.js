@@ -29,7 +29,7 @@ export function suggestDueValues(records, due) {
   if (!due) return { due_id: null, amount_paise: null, is_advance: false };
   return {
     due_id: due.id,
-    amount_paise: calculatePayableAmount(records, due) || null,
+    amount_paise: calculatePayableAmount(records, [due]) || null,
     is_advance: ADVANCE_LABEL_PATTERN.test(due.label),
   };
 }

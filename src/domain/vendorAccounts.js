@@ -40,10 +40,11 @@ function addPayableAmount(dueBalance, { outstandingPaise }) {
   return { ...dueBalance, payablePaise: Math.min(dueBalance.openPaise, outstandingPaise) };
 }
 
-/** Returns what is open on `due`, up to what its vendor is still owed. */
-export function calculatePayableAmount(records, due) {
-  const vendorBalance = getVendorBalance(records, records.getRecord('vendor', due.vendor_id));
-  return addPayableAmount(getDueBalance(records, due), vendorBalance).payablePaise;
+/** Returns what is open on one vendor's `dues`, up to what that vendor is still owed. */
+export function calculatePayableAmount(records, dues) {
+  const vendorBalance = getVendorBalance(records, records.getRecord('vendor', dues[0].vendor_id));
+  const openPaise = sumBy(dues, (due) => getDueBalance(records, due).openPaise);
+  return addPayableAmount({ openPaise }, vendorBalance).payablePaise;
 }
 
 /**

@@ -107,3 +107,12 @@ test("a day's total is what is left to pay on its dues", () => {
 
   expect(sumPayablePaise(builder.records, items)).toBe(3_50_000_00);
 });
+
+test("a day's total is no more than its vendor is still owed", () => {
+  builder.createRecord('due', { amount_paise: 1_00_000_00 });
+  builder.createRecord('due', { amount_paise: 1_00_000_00 });
+  builder.createRecord('payment', { amount_paise: 1_50_000_00 });
+  const [{ items }] = listCalendarDays(builder.records);
+
+  expect(sumPayablePaise(builder.records, items)).toBe(50_000_00);
+});

@@ -35,7 +35,7 @@ export default function CalendarRow({ record, schedule, hasDate }) {
     <CalendarDueRow
       due={record}
       vendorName={records.getRecord('vendor', record.vendor_id)?.name}
-      payablePaise={calculatePayableAmount(records, record)}
+      payablePaise={calculatePayableAmount(records, [record])}
       today={today}
       hasDate={hasDate}
       canEdit={canEdit}

@@ -31,7 +31,7 @@ function formatDueDay({ record, leadDays }) {
 function describeDue(records, due, { dueDay, hidesAmounts }) {
   return {
     title: i18n.t(hidesAmounts ? 'schedule:due.payVendor' : 'schedule:due.pay', {
-      amount: formatRupees(calculatePayableAmount(records, due)),
+      amount: formatRupees(calculatePayableAmount(records, [due])),
       name: records.getRecord('vendor', due.vendor_id)?.name,
     }),
     body: joinDetails(dueDay, due.label),

@@ -45,7 +45,7 @@ export default function PaymentVendorField({ records, onSelect }) {
           title={title}
           titleColor={error ? 'error' : 'text'}
           subtitle={vendor && describeBalance(getVendorBalance(records, vendor), t)}
-          trailing={<Icon name="chevron-down" />}
+          indicator={<Icon name="chevron-down" />}
           onPress={handlePress}
         />
       </RowCard>

@@ -1,13 +1,12 @@
 // The state and saving of the payment form.
 
-import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { useWorkspaceStore } from '../../../contexts/WorkspaceContext';
 import { findDuplicateAdvances } from '../../../domain/duplicateAdvances';
-import { sumAmounts } from '../../../domain/money';
 import {
   buildPaymentFormOperation,
   copyPaymentValues,
+  suggestBillsAmount,
   suggestPaymentValues,
 } from '../../../domain/paymentFormValues';
 import {
@@ -22,10 +21,10 @@ import { useSubmitChanges } from '../../../hooks/useWorkspace';
 import { usePendingAttachments } from '../../attachments/usePendingAttachments';
 import { useDuplicateAdvancePrompt } from '../advances/useDuplicateAdvancePrompt';
 
-// A value that comes from the route is as deliberate as a typed one.
-function listEnteredFields({ copyId, expenseId, eventId }) {
+// A copied payment's fields, and an event from the route params, count as entered.
+function listEnteredFields({ copyId, eventId }) {
   if (copyId) return ['amount_paise', 'is_advance', 'event_id'];
-  return compact([expenseId && 'amount_paise', eventId && 'event_id']);
+  return eventId ? ['event_id'] : [];
 }
 
 /**
@@ -70,39 +69,37 @@ export function usePaymentForm(records, params) {
   const setField = (name, value) =>
     form.setValue(name, value, { shouldDirty: true, shouldValidate: value !== null });
 
-  function suggestCurrentValues() {
+  function suggestAmount() {
     const { due_id, expense_ids } = form.getValues();
+    const due = records.getRecord('due', due_id);
     const bills = expense_ids.map((id) => records.getRecord('expense', id));
-    const { amount_paise, is_advance } = suggestDueValues(
-      records,
-      records.getRecord('due', due_id),
-    );
-    suggestValues({
-      amount_paise: amount_paise ?? (sumAmounts(bills) || null),
-      is_advance,
-      // A linked bill counts under the payment's event, so the payment takes the bill's event.
-      event_id: bills[0]?.event_id ?? null,
-    });
+    const { amount_paise, is_advance } = suggestDueValues(records, due);
+    const billsPaise = suggestBillsAmount(records, bills);
+    // A form that was opened from a bill pays bills; any other pays its due.
+    const amounts = params.expenseId ? [billsPaise, amount_paise] : [amount_paise, billsPaise];
+    suggestValues({ amount_paise: amounts.find(Boolean) ?? null, is_advance });
   }
 
   function selectDue(dueId) {
     setField('due_id', dueId ?? null);
-    suggestCurrentValues();
+    suggestAmount();
   }
 
-  function selectVendor(vendorId) {
-    if (vendorId === form.getValues('vendor_id')) return;
-    setField('vendor_id', vendorId);
-    setField('expense_ids', []);
-    selectDue(findOldestUnpaidDue(records, vendorId)?.id);
-  }
-
+  // A linked bill counts under the payment's event, so the payment takes the bill's event.
   function selectBills(expenses) {
     setField(
       'expense_ids',
       expenses.map(({ id }) => id),
     );
-    suggestCurrentValues();
+    suggestValues({ event_id: expenses[0]?.event_id ?? null });
+    suggestAmount();
+  }
+
+  function selectVendor(vendorId) {
+    if (vendorId === form.getValues('vendor_id')) return;
+    setField('vendor_id', vendorId);
+    selectBills([]);
+    selectDue(findOldestUnpaidDue(records, vendorId)?.id);
   }
 
   const buildPreview = (values) => buildPaymentFormOperation(records, form.recordId, values);
