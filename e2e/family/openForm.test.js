@@ -86,3 +86,22 @@ test("the vendor form keeps a vendor's new contract", async () => {
     expect((await readRecords(family.workspaceId)).listActive('vendor')).toMatchObject(expected),
   );
 });
+
+test('the purchase form buys an item again after it is unticked', async () => {
+  const item = wedding.createRecord('shopping_item', {
+    name: 'Suits',
+    bought: true,
+    actual_paise: 16_000_00,
+  });
+  await startTwoPhones();
+  await openFromMore('Shopping');
+  await pressButton('Trousseau');
+  await pressButton('Suits');
+  await pressButton('Change cost');
+  await receiveUpdate(item, { bought: false });
+
+  await pressButton('Mark as bought');
+
+  const expected = [{ amount_paise: 16_000_00 }];
+  await waitFor(async () => expect(await listStoredExpenses()).toMatchObject(expected));
+});

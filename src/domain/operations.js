@@ -49,8 +49,8 @@ export function buildSaveChange(entity, id, values, record) {
 }
 
 /**
- * Returns a form's `change` with the values of `currentRecord` in the fields that the user did not
- * edit, so that it keeps what synced while the form was open. A create has no `currentRecord`.
+ * Returns `change` with the values of `currentRecord` in the fields that the user did not
+ * edit, so that it keeps what has synced since it was built. A create has no `currentRecord`.
  */
 export function rebaseChange(change, currentRecord) {
   if (!currentRecord) return change;

@@ -22,7 +22,7 @@ export function findAttachmentOwner(records, record) {
 }
 
 // The parts of a payment that was split across dues share one receipt.
-function listParts(records, record) {
+function listSplitPayments(records, record) {
   const isOriginalPayment = ({ entity, reverses_id, retained_from_id }) =>
     entity === 'payment' && !reverses_id && !retained_from_id;
   if (!isOriginalPayment(record)) return [record];
@@ -35,7 +35,7 @@ function listParts(records, record) {
 /** Returns the attachments of `record`, its sources' first. One trashed with its owner is included. */
 export function listAttachments(records, record) {
   const source = findSourceRecord(records, record);
-  const ownAttachments = listParts(records, record)
+  const ownAttachments = listSplitPayments(records, record)
     .flatMap(({ id }) => records.findRecords('attachment', 'owner_id', id))
     .filter(({ deleted_at, deleted_with_id }) => !deleted_at || deleted_with_id === record.id);
   return [

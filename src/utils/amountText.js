@@ -29,7 +29,7 @@ export function replaceTypedSeparator(previousText, nextText, decimalSeparator) 
   return nextText === previousText + decimalSeparator ? `${previousText}.` : nextText;
 }
 
-// Separators are ignored, since a fast typist's next key can arrive before they have moved.
+// Separators are ignored, since the next change event can arrive before the text is regrouped.
 function countInsertedCharacters(previousText, nextText) {
   const [previous, next] = [previousText, nextText].map((text) => [...text.replace(/[₹,]/g, '')]);
   const prefixLength = takeWhile(next, (character, index) => character === previous[index]).length;

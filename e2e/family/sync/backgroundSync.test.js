@@ -22,13 +22,13 @@ beforeEach(async () => {
 });
 afterEach(stopDevices);
 
-function waitForRelease() {
+function waitUntilSyncListIsEmpty() {
   return waitUntil(
     () => editor.stores.settingsStore.getState().settings.weddingsToSync.length === 0,
   );
 }
 
-async function readDelivery() {
+async function readSyncedSpendAndReceipt() {
   await waitUntil(() => admin.getCurrentVersion(attachment)?.remote_key);
   await admin.workspace.downloadAttachment(admin.getCurrentVersion(attachment));
   return {
@@ -44,7 +44,7 @@ function writeToFamilyStore() {
 test('the entry and its receipt are sent when the network returns', async () => {
   await editor.network.setOnline(true);
 
-  expect(await readDelivery()).toEqual(EXPECTED_DELIVERY);
+  expect(await readSyncedSpendAndReceipt()).toEqual(EXPECTED_DELIVERY);
 });
 
 test('they are sent after a relaunch', async () => {
@@ -52,7 +52,7 @@ test('they are sent after a relaunch', async () => {
   await editor.network.setOnline(true);
   await editor.startApp();
 
-  expect(await readDelivery()).toEqual(EXPECTED_DELIVERY);
+  expect(await readSyncedSpendAndReceipt()).toEqual(EXPECTED_DELIVERY);
 });
 
 test('they are sent when the account signs in again', async () => {
@@ -60,7 +60,7 @@ test('they are sent when the account signs in again', async () => {
   await editor.network.setOnline(true);
   await editor.signIn(family.editor);
 
-  expect(await readDelivery()).toEqual(EXPECTED_DELIVERY);
+  expect(await readSyncedSpendAndReceipt()).toEqual(EXPECTED_DELIVERY);
 });
 
 test('they are sent when the wedding is opened and left again', async () => {
@@ -68,19 +68,19 @@ test('they are sent when the wedding is opened and left again', async () => {
   await editor.app.openWedding(localWedding);
   await editor.network.setOnline(true);
 
-  expect(await readDelivery()).toEqual(EXPECTED_DELIVERY);
+  expect(await readSyncedSpendAndReceipt()).toEqual(EXPECTED_DELIVERY);
 });
 
 test('the store closes once everything is sent', async () => {
   await editor.network.setOnline(true);
-  await waitForRelease();
+  await waitUntilSyncListIsEmpty();
 
   await expect(writeToFamilyStore()).rejects.toThrow('is closed');
 });
 
 test('a launch does not load a wedding that has nothing to send', async () => {
   await editor.network.setOnline(true);
-  await waitForRelease();
+  await waitUntilSyncListIsEmpty();
   // Otherwise the file clean-up reads the wedding, to find the receipt's record.
   editor.fileStore.bytesByPath.clear();
   const multiGet = jest.spyOn(editor.keyValueStorage, 'multiGet');
@@ -94,7 +94,7 @@ test('a launch does not load a wedding that has nothing to send', async () => {
 test('refused entries are kept under "Not saved"', async () => {
   await expirePlan(family.workspaceId);
   await editor.network.setOnline(true);
-  await waitForRelease();
+  await waitUntilSyncListIsEmpty();
   await editor.app.openWedding(familyStore.getState().wedding);
 
   expect(editor.workspace.rejectedOperations).toHaveLength(2);

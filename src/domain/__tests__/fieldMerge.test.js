@@ -270,3 +270,15 @@ test('a link applies to a bill that an earlier update moved to another vendor', 
 
   expect(getExpense()).toMatchObject({ vendor_id: vendor.id, payment_id: link.changes[0].id });
 });
+
+test("renaming a bought item's expense keeps the item's new cost", () => {
+  const item = builder.createRecord('shopping_item', { bought: true, actual_paise: 16_000_00 });
+  const expense = builder.records.getRecord('expense', item.expense_id);
+
+  applyOperations(
+    stampUpdate(item, { actual_paise: 18_000_00 }),
+    stampUpdate(expense, { description: 'Silk suits' }),
+  );
+
+  expect(getSpendPaise()).toBe(18_000_00);
+});

@@ -27,7 +27,7 @@ export const expenseSchema = v.object({
 
 /** The rules of a bill that can be part of a vendor's account. */
 export const vendorAccountRules = {
-  isLinkedToLedger: (bill) => bill.is_on_account,
+  isLinkedToLedger: (bill) => bill.is_on_account || Boolean(bill.shopping_item_id),
   ledgerLinkFields: ['vendor_id', 'is_on_account'],
 };
 

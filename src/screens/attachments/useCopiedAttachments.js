@@ -9,7 +9,7 @@ import { useNotices } from '../../hooks/useNotices';
 import { copyAttachmentFile } from '../../services/attachments/fileCopy';
 
 /** On mount, passes a copy of each attachment of `copiedRecord`, which may be null, to `addFiles`. */
-export function useCopiedAttachments(copiedRecord, addFiles) {
+export function useCopiedAttachments(copiedRecord, { addFiles, trackPick }) {
   const { t } = useTranslation('attachments');
   const services = useServices();
   const workspaceStore = useWorkspaceStore();
@@ -28,6 +28,6 @@ export function useCopiedAttachments(copiedRecord, addFiles) {
   });
 
   useEffect(() => {
-    copyAttachments();
-  }, []);
+    trackPick(copyAttachments());
+  }, [trackPick]);
 }

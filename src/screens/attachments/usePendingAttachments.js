@@ -19,7 +19,7 @@ export function usePendingAttachments(copiedRecord = null) {
   const { files, openForm, ...actions } = useStore(store);
 
   useEffect(() => openForm(), [openForm]);
-  useCopiedAttachments(copiedRecord, actions.addFiles);
+  useCopiedAttachments(copiedRecord, actions);
 
   return { files, hasFiles: files.length > 0, ...actions };
 }

@@ -1,7 +1,7 @@
 // The commits that move an operation through a replica's queue.
 
 import { MAX_BATCH_BYTES, MAX_BATCH_OPERATIONS } from '../../domain/familyLimits';
-import { stampOperation } from '../../domain/operations';
+import { rebaseChange, stampOperation } from '../../domain/operations';
 import { assertAccepted } from '../../domain/rejection';
 import { extendView } from './optimisticView';
 import { applyQueuedOperation } from './queueReplay';
@@ -57,7 +57,14 @@ export function buildDismissCommit(state, id) {
  */
 export function buildResendCommit(state, id) {
   const syncOp = findRejectedSyncOp(state, id);
-  return syncOp && buildEnqueueCommit(state, syncOp.operation, { id });
+  if (!syncOp) return null;
+  // With its new time, an update would otherwise undo every edit made since its rejection.
+  const changes = syncOp.operation.changes.map((change) =>
+    change.action === 'update'
+      ? rebaseChange(change, state.records.getRecord(change.entity, change.id))
+      : change,
+  );
+  return buildEnqueueCommit(state, { changes }, { id });
 }
 
 /** Returns the SyncOps of the batch in flight. */

@@ -41,7 +41,7 @@ export function useExpenseForm(records, expense, params) {
       ? copyExpenseValues(records, sourceExpense)
       : { ...spendingDefaults, ...suggestExpenseValues(records, params) },
     onSave: saveExpense,
-    onSaved: (id, values) => closeBillForm(records, expense, values),
+    onSaved: (id, values) => closeBillForm(records, expense, buildChange(values).fields),
     successMessage: t('saved'),
     hasUnsavedInput: pendingAttachments.hasFiles,
   });

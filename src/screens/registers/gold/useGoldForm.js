@@ -29,7 +29,8 @@ export function useGoldForm(records, purchase) {
 
   async function handleSaved(id, values) {
     if (!purchase) rememberSpending(values);
-    const bill = { ...values, amount_paise: calculateGoldPayable(values) };
+    const { fields } = form.buildChange(values);
+    const bill = { ...fields, amount_paise: calculateGoldPayable(fields) };
     await closeBillForm(records, expense, bill);
   }
 

@@ -31,7 +31,11 @@ export default function ShoppingPurchaseFormScreen({ record: item }) {
   const list = records.getRecord('shopping_list', item.list_id);
   const openedItem = useOpenedVersion(item);
   const openedExpense = useOpenedVersion(expense);
-  const buildChange = (values) => buildPurchaseChange(openedItem, values, openedExpense);
+  // An item that another phone has unticked meanwhile is bought anew.
+  const buildChange = (values) =>
+    item.bought
+      ? buildPurchaseChange(openedItem, values, openedExpense)
+      : buildPurchaseChange(item, values);
 
   async function savePurchase(values) {
     await submitChanges(

@@ -43,7 +43,7 @@ describe('a cash expense of ₹12,000 in December', () => {
     expect(getFigures('cash', DECEMBER).closingPaise).toBe(18_000_00);
   });
 
-  test('moved to January takes its cash with it', () => {
+  test('redated to January has its cash entry in January', () => {
     builder.updateRecord(expense, { date: '2027-01-05' });
 
     expect(getFigures('cash', JANUARY)).toMatchObject({

@@ -109,6 +109,17 @@ test('a resent rename keeps a purchase that arrived after its rejection', async 
   expect(shownItem).toMatchObject({ ...BOUGHT, name: 'Renamed' });
 });
 
+test("a resent rename keeps a vendor's contract that changed after its rejection", async () => {
+  const [vendor] = server.records.listAll('vendor');
+  await enqueueChange(buildUpdateChange(vendor, { name: 'Renamed' }));
+  await rejectQueue();
+  await receiveChange(buildUpdateChange(vendor, { contract_amount_paise: 70_000_00 }));
+  await resendQueue();
+
+  const shownVendor = replica.getState().records.getRecord('vendor', vendor.id);
+  expect(shownVendor).toMatchObject({ name: 'Renamed', contract_amount_paise: 70_000_00 });
+});
+
 test('an untick and a tick are not applied again when their records arrive first', async () => {
   const getItem = () => replica.getState().records.listAll('shopping_item')[0];
   await receiveChange(buildCreation('shopping_item', BOUGHT));
