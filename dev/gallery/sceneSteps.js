@@ -69,7 +69,7 @@ export async function performTranslatedSteps(page, steps, language) {
   if (actionSteps.length < steps.length) await page.waitForTimeout(TRANSLATED_TEXT_WAIT_MS);
 }
 
-/** Imitates the system text size. Headings and labels of 11 px are capped, as they are in the app. */
+/** Imitates the system text size. A browser has no `maxFontSizeMultiplier`, so the caps are approximate. */
 export function scaleText(page, textScale) {
   return page.evaluate((scale) => {
     const elements = [...document.querySelectorAll('[dir], [dir] span, input, textarea')];

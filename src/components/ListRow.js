@@ -12,7 +12,8 @@ const MAX_LINE_COUNT = 3;
 /**
  * `leading` (a disc) and `trailing` (an amount, a badge) are part of the pressable area, and
  * `children` go under the subtitle. `control` (before) and `action` (after) are separate buttons.
- * Below `minTextWidth`, `trailing` wraps under the text, so an amount is never truncated.
+ * Below `minTextWidth`, `trailing` wraps under the text, so an amount is never truncated. An
+ * `indicator` (an icon) stays beside the text.
  */
 export default function ListRow({
   leading,
@@ -22,6 +23,7 @@ export default function ListRow({
   trailing,
   control,
   action,
+  indicator,
   hasChevron,
   minTextWidth = MIN_TEXT_WIDTH,
   children,
@@ -52,6 +54,7 @@ export default function ListRow({
           </View>
           {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
         </View>
+        {indicator}
         {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
       </Body>
       {action}

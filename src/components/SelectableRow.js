@@ -17,6 +17,6 @@ export default function SelectableRow({ role, isChecked, ...rowProps }) {
       color={isChecked ? 'primary' : 'textSecondary'}
     />
   );
-  const indicatorProps = rowProps.leading ? { trailing: indicator } : { leading: indicator };
+  const indicatorProps = rowProps.leading ? { indicator } : { leading: indicator };
   return <ListRow role={role} aria-checked={isChecked} {...rowProps} {...indicatorProps} />;
 }

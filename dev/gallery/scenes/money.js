@@ -93,7 +93,7 @@ export default [
   },
   { name: 'expenses-of-gold', steps: ['Money', ...filterByVendor('Kanak'), 'Mangalsutra'] },
   { name: 'expenses-linked', steps: OPEN_LEHENGA },
-  { name: 'expenses-linked-form', steps: [...OPEN_LEHENGA, 'Edit'], height: 1300 },
+  { name: 'expenses-linked-form', steps: [...OPEN_LEHENGA, 'Edit'], height: 1050 },
   {
     name: 'expenses-linked-lowered',
     steps: [...OPEN_LEHENGA, 'Edit', enterAmount('150000'), 'Save expense'],

@@ -44,7 +44,7 @@ export default [
   {
     name: 'vendors-due-overpayment',
     buildWedding: buildWeddingWithUnlinkedPayment,
-    steps: [...OPEN_CATERER, 'Record payment', { label: 'Amount', text: '700000' }],
+    steps: [...OPEN_CATERER, 'Record payment', { label: 'Amount', text: '900000' }],
   },
   {
     name: 'vendors-due-form',

@@ -3,15 +3,21 @@
 import { View } from 'react-native';
 import AppText from '../AppText';
 
-/** A long name wraps, up to `numberOfLines` when that is given. */
-export default function HeroTitle({ title, subtitle, numberOfLines, style }) {
+/** A long name wraps, up to `numberOfLines` when that is given. `textProps` go to both lines. */
+export default function HeroTitle({ title, subtitle, numberOfLines, style, ...textProps }) {
   return (
     <View style={style}>
-      <AppText role="heading" variant="heading" color="onGradient" numberOfLines={numberOfLines}>
+      <AppText
+        role="heading"
+        variant="heading"
+        color="onGradient"
+        numberOfLines={numberOfLines}
+        {...textProps}
+      >
         {title}
       </AppText>
       {Boolean(subtitle) && (
-        <AppText variant="caption" color="onGradient">
+        <AppText variant="caption" color="onGradient" {...textProps}>
           {subtitle}
         </AppText>
       )}

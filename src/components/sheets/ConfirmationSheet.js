@@ -27,8 +27,14 @@ export default function ConfirmationSheet({
   const cancelProps = { label: cancelLabel ?? t('actions.cancel'), onPress: () => onClose(false) };
   const [firstButton, secondButton] =
     tone === 'warning' ? [cancelProps, confirmProps] : [confirmProps, cancelProps];
+  const buttons = (
+    <>
+      <Button variant={tone === 'error' ? 'danger' : 'primary'} {...firstButton} />
+      <Button variant="tonal" {...secondButton} />
+    </>
+  );
   return (
-    <SheetContent>
+    <SheetContent footer={buttons}>
       <View style={styles.question}>
         <IconDisc icon={icon} color={tone} size={60} />
         <AppText role="heading" variant="heading" align="center">
@@ -41,8 +47,6 @@ export default function ConfirmationSheet({
         )}
       </View>
       {details}
-      <Button variant={tone === 'error' ? 'danger' : 'primary'} {...firstButton} />
-      <Button variant="tonal" {...secondButton} />
     </SheetContent>
   );
 }

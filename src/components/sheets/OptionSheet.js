@@ -48,7 +48,7 @@ export default function OptionSheet({
         title={option.label}
         titleColor={isSelected ? 'primary' : 'text'}
         subtitle={option.subtitle}
-        trailing={isSelected && <Icon name="check" color="primary" />}
+        indicator={isSelected && <Icon name="check" color="primary" />}
         onPress={() => onClose(option)}
       />
     );

@@ -6,8 +6,11 @@ import { SPACING } from '../../constants/theme';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 
-/** Without `title` there is no title bar. `isScrollable={false}` is for a body that is a list. */
-export default function SheetContent({ title, onClose, isScrollable = true, children }) {
+/**
+ * Without `title` there is no title bar. `isScrollable={false}` is for a body that is a list.
+ * `footer` stays visible while the body scrolls.
+ */
+export default function SheetContent({ title, onClose, isScrollable = true, footer, children }) {
   const { t } = useTranslation();
   return (
     <>
@@ -35,6 +38,7 @@ export default function SheetContent({ title, onClose, isScrollable = true, chil
       ) : (
         children
       )}
+      {footer && <View style={[styles.body, styles.footer]}>{footer}</View>}
     </>
   );
 }
@@ -49,4 +53,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.screen },
+  footer: { paddingTop: SPACING.md },
 });

@@ -19,7 +19,9 @@ export default function DashboardHeader() {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { canEditWedding } = usePermissions();
-  const title = <HeroTitle {...useWeddingHeading()} numberOfLines={2} />;
+  const title = (
+    <HeroTitle {...useWeddingHeading()} numberOfLines={2} maxFontSizeMultiplier={1.3} />
+  );
 
   return (
     <Gradient isHorizontal style={[styles.header, { paddingTop: top + SPACING.sm }]}>

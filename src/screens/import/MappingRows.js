@@ -69,7 +69,7 @@ export default function MappingRows({ sheet, settings: { kind, headerIndex, mapp
             unusedColumns.length > 0 &&
             t('columns.unused', { names: unusedColumns.map(getColumnName).join(', ') })
           }
-          trailing={<Icon name="chevron-down" color="textSecondary" />}
+          indicator={<Icon name="chevron-down" color="textSecondary" />}
           onPress={() => setIsExpanded(true)}
         />
       )}
