@@ -1,6 +1,7 @@
 // Importing spreadsheets, through the rendered app.
 
 import { screen } from '@testing-library/react-native';
+import times from 'lodash/times';
 import { buildCsvFile, buildWorkbookFile, formatSheetDate } from '../../dev/sampleSpreadsheets';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { launchAsMember, openFromMore } from '../support/appFlows';
@@ -11,6 +12,7 @@ import {
   pressRadio,
   pressTab,
   restartApp,
+  runAndSettle,
   selectOption,
 } from '../support/phoneDriver';
 
@@ -180,6 +182,25 @@ test('an import that fails on full storage continues once there is space', async
   await pressButton('Continue importing');
 
   expect(await screen.findByText('2 expenses imported')).toBeOnTheScreen();
+});
+
+test('Stop ends an import after the rows that are being saved', async () => {
+  const rows = times(100, (index) => [DATE, `Dhol ${index}`, 'Music', 4000]);
+  const { keyValueStorage } = await launchWithFile(
+    buildCsvFile([['Date', 'Particulars', 'Category', 'Amount'], ...rows]),
+  );
+  await pressButton('Preview rows');
+  let finishWrite;
+  jest
+    .spyOn(keyValueStorage, 'setItem')
+    .mockImplementationOnce(() => new Promise((resolve) => (finishWrite = resolve)));
+  await pressButton('Import 100 expenses');
+
+  await pressButton('Stop');
+  await runAndSettle(() => finishWrite());
+
+  expect(await screen.findByText('The import stopped')).toBeOnTheScreen();
+  expect(screen.getByText('66 of 100 saved')).toBeOnTheScreen();
 });
 
 test('an Editor imports rows of an unknown category under an existing one', async () => {
