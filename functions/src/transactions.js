@@ -11,9 +11,28 @@ const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXIST
 /** The update that makes a transaction conflict with every other that has read the document. */
 export const VERSION_INCREMENT = { version: FieldValue.increment(1) };
 
+async function retryWithBackoff(runAttempt, isRetryable) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      if (!isRetryable(error) || attemptCount === MAX_TRANSACTION_ATTEMPTS) throw error;
+      await sleep(Math.random() * attemptCount * BACKOFF_MS_PER_ATTEMPT);
+    }
+  }
+}
+
+// A transaction that loses a lock between two reads can fail with this, which the SDK does not retry.
+function isClosedTransactionError({ code, message }) {
+  return code === GrpcStatus.INVALID_ARGUMENT && message.includes('invalid or closed');
+}
+
 /** Runs `update(transaction)` in a transaction, and returns its result. */
 export function runTransaction(firestore, update) {
-  return firestore.runTransaction(update, { maxAttempts: MAX_TRANSACTION_ATTEMPTS });
+  return retryWithBackoff(
+    () => firestore.runTransaction(update, { maxAttempts: MAX_TRANSACTION_ATTEMPTS }),
+    isClosedTransactionError,
+  );
 }
 
 /**
@@ -21,8 +40,8 @@ export function runTransaction(firestore, update) {
  * `reference` is unchanged. Transactions that read-lock one document and then write it deadlock
  * until the server aborts them, whereas here one of them always commits at once.
  */
-export async function runOptimisticTransaction(firestore, reference, update) {
-  for (let attemptCount = 1; ; attemptCount += 1) {
+export function runOptimisticTransaction(firestore, reference, update) {
+  async function runAttempt() {
     const { updateTime } = await reference.get();
     const batch = firestore
       .batch()
@@ -33,15 +52,10 @@ export async function runOptimisticTransaction(firestore, reference, update) {
       set: batch.set.bind(batch),
       update: batch.update.bind(batch),
     });
-    try {
-      await batch.commit();
-      return result;
-    } catch (error) {
-      if (!CONFLICT_CODES.includes(error.code) || attemptCount === MAX_TRANSACTION_ATTEMPTS)
-        throw error;
-      await sleep(Math.random() * attemptCount * BACKOFF_MS_PER_ATTEMPT);
-    }
+    await batch.commit();
+    return result;
   }
+  return retryWithBackoff(runAttempt, ({ code }) => CONFLICT_CODES.includes(code));
 }
 
 /** Returns the data of each document in `references`, or null where there is none. */
