@@ -31,6 +31,7 @@ export default function SheetContent({ title, onClose, isScrollable = true, foot
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          persistentScrollbar
           contentContainerStyle={styles.body}
         >
           {children}
