@@ -118,7 +118,8 @@ export function writeWorkbook(report) {
     utils.book_append_sheet(workbook, buildTableSheet(table), table.title);
   utils.book_append_sheet(workbook, buildSummarySheet(report), i18n.t('reports:summary'));
   // The zip is not compressed: without a JIT, Deflate takes about as long as all other steps.
-  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx', bookSST: true }));
+  // The type 'buffer' gives bytes directly, also without Node's Buffer; 'array' goes through a string.
+  return new Uint8Array(write(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true }));
 }
 
 /** Returns UTF-8 CSV bytes with a byte order mark: the main table, then each other under its title. */
