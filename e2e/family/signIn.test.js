@@ -5,6 +5,7 @@ import { callAs, serverServices } from '../../dev/emulators/server';
 import { getSignInReference } from '../../functions/src/accounts/signIn';
 import { pressButton, typeText } from '../support/phoneDriver';
 import { createEmail } from './support/accounts';
+import { writeDocument } from './support/documents';
 import {
   findSyncButton,
   launchFamilyApp,
@@ -91,7 +92,7 @@ test('an expired code asks for a new one', async () => {
   const email = createEmail();
   await openSignIn();
   const code = await requestCode(email);
-  await getSignInReference(serverServices, email).update({ expires_at_ms: 0 });
+  await writeDocument(getSignInReference(serverServices, email), { expires_at_ms: 0 });
 
   await typeText('6-digit code', code);
 

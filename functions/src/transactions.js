@@ -6,7 +6,13 @@ import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 // Every write to a workspace contends on its document, so ten members can need many attempts.
 const MAX_TRANSACTION_ATTEMPTS = 20;
 const BACKOFF_MS_PER_ATTEMPT = 100;
-const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS];
+// A conflict, or a commit with an unknown outcome, which the SDK's own transactions also repeat.
+const RETRYABLE_CODES = [
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.CANCELLED,
+  GrpcStatus.UNKNOWN,
+];
 
 /** The update that makes a transaction conflict with every other that has read the document. */
 export const VERSION_INCREMENT = { version: FieldValue.increment(1) };
@@ -55,7 +61,7 @@ export function runOptimisticTransaction(firestore, reference, update) {
     await batch.commit();
     return result;
   }
-  return retryWithBackoff(runAttempt, ({ code }) => CONFLICT_CODES.includes(code));
+  return retryWithBackoff(runAttempt, ({ code }) => RETRYABLE_CODES.includes(code));
 }
 
 /** Returns the data of each document in `references`, or null where there is none. */

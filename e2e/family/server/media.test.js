@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { callAs } from '../../../dev/emulators/server';
 import { buildDeleteChange, buildUpdateChange } from '../../../src/domain/operations';
 import { buildCreation, submitChanges } from '../support/batches';
+import { writeDocument } from '../support/documents';
 import { getOutcome } from '../support/refusals';
 import { createFamily, getReference, readCollection, readRecords } from '../support/workspaces';
 
@@ -15,7 +16,7 @@ async function storeFile(chunkCount, id = randomUUID()) {
   const fileKey = `${family.editor.userId}_${id}`;
   const chunks = getReference(family.workspaceId).collection('media_chunks');
   for (let index = 0; index < chunkCount; index += 1)
-    await chunks.doc(`${fileKey}_${index}`).set({ key: fileKey });
+    await writeDocument(chunks.doc(`${fileKey}_${index}`), { key: fileKey });
   return fileKey;
 }
 

@@ -7,6 +7,7 @@ import { callAs, serverServices } from '../../../dev/emulators/server';
 import { getSignInReference } from '../../../functions/src/accounts/signIn';
 import { getRateLimitReference, RATE_LIMITS } from '../../../functions/src/rateLimits';
 import { createAccount, createEmail } from '../support/accounts';
+import { writeDocument } from '../support/documents';
 import { listMessages, readSignInCode } from '../support/mailbox';
 import { getOutcome, getRefusal, listOutcomes } from '../support/refusals';
 
@@ -44,7 +45,7 @@ async function failAttempts(attemptCount) {
 function backdateSignInState(minuteCount) {
   const decrement = FieldValue.increment(-minuteCount * 60_000);
   const reference = getSignInReference(serverServices, email);
-  return reference.update({ expires_at_ms: decrement, locked_until_ms: decrement });
+  return writeDocument(reference, { expires_at_ms: decrement, locked_until_ms: decrement });
 }
 
 describe('accounts', () => {
@@ -211,7 +212,7 @@ describe('the production rate limits', () => {
     await countAccepted(6, () => requestFrom(randomUUID(), email));
     const reference = getRateLimitReference(serverServices, 'codesPerAddress', email);
     const windowEndMs = (await reference.get()).get('delete_at').toMillis();
-    await reference.update({ delete_at: new Date(windowEndMs - 60 * 60_000) });
+    await writeDocument(reference, { delete_at: new Date(windowEndMs - 60 * 60_000) });
     expect(await getOutcome(requestFrom(randomUUID(), email))).toBe('ok');
   });
 });

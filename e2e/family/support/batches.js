@@ -5,6 +5,7 @@ import { callAs } from '../../../dev/emulators/server';
 import { fillRecordDefaults } from '../../../dev/recordDefaults';
 import { buildCreateChange, buildOperation, stampOperation } from '../../../src/domain/operations';
 import RecordSet from '../../../src/domain/RecordSet';
+import { writeDocument } from './documents';
 import { getReference } from './workspaces';
 
 /** Builds the change that creates a record in `family`, with defaults for what `values` omits. */
@@ -25,7 +26,7 @@ export function stampChanges(account, changes, nowMs = Date.now()) {
 /** Stores a batch by `account`, and returns the input of `processOperationBatch`. */
 export async function storeBatch({ workspaceId }, account, operationsJson) {
   const reference = getReference(workspaceId).collection('operation_batches').doc(randomUUID());
-  await reference.set({ author_id: account.userId, operations_json: operationsJson });
+  await writeDocument(reference, { author_id: account.userId, operations_json: operationsJson });
   return { workspace_id: workspaceId, batch_id: reference.id };
 }
 

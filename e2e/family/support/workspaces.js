@@ -9,6 +9,7 @@ import { listDocumentData } from '../../../functions/src/transactions';
 import { getWorkspaceReference } from '../../../functions/src/WorkspaceTransaction';
 import RecordSet from '../../../src/domain/RecordSet';
 import { createAccount } from './accounts';
+import { writeDocument } from './documents';
 
 /** Returns the Admin SDK reference of the workspace document. */
 export function getReference(workspaceId) {
@@ -40,7 +41,7 @@ export async function createFamily({
 
 /** Sets the plan's expiry to a Date, epoch time or ISO timestamp. */
 export async function setPlanExpiry(workspaceId, expiry) {
-  await getReference(workspaceId).update({ plan_expires_at: new Date(expiry) });
+  await writeDocument(getReference(workspaceId), { plan_expires_at: new Date(expiry) });
 }
 
 /** Sets the plan's expiry to a minute ago. */
