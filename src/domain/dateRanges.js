@@ -39,10 +39,14 @@ export function isInRange(date, range) {
   return range === null || (range.startDate <= date && date <= range.endDate);
 }
 
+function isEntryInRange(records, entry, range) {
+  return isInRange(getEffectiveDate(records, entry), range);
+}
+
 /** Returns the money `entries` whose effective date is in `range`. */
 export function filterByRange(records, entries, range) {
   if (range === null) return entries;
-  return entries.filter((entry) => isInRange(getEffectiveDate(records, entry), range));
+  return entries.filter((entry) => isEntryInRange(records, entry, range));
 }
 
 /** Returns a RecordSet without the money entries outside `range`, for its sums and totals. */
@@ -50,9 +54,7 @@ export function restrictToRange(records, range) {
   if (range === null) return records;
   return records.removeRecords(
     DATED_MONEY_ENTITIES.flatMap((entity) =>
-      records
-        .listAll(entity)
-        .filter((entry) => !isInRange(getEffectiveDate(records, entry), range)),
+      records.listAll(entity).filter((entry) => !isEntryInRange(records, entry, range)),
     ),
   );
 }

@@ -27,9 +27,11 @@ export function getRecordAppearance(records, record) {
   return category ? CATEGORY_APPEARANCE[category.appearance] : ENTITY_APPEARANCE[record.entity];
 }
 
-/** Returns the untrashed categories, events, people or vendors in display order. */
-export function listSortedRecords(records, entity) {
-  return sortBy(records.listActive(entity), SORT_KEYS[entity]);
+/** Returns the untrashed categories, events, people or vendors in display order, then `selectedId` if it is trashed. */
+export function listSortedRecords(records, entity, selectedId = null) {
+  const sortedRecords = sortBy(records.listActive(entity), SORT_KEYS[entity]);
+  const selected = records.getRecord(entity, selectedId);
+  return selected?.deleted_at ? [...sortedRecords, selected] : sortedRecords;
 }
 
 /** Returns the id of the first untrashed category that has `appearance`, or null. */
@@ -37,11 +39,9 @@ export function findCategoryId(records, appearance) {
   return find(listSortedRecords(records, 'category'), { appearance })?.id ?? null;
 }
 
-/** Returns `listSortedRecords` as the options of a sheet, filter or chip row, and `selectedId` even if it is trashed. */
-export function listRecordOptions(records, entity, selectedId = null) {
-  const selected = records.getRecord(entity, selectedId);
-  const trashedRecords = selected?.deleted_at ? [selected] : [];
-  return [...listSortedRecords(records, entity), ...trashedRecords].map((record) => ({
+/** Returns `listSortedRecords` as the options of a sheet, filter or chip row. */
+export function listRecordOptions(records, entity, selectedId) {
+  return listSortedRecords(records, entity, selectedId).map((record) => ({
     value: record.id,
     label: record.name,
     ...getRecordAppearance(records, record),

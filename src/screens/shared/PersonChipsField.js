@@ -13,11 +13,7 @@ export default function PersonChipsField({ name = 'payer_id', label, isOptional 
   const records = useRecords();
   const { createRecord } = useRecordPicker();
   const { value, setValue } = useField(name);
-  const selectedPerson = records.getRecord('person', value);
-  const people = [
-    ...listSortedRecords(records, 'person'),
-    ...(selectedPerson?.deleted_at ? [selectedPerson] : []),
-  ];
+  const people = listSortedRecords(records, 'person', value);
 
   async function handleAdd() {
     const choice = await createRecord('person');

@@ -7,7 +7,7 @@ import { getEffectiveDate } from '../../../domain/ledgerEntries';
 import { getCashEffect, getCashKind } from '../../../domain/ledgerSums';
 import { getRecordTitle } from '../../../utils/recordSummary';
 import { translateKey } from '../cellFormats';
-import { buildEntryRow, describeLedger } from './entryRows';
+import { buildEntryRow, buildLedgerNote } from './entryRows';
 
 // A reversal is a negative amount in its original's column, so each column's total is net.
 function buildCashRow(records, entry, balancePaise) {
@@ -62,6 +62,6 @@ export function defineCashReport(records, { range }) {
       cashOutPaise: sumBy(rows, (row) => row.cashOutPaise ?? 0),
     },
     tables: [table],
-    note: describeLedger('cash', range),
+    note: buildLedgerNote('cash', range),
   };
 }

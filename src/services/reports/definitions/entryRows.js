@@ -13,7 +13,7 @@ export function sortByDate(entries) {
 }
 
 /** Returns the note `name`; with a `range`, it also says in which period a correction counts. */
-export function describeLedger(name, range) {
+export function buildLedgerNote(name, range) {
   return joinSentences(
     translateKey(`reports:notes.${name}`),
     range && translateKey('reports:notes.rangedCorrections'),

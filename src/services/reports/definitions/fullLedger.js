@@ -10,7 +10,7 @@ import {
 import { getRecordName, getRecordTitle } from '../../../utils/recordSummary';
 import { translateKey } from '../cellFormats';
 import { defineCashReport } from './cashLedger';
-import { buildEntryRow, describeLedger, sortByDate } from './entryRows';
+import { buildEntryRow, buildLedgerNote, sortByDate } from './entryRows';
 import { defineReimbursementTable } from './whoPaid';
 
 function buildSpendingRow(records, entry) {
@@ -68,6 +68,6 @@ export function defineLedgerReport(records, { range }) {
       [balanceKey]: cashReport.summary[balanceKey],
     },
     tables: [spendingTable, ...cashReport.tables, defineReimbursementTable(records, range)],
-    note: describeLedger('ledger', range),
+    note: buildLedgerNote('ledger', range),
   };
 }

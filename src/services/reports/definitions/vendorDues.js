@@ -1,7 +1,9 @@
 // Vendor dues: one row per due, then each vendor's account.
 
 import sortBy from 'lodash/sortBy';
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
+import zipWith from 'lodash/zipWith';
 import { isInRange } from '../../../domain/dateRanges';
 import { calculateTotals } from '../../../domain/totals';
 import { getDatedDueStatus, listVendorAccounts } from '../../../domain/vendorAccounts';
@@ -56,9 +58,10 @@ function defineVendorTable(accounts) {
 /** A range selects dues by their date; what is paid on them is always as of today. */
 export function defineDuesReport(records, { range, today }) {
   const accounts = listVendorAccounts(records);
-  const listRowsInRange = (account) =>
-    listDueRows(account, today).filter(({ dueDate }) => isInRange(dueDate, range));
-  const rows = accounts.flatMap(listRowsInRange);
+  const rowsPerAccount = accounts.map((account) =>
+    listDueRows(account, today).filter(({ dueDate }) => isInRange(dueDate, range)),
+  );
+  const rows = rowsPerAccount.flat();
   const dueTable = {
     name: 'dues',
     columns: {
@@ -75,9 +78,7 @@ export function defineDuesReport(records, { range, today }) {
     summary: {
       ...(!range && { outstandingPaise: calculateTotals(records).outstandingPaise }),
       openDuesPaise: sumBy(rows, 'openPaise'),
-      overduePaise: sumBy(accounts, (account) =>
-        sumOverduePaise(account, listRowsInRange(account)),
-      ),
+      overduePaise: sum(zipWith(accounts, rowsPerAccount, sumOverduePaise)),
       paidDuesPaise: sumBy(rows, 'paidPaise'),
     },
     tables: range ? [dueTable] : [dueTable, defineVendorTable(accounts)],
