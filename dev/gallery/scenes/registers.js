@@ -82,4 +82,5 @@ export default [
   },
   { name: 'gifts-detail', steps: [...GIFTS, 'Kavita Joshi'] },
   { name: 'gifts-edit', steps: [...GIFTS, 'Kavita Joshi', 'Edit'] },
+  { name: 'gold-form-covered', steps: ['More', 'Gold', 'Mangalsutra', 'Edit'], height: 1300 },
 ];

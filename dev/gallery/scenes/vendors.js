@@ -19,6 +19,7 @@ export default [
   { name: 'vendors-no-match', steps: ['Vendors', { label: /^Search \d+ vendors/, text: 'zzz' }] },
   { name: 'vendors-detail', steps: OPEN_CATERER, height: 1700 },
   { name: 'vendors-trash', steps: [...OPEN_CATERER, 'Move to trash'] },
+  { name: 'vendors-trashed', steps: ['More', 'Trash', 'Royal Tent House'] },
   { name: 'vendors-form', steps: [...OPEN_CATERER, 'Edit'] },
   { name: 'vendors-form-errors', steps: ['Vendors', 'Add vendor', 'Save vendor'] },
   { name: 'vendors-form-category', steps: ['Vendors', 'Add vendor', 'Category:'] },
