@@ -2,6 +2,7 @@
 
 import sortBy from 'lodash/sortBy';
 import { findCashSource } from './cashLedger';
+import { groupPaymentsByTransfer } from './splitPayments';
 
 function findSourceRecord(records, record) {
   return (
@@ -22,20 +23,17 @@ export function findAttachmentOwner(records, record) {
 }
 
 // The parts of a payment that was split across dues share one receipt.
-function listSplitPayments(records, record) {
-  const isOriginalPayment = ({ entity, reverses_id, retained_from_id }) =>
-    entity === 'payment' && !reverses_id && !retained_from_id;
-  if (!isOriginalPayment(record)) return [record];
-  return records
-    .findRecords('payment', 'vendor_id', record.vendor_id)
-    .filter(({ group_id, date }) => group_id === record.group_id && date === record.date)
-    .filter(isOriginalPayment);
+function listReceiptOwners(records, record) {
+  if (record.entity !== 'payment') return [record];
+  const vendorPayments = records.findRecords('payment', 'vendor_id', record.vendor_id);
+  const hasRecord = (parts) => parts.some(({ id }) => id === record.id);
+  return groupPaymentsByTransfer(vendorPayments).find(hasRecord) ?? [record];
 }
 
 /** Returns the attachments of `record`, its sources' first. One trashed with its owner is included. */
 export function listAttachments(records, record) {
   const source = findSourceRecord(records, record);
-  const ownAttachments = listSplitPayments(records, record)
+  const ownAttachments = listReceiptOwners(records, record)
     .flatMap(({ id }) => records.findRecords('attachment', 'owner_id', id))
     .filter(({ deleted_at, deleted_with_id }) => !deleted_at || deleted_with_id === record.id);
   return [

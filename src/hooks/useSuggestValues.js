@@ -1,12 +1,14 @@
 // Prefills the fields of a form without overwriting what the user has entered.
 
 import { useEffect, useState } from 'react';
+import { setFieldValue } from '../utils/formValues';
 
 /**
  * Returns `suggestValues(values)`, which sets each field that is empty or holds an earlier
  * suggestion. The initial values of `enteredFieldNames` count as entered by the user.
  */
-export function useSuggestValues({ watch, getValues, setValue }, enteredFieldNames) {
+export function useSuggestValues(form, enteredFieldNames) {
+  const { watch, getValues } = form;
   const [enteredNames] = useState(() => new Set(enteredFieldNames));
 
   useEffect(() => {
@@ -18,8 +20,7 @@ export function useSuggestValues({ watch, getValues, setValue }, enteredFieldNam
   return function suggestValues(values) {
     for (const [name, value] of Object.entries(values)) {
       if (getValues(name) === null) enteredNames.delete(name);
-      if (!enteredNames.has(name))
-        setValue(name, value, { shouldDirty: true, shouldValidate: value !== null });
+      if (!enteredNames.has(name)) setFieldValue(form, name, value);
     }
   };
 }

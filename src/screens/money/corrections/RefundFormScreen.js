@@ -20,6 +20,7 @@ import {
 } from '../../../domain/refunds';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useRecords, useWorkspace } from '../../../hooks/useWorkspace';
+import { setFieldValue } from '../../../utils/formValues';
 import { joinDetails } from '../../../utils/text';
 import { describeEntry } from '../rows/entrySummary';
 import ReasonField from './ReasonField';
@@ -33,11 +34,10 @@ function useRefundPaise(payment) {
 
 function RefundedPayment({ records, payment }) {
   const { t } = useTranslation('payments');
-  const { setValue } = useFormContext();
+  const form = useFormContext();
   const refundPaise = useRefundPaise(payment);
   const { appearance, title, paise } = describeEntry(records, payment);
-  const handleRefundAll = () =>
-    setValue('amount_paise', paise, { shouldDirty: true, shouldValidate: true });
+  const handleRefundAll = () => setFieldValue(form, 'amount_paise', paise);
   return (
     <RowCard>
       <ListRow

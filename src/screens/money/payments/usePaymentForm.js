@@ -18,6 +18,7 @@ import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { useSuggestValues } from '../../../hooks/useSuggestValues';
 import { useSubmitChanges } from '../../../hooks/useWorkspace';
+import { setFieldValue } from '../../../utils/formValues';
 import { usePendingAttachments } from '../../attachments/usePendingAttachments';
 import { useDuplicateAdvancePrompt } from '../advances/useDuplicateAdvancePrompt';
 
@@ -66,8 +67,6 @@ export function usePaymentForm(records, params) {
   });
 
   const suggestValues = useSuggestValues(form, listEnteredFields(params));
-  const setField = (name, value) =>
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: value !== null });
 
   function suggestAmount() {
     const { due_id, expense_ids } = form.getValues();
@@ -81,23 +80,21 @@ export function usePaymentForm(records, params) {
   }
 
   function selectDue(dueId) {
-    setField('due_id', dueId ?? null);
+    setFieldValue(form, 'due_id', dueId ?? null);
     suggestAmount();
   }
 
   // A linked bill counts under the payment's event, so the payment takes the bill's event.
   function selectBills(expenses) {
-    setField(
-      'expense_ids',
-      expenses.map(({ id }) => id),
-    );
+    const expenseIds = expenses.map(({ id }) => id);
+    setFieldValue(form, 'expense_ids', expenseIds);
     suggestValues({ event_id: expenses[0]?.event_id ?? null });
     suggestAmount();
   }
 
   function selectVendor(vendorId) {
     if (vendorId === form.getValues('vendor_id')) return;
-    setField('vendor_id', vendorId);
+    setFieldValue(form, 'vendor_id', vendorId);
     selectBills([]);
     selectDue(findOldestUnpaidDue(records, vendorId)?.id);
   }

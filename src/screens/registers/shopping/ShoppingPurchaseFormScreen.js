@@ -16,6 +16,7 @@ import { useOpenedVersion } from '../../../hooks/useOpenedVersion';
 import { useSaveForm } from '../../../hooks/useSaveForm';
 import { useSpendingDefaults } from '../../../hooks/useSpendingDefaults';
 import { useRecords, useSubmitChanges } from '../../../hooks/useWorkspace';
+import { setFieldValue } from '../../../utils/formValues';
 import { getRecordName } from '../../../utils/recordSummary';
 import { usePendingAttachments } from '../../attachments/usePendingAttachments';
 import SpendingFields from '../SpendingFields';
@@ -58,8 +59,7 @@ export default function ShoppingPurchaseFormScreen({ record: item }) {
   });
   const costPaise = useWatch({ control: form.control, name: 'actual_paise' });
   const category = getRecordName(records, 'category', (expense ?? list).category_id);
-  const handleUseEstimate = () =>
-    form.setValue('actual_paise', item.est_paise, { shouldDirty: true, shouldValidate: true });
+  const handleUseEstimate = () => setFieldValue(form, 'actual_paise', item.est_paise);
 
   return (
     <FormScreen

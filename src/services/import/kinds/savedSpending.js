@@ -1,8 +1,8 @@
 // Lists the saved records that a row of an expense sheet or a bank statement may repeat.
 
-import groupBy from 'lodash/groupBy';
 import { findReversal, isUnreversed } from '../../../domain/ledgerEntries';
 import { sumAmounts } from '../../../domain/money';
+import { groupPaymentsByTransfer } from '../../../domain/splitPayments';
 import i18n from '../../../i18n';
 
 // The amount that a vendor kept after a refund left the bank on the original payment's date.
@@ -25,13 +25,6 @@ function buildSavedEntry(records, parts, title) {
   };
 }
 
-// One transfer that covers several dues is saved as one payment for each.
-function listSplitPayments(payments) {
-  const originals = payments.filter((payment) => !payment.retained_from_id);
-  const groups = groupBy(originals, (part) => `${part.group_id}/${part.vendor_id}/${part.date}`);
-  return Object.values(groups).filter((parts) => parts.length > 1);
-}
-
 function isManualWithdrawal({ kind, gift_id, refund_id, funds_entry_id }) {
   return kind === 'withdrawal' && !gift_id && !refund_id && !funds_entry_id;
 }
@@ -45,7 +38,7 @@ export function listSavedSpending(records) {
     .listAll('payment')
     .filter((payment) => isUnreversed(records, payment) || isRefunded(records, payment));
   const spending = [
-    ...listSplitPayments(payments),
+    ...groupPaymentsByTransfer(payments).filter((parts) => parts.length > 1),
     ...[...records.listActive('expense'), ...payments].map((record) => [record]),
   ];
   const withdrawalTitle = i18n.t('import:withdrawalTitle');
