@@ -82,7 +82,7 @@ export function buildPreview(sheet, settings, { records, today, canEditWedding }
       resolveName(entity, name) ?? records.getRecord(entity, settings.defaults[entity]),
   };
 
-  const groupedRows = rules.groupRows?.(table.rows) ?? table.rows;
+  const groupedRows = rules.groupRows?.(table.rows, settings.mapping) ?? table.rows;
   const builtRows = groupedRows.map((row) =>
     row.values ? { ...row, ...rules.buildEntry(row.values, context) } : row,
   );

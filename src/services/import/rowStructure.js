@@ -46,8 +46,13 @@ export function getRowContent(cells) {
   return cells.join('\t').toLowerCase();
 }
 
+/** Returns the `cells` that are neither blank nor an amount. */
+export function listLabels(cells) {
+  return cells.filter((cell) => !isBlankCell(cell) && parseAmountCell(cell) === null);
+}
+
 function isSummaryRow(cells) {
-  const labels = cells.filter((cell) => !isBlankCell(cell) && parseAmountCell(cell) === null);
+  const labels = listLabels(cells);
   return labels.length > 0 && labels.every(isSummaryLabel);
 }
 

@@ -6,9 +6,11 @@ import { toMatchKey } from './cellText';
 import { FIELDS_BY_KIND } from './importFields';
 
 const UNIT = '(lakhs?|lacs?|crores?|thousands?|000s?)';
-// "Budget 45 lakh" is an amount, and matches none of these.
+// "Budget 45 lakh" and "Budget in lakhs: 45" are amounts, and match none of these.
 const KEY_PATTERNS = [
-  new RegExp(`(?:^| )(?:in|rs|inr|rupees|amounts?|figures) ${UNIT}(?: |$)`),
+  new RegExp(
+    `(?:^| )(?:in|rs|inr|rupees|amounts?|figures) ${UNIT}(?: |$)(?![0-9]{1,3}(?: [0-9]+)?$)`,
+  ),
   /(?:^|[^\d०-९] )(लाख|करोड|हजार)(?:ों)? (?:रुपये |रुपए |रु )?में/,
 ];
 const PARENTHESIZED_UNIT = new RegExp(`\\([₹\\s]*${UNIT}\\)`, 'i');

@@ -20,8 +20,10 @@ const findStatusPhrase = createPhraseMatcher({
   paid: `no balance, no due, no dues, nothing pending, nothing due, balance paid, balance cleared,
     बकाया नहीं, बाकी नहीं`,
   void: VOID_PHRASES,
-  partial: 'partial, partially, partly, part paid, half paid, balance, आंशिक',
-  unclear: `${UNPAID_PHRASES}, not yet, open, planned, scheduled, upcoming, processing, नहीं`,
+  partial: `partial, partially, partly, part paid, half paid, not fully paid, balance, advance paid,
+    advance given, advance only, only advance, token paid, token given, आंशिक`,
+  unclear: `${UNPAID_PHRASES}, not, open, planned, promised, scheduled, upcoming, processing,
+    returned, नहीं`,
   refunded: 'refunded, वापसी हुई',
 });
 const findSubject = createPhraseMatcher({
@@ -49,7 +51,7 @@ export function tracksOtherSubject({ header, cells }) {
  */
 export function parseStatus(cell, isMixedColumn) {
   const subject = findSubject(cell);
-  if (subject === 'other') return null;
+  if (subject === 'other') return findStatusPhrase(cell) === 'void' ? 'unclear' : null;
   const state = findFlag(cell) ?? findWholeStatus(cell) ?? findStatusPhrase(cell);
   if (state === 'unpaid' && isMixedColumn && subject !== 'payment') return 'unclear';
   // Money did move in "Paid, first cheque bounced" and "Cancelled, advance lost".

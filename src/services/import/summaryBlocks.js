@@ -1,7 +1,8 @@
 // Finds the blocks that list a sheet's money a second time, such as totals by category or by person.
 
 import sumBy from 'lodash/sumBy';
-import { hasPossibleTotalLabel } from './rowStructure';
+import { toMatchKey } from './cellText';
+import { hasPossibleTotalLabel, listLabels } from './rowStructure';
 
 const SEPARATOR_CODES = ['empty', 'header', 'total'];
 
@@ -25,18 +26,35 @@ function getListedPaise({ values, cells, skipReason }) {
   return (values.amount ?? values.contract)?.paise ?? 0;
 }
 
-/** Returns the Set of rows in each undated block that has a total and adds up to the rows above. */
+function listRowLabels(block) {
+  return block.rows.filter(getListedPaise).map(({ cells }) => listLabels(cells).map(toMatchKey));
+}
+
+/**
+ * Returns the Set of rows in each undated block that has a total, and either adds up to the rows
+ * above or has only their labels, one to a row.
+ */
 export function findSummaryBlockRows(rows) {
   if (!rows.some(({ skipReason }) => skipReason?.code === 'total')) return new Set();
 
   const summaryBlocks = [];
+  // A row with a single label has no category or payer beside its title, so it adds none here.
+  const earlierLabels = new Set();
   let earlierPaise = 0;
   for (const block of splitIntoBlocks(rows)) {
     const blockPaise = sumBy(block.rows, getListedPaise);
+    const rowLabels = listRowLabels(block);
     const isUndated = block.rows.every(({ values }) => !values?.date);
-    if (block.hasTotal && isUndated && blockPaise !== 0 && blockPaise === earlierPaise)
+    const isRepeat =
+      blockPaise === earlierPaise ||
+      rowLabels.every((labels) => labels.length === 1 && earlierLabels.has(labels[0]));
+    if (block.hasTotal && isUndated && blockPaise !== 0 && isRepeat) {
       summaryBlocks.push(block);
-    else earlierPaise += blockPaise;
+    } else {
+      earlierPaise += blockPaise;
+      for (const label of rowLabels.filter((labels) => labels.length > 1).flat())
+        earlierLabels.add(label);
+    }
   }
   return new Set(summaryBlocks.flatMap((block) => block.rows));
 }

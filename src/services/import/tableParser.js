@@ -6,11 +6,12 @@ import { hasLostLetters, isBlankCell } from './cellText';
 import { FIELDS_BY_KIND } from './importFields';
 import { isStatementSheet } from './importSettings';
 import { fillMergedCells } from './mergedCells';
+import { createOtherPaymentFinder } from './otherPayments';
 import { findClosingTotalIndex, listSkipCodes } from './rowStructure';
 import { findSheetUnit } from './sheetUnit';
 
-function parseRow({ rowNumber, cells, isBelowTotal }, readers) {
-  const values = {};
+function parseRow({ rowNumber, cells, isBelowTotal }, readers, findOtherPayment) {
+  const values = { otherPayment: findOtherPayment(cells) };
   for (const { fieldName, columnIndex, readCell } of readers) {
     const cell = cells[columnIndex];
     if (isBlankCell(cell)) continue;
@@ -22,10 +23,15 @@ function parseRow({ rowNumber, cells, isBelowTotal }, readers) {
   return { rowNumber, cells, values, isBelowTotal, hasLostLetters: isGarbled };
 }
 
+/** Returns whether `row` of a parsed table is an entry whose cells could not be read. */
+export function isUnreadRow({ skipReason }) {
+  return skipReason?.value !== undefined || skipReason?.code === 'extraCells';
+}
+
 /**
  * Returns `rows`, one for every row but the header, the `notices` of the columns, the `headerCells`,
  * the `headers` of the mapped fields and `isStatement`. A row is `{ rowNumber, cells }` with either
- * `values` by field name or a `skipReason`.
+ * `values` by field name, including its `otherPayment`, or a `skipReason`.
  */
 export function parseTable(sheet, settings, today) {
   const { kind, headerIndex, mapping, isMonthFirst } = settings;
@@ -57,8 +63,10 @@ export function parseTable(sheet, settings, today) {
       return { fieldName, columnIndex, ...createCellReader({ field, header, cells }, options) };
     });
 
+  const findOtherPayment = createOtherPaymentFinder(headerCells, mapping);
+
   return {
-    rows: rows.map((row) => (row.skipReason ? row : parseRow(row, readers))),
+    rows: rows.map((row) => (row.skipReason ? row : parseRow(row, readers, findOtherPayment))),
     notices: readers.flatMap(({ notices }) => notices),
     headerCells,
     headers,

@@ -53,7 +53,11 @@ test.each([
   ['Type,Amount', 'Cash + Gold,51000', 'amountAsCash'],
   ['Gift', '2 envelopes of 501', 'unreadCash'],
   ['Gift', 'Saree 5100', 'unreadCash'],
+  ['Type,Amount,Gift', 'Gold,50000,Chain + cash 2100', 'unreadCash'],
+  ['Type,Gift', 'Silver,Plate + 1100', 'amountAsWorth'],
   ['Amount,Status', '5100,Bounced', 'status'],
+  ['Amount,Status', '5100,Not received', 'status'],
+  ['Amount,Status', '5100,Promised', 'status'],
 ])('%p of %p starts unticked as %s', async (headers, cells, expectedCode) => {
   expect(listWarningCodes(await previewGifts(headers, cells))).toEqual([expectedCode]);
 });

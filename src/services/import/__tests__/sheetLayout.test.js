@@ -70,6 +70,20 @@ describe('summary blocks', () => {
     expect(listTickedPaise(preview)).toEqual([900_00, 100_00]);
   });
 
+  test('a block of the payers above starts unticked even when its sum is out of date', async () => {
+    const entryLines = ['Item,Amount,Paid by', 'Dhol,900,Papa', 'Tea,150,Mummy', 'Total,1050'];
+
+    const preview = await previewLines(...entryLines, ...BLOCK_LINES);
+
+    expect(listTickedPaise(preview)).toEqual([900_00, 150_00]);
+  });
+
+  test('a section that repeats the items above at other amounts holds entries', async () => {
+    const preview = await previewLines(...ENTRY_LINES, 'Total,1000', 'Tea,80', 'Total,80');
+
+    expect(listTickedPaise(preview)).toEqual([900_00, 100_00, 80_00]);
+  });
+
   test('a dated section with the same sum holds entries', async () => {
     const preview = await previewLines(
       'Date,Item,Amount',
@@ -90,7 +104,9 @@ describe('units', () => {
     ['Costs (Rs. lakh)', 5_50_000_00],
     ['सभी रकम लाख में', 5_50_000_00],
     ["Figures in '000", 5500_00],
+    ['Amounts in lakhs 2027', 5_50_000_00],
     ['Budget 45 lakh', 5_50],
+    ['Budget in lakhs: 45', 5_50],
     ['45 लाख में शादी', 5_50],
   ])('under the title %p, 5.5 is %i paise', async (title, expectedPaise) => {
     const preview = await previewLines(`${title},`, 'Item,Amount', 'Hall,5.5');

@@ -92,6 +92,10 @@ describe('totals and payments', () => {
     ['Total,Paid,Status', '1000,,Paid'],
     ['Amount,Paid', '1000,Yes'],
     ['Amount,Paid', '1000,1'],
+    ['Total,Advance,Status', '5000,1000,Advance paid'],
+    ['Total,Advance,Total paid', '5000,400,1000'],
+    ['Total,1st payment,2nd payment', '1000,400,600'],
+    ['Total,Paid,Payment ID', '5000,1000,77812'],
     ['कुल,चुकाया,बाकी', '5000,1000,4000'],
   ])('%p of %p is ₹1,000 spent', async (headers, cells) => {
     const preview = await previewLines(`Item,${headers}`, `Hall,${cells}`);
@@ -120,6 +124,28 @@ describe('totals and payments', () => {
       { entry: { amountPaise: 5000_00 }, warning: { code: 'wholeBill' } },
     ]);
   });
+
+  test.each([
+    ['Total,Advance,Final payment', '5000,2000,3000'],
+    ['Total,Advance paid,Balance paid', '5000,2000,3000'],
+    ['Total,1st payment,2nd payment', '5000,1000,2000'],
+  ])('%p of %p starts unticked for the ₹3,000 that is not read', async (headers, cells) => {
+    const { rows } = await previewLines(`Item,${headers}`, `Hall,${cells}`);
+
+    expect(rows[0].warning).toMatchObject({ code: 'otherPayment', paise: 3000_00 });
+  });
+
+  test('one unpaid part above its Total does not change how other rows are read', async () => {
+    const preview = await previewLines('Item,Total,Pending', 'Tent,5000,2000', 'Band,400,4000');
+
+    expect(listTickedPaise(preview)).toEqual([3000_00]);
+  });
+
+  test('reading Amount as already paid is stated in a notice', async () => {
+    const { notices } = await previewLines('Item,Amount,Pending', 'Band,400,4000');
+
+    expect(notices).toContainEqual({ code: 'pendingAdditional', header: 'Pending' });
+  });
 });
 
 describe('status', () => {
@@ -145,6 +171,10 @@ describe('status', () => {
     ['Delivered but payment pending', 'status'],
     ['Paid after the first cheque bounced', 'status'],
     ['Partly paid', 'status'],
+    ['Advance paid', 'status'],
+    ['Not fully paid', 'status'],
+    ['Cheque not cleared', 'status'],
+    ['Cancelled before delivery', 'status'],
     ['Refunded', 'refundedStatus'],
   ])('a row marked %p has the warning %p', async (status, expectedCode) => {
     const preview = await previewLines(HEADER, `20/01/27,Tent,900,${status}`);

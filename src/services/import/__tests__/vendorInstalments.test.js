@@ -49,6 +49,47 @@ test.each([
   expect(listWarningCodes(preview)).toEqual(['uncertainContract']);
 });
 
+test.each([
+  ['status', 'a pending instalment', 'Total,Paid,Status', ['900,200,Paid', '900,300,Pending']],
+  ['status', 'an advance marked unpaid', 'Total,Advance,Status', ['900,200,Advance not paid']],
+  ['uncertainPayments', 'two identical instalments', 'Total,Paid', ['900,200', ',200', ',200']],
+  ['uncertainPayments', 'a cumulative paid column', 'Total,Total paid', ['900,200', '900,500']],
+  ['unreadRow', 'an unreadable row', 'Total,Paid,Paid on', ['900,200,31/02/27', ',300,01/02/27']],
+  ['otherPayment', 'a second payment column', 'Total,Advance,Final payment', ['900,200,700']],
+])('%s unticks a vendor with %s', async (expectedCode, _, headers, rows) => {
+  const preview = await previewFile('vendor', buildText(headers, rows));
+
+  expect(listWarningCodes(preview)).toEqual([expectedCode]);
+});
+
+test.each([
+  ['a pending balance', 'Total,Advance,Status', ['900,500,Pending']],
+  ['a paid advance', 'Total,Advance,Status', ['900,500,Advance paid']],
+  ['a cumulative column beside its parts', 'Total,Advance,Total paid', ['900,200,500']],
+  [
+    'identical instalments that the balance confirms',
+    'Total,Paid,Balance',
+    ['900,100,400', ',200,', ',200,'],
+  ],
+])('a vendor with %s is ticked with ₹500 paid', async (_, headers, rows) => {
+  const { entries } = await previewFile('vendor', buildText(headers, rows));
+
+  expect(entries).toMatchObject([{ amountPaise: 900_00, advancePaise: 500_00 }]);
+});
+
+test('a balance that is carried forward is not added to the contract', async () => {
+  const text = buildText('Amount,Paid,Balance', ['900,400,500', '500,300,200', '200,200,0']);
+
+  const { rows } = await previewFile('vendor', text);
+
+  expect(rows).toMatchObject([
+    {
+      entry: { amountPaise: 900_00, advancePaise: 900_00 },
+      warning: { code: 'uncertainContract' },
+    },
+  ]);
+});
+
 test('one name under two categories is two vendors', async () => {
   const text = buildText('Category,Total', ['Music,900', 'Decor,900']);
 

@@ -67,14 +67,16 @@ function classifyGift(values, { parseText, isAmountCash, labelsCashRows, hasDeta
     warningCode,
   });
 
-  if (statedType.goodsType && !statedType.namesCash)
-    return toGoods(columnPaise ?? worthPaise ?? textPaise);
+  const amountPaise = columnPaise ?? worthPaise;
+  if (statedType.goodsType && !statedType.namesCash) {
+    if (!amountPaise) return toGoods(textPaise, textPaise && 'amountAsWorth');
+    return toGoods(amountPaise, textPaise && textPaise !== amountPaise && 'unreadCash');
+  }
   if (textPaise) {
     const hasTwoAmounts = columnPaise && columnPaise !== textPaise;
     return toCash(columnPaise ?? textPaise, hasTwoAmounts && 'amountAsCash');
   }
 
-  const amountPaise = columnPaise ?? worthPaise;
   const hasOtherText = texts.some(({ otherText }) => otherText);
   if (!amountPaise) {
     if (namesCash && (!hasOtherText || statedType.namesCash)) return toCash(null);

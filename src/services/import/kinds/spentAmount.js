@@ -15,21 +15,24 @@ const OUTSTANDING_STATES = ['unpaid', 'partial', 'unclear'];
  */
 export function inspectExpenseSheet({ rows, headers }) {
   const hasPendingColumn = 'pending' in headers;
-  // An amount that is less than its unpaid part cannot be the whole bill.
+  const amountMeaning = getAmountMeaning(headers.amount);
+  // An amount that is less than its unpaid part is not the whole bill, unless it is headed "Total".
   const isPendingAdditional =
     hasPendingColumn &&
+    amountMeaning !== 'total' &&
     rows.some(
       ({ values }) => values?.amount?.paise > 0 && values.pending?.paise > values.amount.paise,
     );
   const hasBillTotals = isPendingAdditional || 'bill' in headers;
-  const isAmountPaid = hasBillTotals || getAmountMeaning(headers.amount) === 'paid';
+  const isAmountPaid = hasBillTotals || amountMeaning === 'paid';
+  const isPendingAssumed = hasPendingColumn && amountMeaning !== 'paid' && !('bill' in headers);
+  const noticeCode = isPendingAdditional ? 'pendingAdditional' : 'pendingSubtracted';
   return {
     isIncomeCategory: memoizeByCell(isIncomeLabel),
     isAmountPaid,
     isAmountAdvance: isAdvanceHeader(headers.amount),
     hasBillTotals,
-    notice: hasPendingColumn &&
-      !isAmountPaid && { code: 'pendingSubtracted', header: headers.pending },
+    notice: isPendingAssumed && { code: noticeCode, header: headers.pending },
   };
 }
 
@@ -85,11 +88,20 @@ function resolveBill(values) {
     : { ...result, warning: { code: 'wholeBill' } };
 }
 
+// Payments in other columns change nothing when they and the amount describe the same money.
+function isOtherPaymentUncounted({ otherPayment, amount, pending }, { isAmountPaid }) {
+  if (!otherPayment) return false;
+  return isAmountPaid || (!pending && otherPayment.paise !== amount?.paise);
+}
+
 /** Returns `{ spentPaise, warning }`, or a `skipReason` with the fields that `applyRefundRows` reads. */
 export function resolveSpentAmount(values, context) {
   const { isSpendingNegative, sheetFacts } = context;
   if (isMoneyReceived(values, context)) return skipRow('credit');
-  return isPaidPartMissing(values, sheetFacts)
+  const result = isPaidPartMissing(values, sheetFacts)
     ? resolveBill(values)
     : resolveAmount(values, isSpendingNegative, sheetFacts);
+  return !result.skipReason && isOtherPaymentUncounted(values, sheetFacts)
+    ? { ...result, warning: { code: 'otherPayment', ...values.otherPayment } }
+    : result;
 }

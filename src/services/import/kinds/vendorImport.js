@@ -12,9 +12,11 @@ import { joinDetails } from '../../../utils/text';
 import { toMatchKey } from '../cellText';
 import { EXACT_MATCH_SCORE, scoreHeader, toHeaderKey } from '../headerNames';
 import { FIELDS_BY_KIND } from '../importFields';
+import { isCumulativeHeader } from '../otherPayments';
 import { getAmountMeaning } from '../paidColumns';
 import { resolveSpending, skipRow } from './entryFields';
 import { getOpenPaise, groupVendorRows, resolveContract } from './vendorInstalments';
+import { findVendorWarning } from './vendorWarnings';
 
 // A vendor is saved in one operation, with up to a payment and a due for each of its rows.
 const MAX_INSTALMENT_COUNT = 50;
@@ -24,6 +26,7 @@ function inspectSheet({ headers, headerCells }) {
     scoreHeader(toHeaderKey(cell), FIELDS_BY_KIND.expense.event) >= EXACT_MATCH_SCORE;
   return {
     isContractTotal: getAmountMeaning(headers.contract) === 'total',
+    isPaidCumulative: isCumulativeHeader(headers.advance),
     hasEventColumn: headerCells.some(isEventHeader),
   };
 }
@@ -57,15 +60,6 @@ function listDues(instalments, { isSummed }, balancePaise) {
   return sumBy(openDues, 'paise') > balancePaise
     ? listDues(instalments, { isSummed: false }, balancePaise)
     : openDues;
-}
-
-function findWarning(instalments, { isUncertain, statedBalancePaise }, balancePaise) {
-  const voidRow = instalments.find(({ status }) => status?.state === 'void');
-  if (voidRow) return { code: 'status', title: voidRow.status.text };
-  if (isUncertain) return { code: 'uncertainContract' };
-  const isMismatched =
-    statedBalancePaise !== undefined && Math.max(0, statedBalancePaise) !== balancePaise;
-  return isMismatched ? { code: 'balanceMismatch', paise: balancePaise } : null;
 }
 
 function buildEntry({ laterRows = [], ...firstRow }, context) {
@@ -102,7 +96,8 @@ function buildEntry({ laterRows = [], ...firstRow }, context) {
     },
     links: { category },
   };
-  return { entry, warning: findWarning(instalments, contract, balancePaise) };
+  const { sheetFacts } = context;
+  return { entry, warning: findVendorWarning(instalments, contract, { balancePaise, sheetFacts }) };
 }
 
 function buildChanges(entry, linkIds, { createId, getLinkId }) {

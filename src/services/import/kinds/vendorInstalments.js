@@ -6,6 +6,7 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import { toMatchKey } from '../cellText';
 import { getRowContent } from '../rowStructure';
+import { isUnreadRow } from '../tableParser';
 
 const PHONE_DIGIT_COUNT = 10;
 
@@ -25,16 +26,20 @@ function isSameVendor(identity, otherIdentity) {
 
 /**
  * Returns `rows` with each vendor's later rows skipped, and their values in the `laterRows` value of
- * its first row. One name with two categories, phone numbers or UPI ids is two vendors, and an exact
- * repeat is left apart.
+ * its first row. One name with two categories, phone numbers or UPI ids is two vendors. An exact
+ * repeat of a first row is left apart, and one of a later row has the value `isRepeat`. The value
+ * `unreadRowNumber` names a row of the vendor that could not be read.
  */
-export function groupVendorRows(rows) {
+export function groupVendorRows(rows, mapping) {
+  const unreadRowNumbers = new Map(
+    rows.filter(isUnreadRow).map((row) => [toMatchKey(row.cells[mapping.name]), row.rowNumber]),
+  );
   const groupsByName = new Map();
-  const seenContents = new Set();
+  const firstContents = new Set();
+  const laterContents = new Set();
   return rows.map((row) => {
     const content = getRowContent(row.cells);
-    if (!row.values?.name || seenContents.has(content)) return row;
-    seenContents.add(content);
+    if (!row.values?.name || firstContents.has(content)) return row;
 
     const nameKey = toMatchKey(row.values.name);
     const identity = getIdentity(row.values);
@@ -43,11 +48,14 @@ export function groupVendorRows(rows) {
     const group = findLast(groups, (other) => isSameVendor(identity, other.identity));
     if (!group) {
       const laterRows = [];
+      const unreadRowNumber = unreadRowNumbers.get(nameKey);
       groups.push({ rowNumber: row.rowNumber, identity, laterRows });
-      return { ...row, values: { ...row.values, laterRows } };
+      firstContents.add(content);
+      return { ...row, values: { ...row.values, laterRows, unreadRowNumber } };
     }
     Object.assign(group.identity, identity);
-    group.laterRows.push(row.values);
+    group.laterRows.push({ ...row.values, isRepeat: laterContents.has(content) });
+    laterContents.add(content);
     const skipReason = { code: 'instalment', rowNumber: group.rowNumber };
     return { rowNumber: row.rowNumber, cells: row.cells, skipReason };
   });
@@ -56,6 +64,14 @@ export function groupVendorRows(rows) {
 /** Returns what is open on one row: its amount less its payment. */
 export function getOpenPaise({ contract, advance }) {
   return Math.max(0, (contract?.paise ?? 0) - (advance?.paise ?? 0));
+}
+
+// Each later row's amount is what the row before it left open after a payment.
+function isCarriedForward(instalments) {
+  return instalments.slice(1).every(({ contract }, index) => {
+    const previousRow = instalments[index];
+    return previousRow.advance?.paise > 0 && contract?.paise === getOpenPaise(previousRow);
+  });
 }
 
 /**
@@ -88,6 +104,7 @@ export function resolveContract(instalments, { isContractTotal, hasEventColumn }
   const isPaymentSchedule =
     !hasEventColumn && instalments.slice(1).every(({ advance, dueDate }) => advance || dueDate);
   if (isRepeated && isContractTotal && isPaymentSchedule) return single;
+  if (isCarriedForward(instalments)) return { ...single, isUncertain: true };
   if (instalments.every((row) => row.balance?.paise === getOpenPaise(row))) return summed;
   if (isRepeated) return { ...single, isUncertain: statedBalancePaise !== amounts[0] - paidPaise };
   return { ...summed, isUncertain: isContractTotal };

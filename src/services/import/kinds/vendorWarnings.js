@@ -1,0 +1,39 @@
+// Finds the reason that a vendor starts unticked.
+
+import { getOpenPaise } from './vendorInstalments';
+
+const PAYMENT_DENIAL = /\b(unpaid|not|no|advance)\b|नहीं/i;
+
+function findStatusRow(instalments, { isSummed }) {
+  return instalments.find((row) => {
+    const { status, advance } = row;
+    if (status?.state === 'void') return true;
+    if (!(advance?.paise > 0) || !['unpaid', 'unclear'].includes(status?.state)) return false;
+    // A bare "Pending" is about the open part of a row that has an amount of its own.
+    const hasOpenPart = (isSummed || instalments.length === 1) && getOpenPaise(row) > 0;
+    return !hasOpenPart || PAYMENT_DENIAL.test(status.text);
+  });
+}
+
+function hasUncertainPayments(instalments, { isSummed }, { isPaidCumulative }) {
+  if (instalments.some(({ isRepeat }) => isRepeat)) return true;
+  const paymentCount = instalments.filter(({ advance }) => advance?.paise > 0).length;
+  return isPaidCumulative && !isSummed && paymentCount > 1;
+}
+
+/** Returns the warning of a vendor's rows, or null. `contract` is the result of `resolveContract`. */
+export function findVendorWarning(instalments, contract, { balancePaise, sheetFacts }) {
+  const { unreadRowNumber } = instalments[0];
+  if (unreadRowNumber) return { code: 'unreadRow', rowNumber: unreadRowNumber };
+  const statusRow = findStatusRow(instalments, contract);
+  if (statusRow) return { code: 'status', title: statusRow.status.text };
+  if (contract.isUncertain) return { code: 'uncertainContract' };
+
+  const { statedBalancePaise } = contract;
+  const hasBalance = statedBalancePaise !== undefined;
+  if (hasBalance && Math.max(0, statedBalancePaise) === balancePaise) return null;
+  const otherPayment = instalments.find((values) => values.otherPayment)?.otherPayment;
+  if (otherPayment) return { code: 'otherPayment', ...otherPayment };
+  if (hasUncertainPayments(instalments, contract, sheetFacts)) return { code: 'uncertainPayments' };
+  return hasBalance ? { code: 'balanceMismatch', paise: balancePaise } : null;
+}
