@@ -22,7 +22,7 @@ export function createFakeFileServices() {
     ...createFakeSharing(),
     deniedSources,
     queueDocument: (file) => queuedDocuments.push(toPickedFile(file)),
-    queuePhoto: (file) => queuedPhotos.push({ uri: encodeDataUri(file.bytes) }),
+    queuePhoto: (file) => queuedPhotos.push({ uri: encodeDataUri(file.bytes), mime: file.mime }),
 
     fileStore: {
       ...memoryFileStore,

@@ -5,7 +5,8 @@ import { read as readWorkbook, utils as sheetUtils } from 'xlsx';
 import { openSection, pressButton } from '../../dev/web/webSession';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { MAX_IMAGE_SIDE_PX } from '../../src/services/attachments/imageSize';
-import { createFamily } from '../family/support/workspaces';
+import { waitUntil } from '../family/support/TestDevice';
+import { createFamily, readRecords } from '../family/support/workspaces';
 import { openWedding } from './support/browsers';
 import { chooseFile, readBrowserStorage, signOut } from './support/steps';
 
@@ -13,10 +14,10 @@ let family;
 let page;
 let expensePath;
 
-async function createPng(width, height) {
+async function createImage(mimeType, width, height) {
   const dataUrl = await page.evaluate(
-    (size) => Object.assign(document.createElement('canvas'), size).toDataURL(),
-    { width, height },
+    ({ type, ...size }) => Object.assign(document.createElement('canvas'), size).toDataURL(type),
+    { type: mimeType, width, height },
   );
   return Buffer.from(dataUrl.split(',')[1], 'base64');
 }
@@ -24,6 +25,13 @@ async function createPng(width, height) {
 async function attachFile(file) {
   await page.goto(expensePath);
   await chooseFile(page, () => pressButton(page, 'Attach a photo or PDF'), file);
+}
+
+async function waitForUpload(name) {
+  const isUploaded = (attachment) => attachment.name === name && attachment.remote_key;
+  await waitUntil(async () =>
+    (await readRecords(family.workspaceId)).listAll('attachment').some(isUploaded),
+  );
 }
 
 beforeAll(async () => {
@@ -37,17 +45,17 @@ beforeAll(async () => {
   page = await openWedding(family.admin);
 });
 
-test('an uploaded receipt is downscaled and opens in another member’s browser', async () => {
-  await attachFile({
-    name: 'Bill.png',
-    mimeType: 'image/png',
-    buffer: await createPng(3000, 1500),
-  });
+test.each([
+  ['Bill.jpg', 'image/jpeg'],
+  ['Bill.png', 'image/png'],
+])('an uploaded %s is downscaled and opens in another member’s browser', async (name, mimeType) => {
+  await attachFile({ name, mimeType, buffer: await createImage(mimeType, 3000, 1500) });
+  await waitForUpload(name);
   const viewerPage = await openWedding(family.viewer, expensePath);
 
-  await pressButton(viewerPage, /Bill\.jpg/);
+  await pressButton(viewerPage, new RegExp(name));
 
-  const image = viewerPage.getByAltText('Bill.jpg');
+  const image = viewerPage.getByAltText(name);
   const width = await image.evaluate((element) =>
     element.decode().then(() => element.naturalWidth),
   );
@@ -104,8 +112,9 @@ test('a report is printed as its own document', async () => {
 });
 
 test('signing out erases the stored files', async () => {
-  await attachFile({ name: 'Memo.png', mimeType: 'image/png', buffer: await createPng(20, 20) });
-  await page.getByText('Memo.jpg').first().waitFor();
+  const buffer = await createImage('image/png', 20, 20);
+  await attachFile({ name: 'Memo.png', mimeType: 'image/png', buffer });
+  await page.getByText('Memo.png').first().waitFor();
   expect(await readBrowserStorage(page)).toContain('attachments/');
 
   await openSection(page, 'Settings');

@@ -37,6 +37,7 @@ const SHARED_COLORS = {
   gradientControl: 'rgba(23, 26, 58, 0.22)',
   gradientTrack: 'rgba(255, 255, 255, 0.28)',
   backdrop: '#0B0C16',
+  imageBackground: '#FFFFFF',
   transparent: 'transparent',
 };
 

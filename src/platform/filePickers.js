@@ -33,12 +33,12 @@ export async function pickDocument({ mimeTypes }) {
   };
 }
 
-/** Resolves to a `{ uri }` for each chosen photo. The system picker needs no library permission. */
+/** Resolves to `{ uri, mime }` for each chosen photo. The system picker needs no permission. */
 export async function pickPhotos() {
   const { canceled, assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
     allowsMultipleSelection: true,
     selectionLimit: MAX_PHOTOS_PER_PICK,
   });
-  return canceled ? [] : assets.map(({ uri }) => ({ uri }));
+  return canceled ? [] : assets.map(({ uri, mimeType }) => ({ uri, mime: mimeType }));
 }

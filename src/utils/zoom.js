@@ -8,15 +8,22 @@ function clampValue(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
+/** Returns the size at which `image` fits `frame`. */
+export function getFittedSize({ frame, image }) {
+  'worklet';
+  const ratio = Math.min(frame.width / image.width, frame.height / image.height);
+  return { width: image.width * ratio, height: image.height * ratio };
+}
+
 /**
  * Limits `zoom` (`{ scale, x, y }`, about the frame's centre), so that no edge of the image is
  * dragged into the frame. `frame` and `image` are sizes; at scale 1 the image fits the frame.
  */
 export function clampZoom({ scale, x, y }, { frame, image }) {
   'worklet';
-  const imageScale = scale * Math.min(frame.width / image.width, frame.height / image.height);
-  const maxX = Math.max(0, (image.width * imageScale - frame.width) / 2);
-  const maxY = Math.max(0, (image.height * imageScale - frame.height) / 2);
+  const { width, height } = getFittedSize({ frame, image });
+  const maxX = Math.max(0, (width * scale - frame.width) / 2);
+  const maxY = Math.max(0, (height * scale - frame.height) / 2);
   return { scale, x: clampValue(x, 0 - maxX, maxX), y: clampValue(y, 0 - maxY, maxY) };
 }
 

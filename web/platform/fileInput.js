@@ -1,4 +1,4 @@
-// The browser's file picker, and the conversion of a picked image to the JPEG that is stored.
+// The browser's file picker, and the conversion of a picked image to the format that is stored.
 
 import { fitImageSize, JPEG_QUALITY } from '../../src/services/attachments/imageSize';
 
@@ -25,8 +25,8 @@ export async function pickDocument({ mimeTypes }) {
   return { name, mime, sizeBytes, blob: file, readBytes: () => readBlob(file) };
 }
 
-/** Resolves to the JPEG bytes of a picked image; rejects when it cannot be decoded. */
-export async function compressImage({ blob }) {
+/** Resolves to a picked image as bytes of type `mime`; rejects when it cannot be decoded. */
+export async function compressImage({ blob }, mime) {
   const bitmap = await createImageBitmap(blob);
   const { width, height } = fitImageSize(bitmap);
   const canvas = new OffscreenCanvas(width, height);
@@ -37,5 +37,5 @@ export async function compressImage({ blob }) {
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  return readBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }));
+  return readBlob(await canvas.convertToBlob({ type: mime, quality: JPEG_QUALITY }));
 }

@@ -1,7 +1,8 @@
 // Attachment files in IndexedDB, by relative path.
 
 import { createStore, del, get, keys, promisifyRequest, set } from 'idb-keyval';
-import { PDF_MIME } from '../../src/domain/entities/attachment';
+import findKey from 'lodash/findKey';
+import { EXTENSION_BY_MIME } from '../../src/domain/entities/attachment';
 
 const store = createStore('toran-files', 'files');
 const objectUrlsByPath = new Map();
@@ -37,10 +38,10 @@ export const fileStore = {
     revokeObjectUrl(path);
   },
 
-  /** The type is always PDF or JPEG, so the browser never renders a member's file as HTML. */
+  /** The type is always PDF, JPEG or PNG, so the browser never renders a member's file as HTML. */
   async getUri(path) {
     if (!objectUrlsByPath.has(path)) {
-      const type = path.endsWith('.pdf') ? PDF_MIME : 'image/jpeg';
+      const type = findKey(EXTENSION_BY_MIME, (extension) => path.endsWith(extension));
       objectUrlsByPath.set(path, URL.createObjectURL(new Blob([await readBytes(path)], { type })));
     }
     return objectUrlsByPath.get(path);

@@ -6,7 +6,9 @@ import { MAX_ATTACHMENT_BYTES } from '../limits';
 import { OperationRejection } from '../rejection';
 
 export const JPEG_MIME = 'image/jpeg';
+export const PNG_MIME = 'image/png';
 export const PDF_MIME = 'application/pdf';
+export const EXTENSION_BY_MIME = { [JPEG_MIME]: '.jpg', [PNG_MIME]: '.png', [PDF_MIME]: '.pdf' };
 export const ATTACHMENT_DIRECTORY = 'attachments';
 
 const OWNER_ENTITIES = [
@@ -30,7 +32,7 @@ const attachmentSchema = v.object({
   owner_type: v.picklist(OWNER_ENTITIES),
   owner_id: idSchema,
   name: nameSchema,
-  mime: v.picklist([JPEG_MIME, PDF_MIME]),
+  mime: v.picklist(Object.keys(EXTENSION_BY_MIME)),
   size_bytes: createIntegerSchema({ min: 1, max: MAX_ATTACHMENT_BYTES }),
   // The MediaStore key, set once the upload has finished.
   remote_key: allowNull(nameSchema),
@@ -62,5 +64,5 @@ export const attachmentRules = {
 
 /** Returns the path of an attachment's file, relative to the documents directory. */
 export function getAttachmentPath({ id, mime }) {
-  return `${ATTACHMENT_DIRECTORY}/${id}.${mime === PDF_MIME ? 'pdf' : 'jpg'}`;
+  return `${ATTACHMENT_DIRECTORY}/${id}${EXTENSION_BY_MIME[mime]}`;
 }

@@ -37,11 +37,17 @@ test('a cancelled document picker resolves to null', async () => {
   expect(await pickDocument(OPTIONS)).toBeNull();
 });
 
-test('every chosen photo is returned', async () => {
-  const assets = [{ uri: 'file:///1.heic' }, { uri: 'file:///2.png' }];
+test('every chosen photo is returned with its type', async () => {
+  const assets = [
+    { uri: 'file:///1.heic', mimeType: 'image/heic' },
+    { uri: 'file:///2.png', mimeType: 'image/png' },
+  ];
   launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
 
-  expect(await pickPhotos()).toEqual(assets);
+  expect(await pickPhotos()).toEqual([
+    { uri: 'file:///1.heic', mime: 'image/heic' },
+    { uri: 'file:///2.png', mime: 'image/png' },
+  ]);
 });
 
 test('a cancelled photo picker resolves to no photos', async () => {

@@ -4,7 +4,7 @@ import { compressImage } from '../imageCompression';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 const PHOTO = { uri: 'file:///photo.heic' };
@@ -32,15 +32,23 @@ function mockImage(originalSize) {
 test('a large photo becomes a JPEG of 2000 px on its long side', async () => {
   mockImage({ width: 3024, height: 4032 });
 
-  const bytes = await compressImage(PHOTO);
+  const bytes = await compressImage(PHOTO, 'image/jpeg');
 
   expect(JSON.parse(Buffer.from(bytes))).toEqual({ width: 1500, height: 2000, format: 'jpeg' });
+});
+
+test('an image is saved as a PNG when that type is requested', async () => {
+  mockImage({ width: 640, height: 480 });
+
+  const bytes = await compressImage(PHOTO, 'image/png');
+
+  expect(JSON.parse(Buffer.from(bytes)).format).toBe('png');
 });
 
 test('the native images and the intermediate file are released', async () => {
   const release = mockImage({ width: 640, height: 480 });
 
-  await compressImage(PHOTO);
+  await compressImage(PHOTO, 'image/jpeg');
 
   expect(release).toHaveBeenCalledTimes(3);
   expect(Paths.cache.list()).toEqual([]);

@@ -13,6 +13,7 @@ import { getAttachmentPath, PDF_MIME } from '../../domain/entities/attachment';
 const THUMBNAIL_SIZE = 52;
 
 function StoredImage({ path }) {
+  const { colors } = useTheme();
   const { fileStore } = useServices();
   const isFocused = useIsFocused();
   const [uri, setUri] = useState(null);
@@ -26,9 +27,8 @@ function StoredImage({ path }) {
     if (isFocused && !uri) loadUri().catch(() => {});
   }, [fileStore, path, isFocused, uri]);
 
-  return (
-    uri && <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
-  );
+  const style = [StyleSheet.absoluteFill, { backgroundColor: colors.imageBackground }];
+  return uri && <Image source={{ uri }} alt="" cachePolicy="memory" style={style} />;
 }
 
 /** Shows an icon for a PDF, and for a photo that is not on this device. */

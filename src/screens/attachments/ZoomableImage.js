@@ -7,7 +7,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { SPACING } from '../../constants/theme';
-import { clampZoom, DOUBLE_TAP_SCALE, zoomAtPoint } from '../../utils/zoom';
+import { clampZoom, DOUBLE_TAP_SCALE, getFittedSize, zoomAtPoint } from '../../utils/zoom';
 import FileProblem from './FileProblem';
 
 const UNMEASURED_SIZE = { width: 1, height: 1 };
@@ -53,13 +53,19 @@ export default function ZoomableImage({ uri, label }) {
   });
 
   if (isCorrupt) return <FileProblem problem="corrupt" />;
+  // Dark text on a transparent image would not show against the backdrop.
+  const backgroundStyle = [
+    getFittedSize({ frame, image }),
+    { backgroundColor: colors.imageBackground },
+  ];
   return (
     <GestureDetector gesture={buildZoomGesture(zoom, { frame, image })}>
       <View
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
         style={[styles.frame, { backgroundColor: colors.backdrop }]}
       >
-        <Animated.View testID="zoomLayer" style={[styles.fill, zoomStyle]}>
+        <Animated.View testID="zoomLayer" style={[styles.layer, zoomStyle]}>
+          {image !== UNMEASURED_SIZE && <View style={backgroundStyle} />}
           <Image
             accessible
             role="img"
@@ -72,7 +78,7 @@ export default function ZoomableImage({ uri, label }) {
             allowDownscaling={false}
             onLoad={({ source }) => setImage({ width: source.width, height: source.height })}
             onError={() => setIsCorrupt(true)}
-            style={styles.fill}
+            style={StyleSheet.absoluteFill}
           />
         </Animated.View>
       </View>
@@ -82,5 +88,5 @@ export default function ZoomableImage({ uri, label }) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  fill: { flex: 1 },
+  layer: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,7 +2,13 @@
 
 import { strFromU8 } from 'fflate';
 import CodedError from '../../domain/CodedError';
-import { getAttachmentPath, JPEG_MIME, PDF_MIME } from '../../domain/entities/attachment';
+import {
+  EXTENSION_BY_MIME,
+  getAttachmentPath,
+  JPEG_MIME,
+  PDF_MIME,
+  PNG_MIME,
+} from '../../domain/entities/attachment';
 import { MAX_ATTACHMENT_BYTES, MAX_NAME_LENGTH } from '../../domain/limits';
 import { buildCreateChange } from '../../domain/operations';
 
@@ -10,6 +16,8 @@ export const PICKABLE_MIME_TYPES = ['image/*', PDF_MIME];
 
 // PDF readers accept the signature anywhere in the first kilobyte.
 const PDF_HEADER_BYTES = 1024;
+// JPEG has no alpha channel, and Android would store the transparent pixels of these as black.
+const TRANSPARENT_IMAGE_MIMES = [PNG_MIME, 'image/gif', 'image/webp'];
 const KNOWN_EXTENSION = /\.(pdf|jpe?g|png|hei[cf]|webp|gif|bmp|avif|tiff?)$/i;
 
 /** A refused file. `code` is `too_large`, `unsupported` or `storage_failed`. */
@@ -19,13 +27,18 @@ export class AttachmentError extends CodedError {
 
 /** Returns `fileName` within the name limit, ending in the extension of `mime`. */
 export function buildAttachmentName(fileName, mime) {
-  const extension = mime === PDF_MIME ? '.pdf' : '.jpg';
+  const extension = EXTENSION_BY_MIME[mime];
   const stem = fileName
     .replace(KNOWN_EXTENSION, '')
     .slice(0, MAX_NAME_LENGTH - extension.length)
     // The cut may have split a surrogate pair.
     .replace(/[\ud800-\udbff]$/, '');
   return stem + extension;
+}
+
+function getStoredMime({ name, mime }) {
+  if (mime === PDF_MIME || /\.pdf$/i.test(name)) return PDF_MIME;
+  return TRANSPARENT_IMAGE_MIMES.includes(mime) ? PNG_MIME : JPEG_MIME;
 }
 
 function assertSizeLimit(name, sizeBytes) {
@@ -40,7 +53,7 @@ async function readPdf(pickedFile) {
 }
 
 /**
- * Stores `pickedFile`, a photo as a compressed JPEG. Resolves to the `id`, `name`, `mime` and
+ * Stores `pickedFile`, an image as a resized JPEG or PNG. Resolves to the `id`, `name`, `mime` and
  * `size_bytes` of its future attachment, or rejects with an AttachmentError.
  */
 export async function storePickedFile({ fileStore, compressImage, createId }, pickedFile) {
@@ -48,13 +61,13 @@ export async function storePickedFile({ fileStore, compressImage, createId }, pi
   const rejectWith = (code) => (cause) => {
     throw new AttachmentError(code, { name }, { cause });
   };
-  const isPdf = pickedFile.mime === PDF_MIME || /\.pdf$/i.test(name);
+  const mime = getStoredMime(pickedFile);
+  const isPdf = mime === PDF_MIME;
   if (isPdf) assertSizeLimit(name, pickedFile.sizeBytes);
-  const readContents = isPdf ? readPdf : compressImage;
-  const bytes = await readContents(pickedFile).catch(rejectWith('unsupported'));
+  const bytesPromise = isPdf ? readPdf(pickedFile) : compressImage(pickedFile, mime);
+  const bytes = await bytesPromise.catch(rejectWith('unsupported'));
   assertSizeLimit(name, bytes.length);
 
-  const mime = isPdf ? PDF_MIME : JPEG_MIME;
   const file = {
     id: createId(),
     name: buildAttachmentName(name, mime),

@@ -1,5 +1,5 @@
 // Writes a zip entry by entry, so that its size is not limited by memory. Entries are stored:
-// JPEG and PDF files are already compressed, and without a JIT, Deflate takes most of a backup's time.
+// Images and PDFs are already compressed, and without a JIT, Deflate takes most of a backup's time.
 
 import CRC32 from 'crc-32';
 import { strToU8, Zip } from 'fflate';

@@ -23,7 +23,7 @@ function storeFile(overrides) {
 
 const readPdfOfSize = (sizeBytes) => async () => Buffer.alloc(sizeBytes, '%PDF-');
 
-test('a photo of any format and size is stored as its compressed JPEG', async () => {
+test('a HEIC photo of any size is stored as its compressed JPEG', async () => {
   const file = await storeFile({
     name: 'IMG_1.HEIC',
     mime: 'image/heic',
@@ -32,6 +32,16 @@ test('a photo of any format and size is stored as its compressed JPEG', async ()
 
   expect(file).toMatchObject({ name: 'IMG_1.jpg', mime: 'image/jpeg', size_bytes: 7 });
 });
+
+test.each(['png', 'gif', 'webp'])(
+  'a %s image, which can be transparent, is stored as a PNG',
+  async (format) => {
+    const file = await storeFile({ name: `Bill.${format}`, mime: `image/${format}` });
+
+    expect(file).toMatchObject({ name: 'Bill.png', mime: 'image/png' });
+    expect(await fileStore.hasFile(`attachments/${file.id}.png`)).toBe(true);
+  },
+);
 
 test('a PDF with a generic type is recognised by its extension', async () => {
   expect(await storeFile({ mime: 'application/octet-stream' })).toMatchObject({
