@@ -85,20 +85,32 @@ test('a photo that is ready only after its form closed is reported and deleted',
   expect(services.fileStore.bytesByPath.size).toBe(0);
 });
 
-test('a save waits for a photo that is still being compressed', async () => {
-  const services = await openExpenseForm();
+describe('a save while a photo is still being compressed', () => {
   let finishCompression;
-  services.compressImage = () => new Promise((resolve) => (finishCompression = resolve));
-  await typeText('Amount', '18500');
-  await pressRadio('Decor');
-  await pressButton('Photos');
-  await pressButton('Save expense');
 
-  await runAndSettle(() => finishCompression(new Uint8Array(1)));
+  beforeEach(async () => {
+    const services = await openExpenseForm();
+    services.compressImage = () => new Promise((resolve) => (finishCompression = resolve));
+    await typeText('Amount', '18500');
+    await pressRadio('Decor');
+    await pressButton('Photos');
+    await pressButton('Save expense');
+  });
 
-  await pressTab('Money');
-  await pressButton('Decor');
-  expect(await screen.findByRole('button', { name: PHOTO_NAME })).toBeOnTheScreen();
+  test('waits for the photo', async () => {
+    await runAndSettle(() => finishCompression(new Uint8Array(1)));
+
+    await pressTab('Money');
+    await pressButton('Decor');
+    expect(await screen.findByRole('button', { name: PHOTO_NAME })).toBeOnTheScreen();
+  });
+
+  test('cannot be discarded', async () => {
+    await pressButton('Close');
+
+    expect(screen.queryByText('Discard what you entered?')).toBeNull();
+    expect(screen.getByLabelText('Amount')).toBeOnTheScreen();
+  });
 });
 
 test('"Attach contract" saves a PDF on the vendor', async () => {

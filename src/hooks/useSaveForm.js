@@ -41,6 +41,8 @@ export function useSaveForm({
   const phaseRef = useRef('editing');
 
   usePreventRemove(isDirty || hasUnsavedInput, async ({ data }) => {
+    // A running save cannot be cancelled, so "Discard" is not offered until it has ended.
+    if (phaseRef.current === 'saving') return;
     const prompt = { tone: 'warning', ...t('discard', { returnObjects: true }) };
     if (phaseRef.current === 'saved' || (await askConfirmation(prompt)))
       navigation.dispatch(data.action);
