@@ -69,6 +69,7 @@ test('a reversed payment stays in the table and leaves the total', async () => {
   await fillField(page, 'Reason', 'Did not happen');
   await pressButton(page, 'Reverse entry');
   await pressButton(page, 'Not needed');
+  await page.waitForURL(`/payments/${tentPayment.id}`);
 
   await openSection(page, 'Payments');
 

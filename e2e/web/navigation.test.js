@@ -135,8 +135,8 @@ test.each([
   await leaveForm();
   await pressButton(getByRole(page, 'dialog', DISCARD_TITLE), 'Keep editing');
 
+  await page.waitForURL('/edit/expense');
   expect(await getByRole(page, 'textbox', 'Description').inputValue()).toBe('Laddoo');
-  expect(new URL(page.url()).pathname).toBe('/edit/expense');
 });
 
 test('Enter saves right after a category is clicked', async () => {

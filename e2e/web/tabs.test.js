@@ -33,6 +33,7 @@ test('entries queued offline in two tabs are each stored and sent once', async (
   await addExpense(secondTab, 'Taxi', 300);
 
   await reconnectNetwork(secondTab);
+  await waitForSync(secondTab);
   await pressButton(firstTab, 'Use Toran here');
   await waitForSync(firstTab);
 

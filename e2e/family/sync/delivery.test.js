@@ -85,6 +85,10 @@ test('overlapping reconnections during a write leave the payment counted once', 
   editor.network.interceptOnce('writeBatch', (sendRequest) =>
     Promise.all([sendRequest(), gateway.reconnect(), gateway.reconnect()]),
   );
+  // On the emulator, a listener that reattaches during a commit can miss it.
+  editor.network.interceptOnce('processOperationBatch', (sendRequest) =>
+    editor.waitForSyncState('syncing').then(sendRequest),
+  );
   await payInCash();
 
   expect(await readOutcome()).toMatchObject(DELIVERED_ONCE);
@@ -155,6 +159,7 @@ test('changes that arrive while the disk is full are received once it has room',
   await payInCash();
   await waitUntil(() => admin.workspace.sync.state !== 'synced');
   admin.keyValueStorage.writeError = null;
+  await admin.waitForSyncState('synced');
   await editor.createRecord('task');
 
   expect(await readOutcome()).toMatchObject(DELIVERED_ONCE);

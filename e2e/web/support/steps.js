@@ -5,9 +5,12 @@ import { readRecords } from '../../family/support/workspaces';
 
 /** Adds an expense from the page header, saving it with Enter. */
 export async function addExpense(page, description, rupees) {
+  const pageUrl = page.url();
   await fillExpense(page, description, rupees);
   await page.keyboard.press('Enter');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
+  // The browser leaves the form's history entry asynchronously, after the dialog has closed.
+  await page.waitForURL(pageUrl);
 }
 
 // On a machine with only a loopback interface, Chromium is always offline and fires neither event.
