@@ -1,4 +1,4 @@
-// Firestore transactions and reads that return plain data.
+// Firestore transactions and deletions with retries, and reads that return plain data.
 
 import { setTimeout as sleep } from 'node:timers/promises';
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
@@ -26,6 +26,10 @@ async function retryWithBackoff(runAttempt, isRetryable) {
       await sleep(Math.random() * attemptCount * BACKOFF_MS_PER_ATTEMPT);
     }
   }
+}
+
+function isRetryableWrite({ code }) {
+  return RETRYABLE_CODES.includes(code);
 }
 
 // A transaction that loses a lock between two reads can fail with this, which the SDK does not retry.
@@ -61,7 +65,12 @@ export function runOptimisticTransaction(firestore, reference, update) {
     await batch.commit();
     return result;
   }
-  return retryWithBackoff(runAttempt, ({ code }) => RETRYABLE_CODES.includes(code));
+  return retryWithBackoff(runAttempt, isRetryableWrite);
+}
+
+/** Deletes `collection` with all its subcollections. */
+export function deleteCollection(collection) {
+  return retryWithBackoff(() => collection.firestore.recursiveDelete(collection), isRetryableWrite);
 }
 
 /** Returns the data of each document in `references`, or null where there is none. */

@@ -8,6 +8,7 @@ import {
   MEDIA_CHUNK_BYTES,
   MEDIA_SEGMENT_BYTES,
 } from '../../../src/domain/familyLimits';
+import { writeDocument } from '../support/documents';
 import {
   buildBatch,
   buildChunk,
@@ -64,7 +65,7 @@ describe.each([
   });
 
   test('can be replayed by its owner after removal and a lapse', async () => {
-    await workspace.collection('members').doc('editor').update({ status: 'removed' });
+    await writeDocument(workspace.collection('members').doc('editor'), { status: 'removed' });
     await expirePlan(workspace.id);
     expect(await canWrite('editor', document)).toBe(true);
   });

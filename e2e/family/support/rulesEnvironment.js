@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { Bytes, doc, setDoc, setLogLevel } from 'firebase/firestore';
 import { EMULATOR_HOST, EMULATOR_PORTS, PROJECT_ID } from '../../../dev/emulators/addresses';
-import { serverServices } from '../../../dev/emulators/server';
+import { runTransaction } from '../../../functions/src/transactions';
 import { getReference } from './workspaces';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
@@ -33,15 +33,15 @@ afterAll(() => environment.cleanup());
 /** Stores a ready, paid workspace with `fields` merged in, and returns its reference. */
 export async function createWorkspace(fields = {}, members = MEMBERS) {
   const reference = getReference(randomUUID());
-  const batch = serverServices.firestore.batch();
-  batch.set(reference, {
-    is_ready: true,
-    plan_expires_at: new Date(Date.now() + DAY_MS),
-    ...fields,
+  await runTransaction(reference.firestore, async (transaction) => {
+    transaction.set(reference, {
+      is_ready: true,
+      plan_expires_at: new Date(Date.now() + DAY_MS),
+      ...fields,
+    });
+    for (const [id, member] of Object.entries(members))
+      transaction.set(reference.collection('members').doc(id), member);
   });
-  for (const [id, member] of Object.entries(members))
-    batch.set(reference.collection('members').doc(id), member);
-  await batch.commit();
   return reference;
 }
 

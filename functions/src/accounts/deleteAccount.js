@@ -3,7 +3,7 @@
 import { hasAnotherAdmin } from '../members/roles';
 import { listLinkedPeople, savePersonChanges, buildPersonUpdate } from '../members/people';
 import { createRefusal } from '../refusal';
-import { listDocumentData, runTransaction } from '../transactions';
+import { deleteCollection, listDocumentData, runTransaction } from '../transactions';
 import { fetchMemberDocuments } from '../workspaces';
 import { getWorkspaceReference, WorkspaceTransaction } from '../WorkspaceTransaction';
 import { deleteUser } from './users';
@@ -49,7 +49,7 @@ function anonymizeMember({ scope, people }) {
 // The member document goes last, so that a repeated call finds an unfinished erasure.
 async function eraseWorkspace(firestore, reference, userId) {
   for (const collection of await reference.listCollections()) {
-    if (collection.id !== 'members') await firestore.recursiveDelete(collection);
+    if (collection.id !== 'members') await deleteCollection(collection);
   }
   // Unlike a batch, a transaction is retried when its commit is cancelled.
   await runTransaction(firestore, async (transaction) => {
