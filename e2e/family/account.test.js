@@ -53,6 +53,16 @@ async function startMoveThatCannotFinish() {
   await pressButton('Back');
 }
 
+async function openMoveSignedOut() {
+  await startMoveThatCannotFinish();
+  await pressButton('Settings');
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+  await screen.findByText('Sign in to family workspace');
+  await pressButton('Back');
+  await pressButton('Workspace and plan');
+}
+
 async function requestDeletion() {
   await openFromMore('Settings');
   await pressButton('Delete account');
@@ -124,15 +134,18 @@ test('deleting the account from a local wedding returns to its Settings, signed 
   expect(await screen.findByText('Sign in to family workspace')).toBeOnTheScreen();
 });
 
-test('after signing out, a move that cannot finish can be cancelled', async () => {
-  await startMoveThatCannotFinish();
-  await pressButton('Settings');
-  await pressButton('Sign out');
-  await pressButton('Sign out');
-  await screen.findByText('Sign in to family workspace');
-  await pressButton('Back');
+test('a paused move says so when another account signs in', async () => {
+  await openMoveSignedOut();
 
-  await pressButton('Workspace and plan');
+  await pressButton('Sign in');
+  await signInByCode((await createAccount()).email);
+
+  expect(await screen.findByText(/^Another account started the move/)).toBeOnTheScreen();
+});
+
+test('after signing out, a move that cannot finish can be cancelled', async () => {
+  await openMoveSignedOut();
+
   await pressButton('Cancel the move');
   await screen.findByText(/it may already have a copy/);
   await pressButton('Stop the move');

@@ -162,6 +162,15 @@ describe('the queue', () => {
 describe('the book', () => {
   beforeEach(() => launchAndOpen(buildGiftBook(), 'Gift book'));
 
+  test('keeps its search when "All" returns to it from the queue', async () => {
+    await typeText('Search 3 gifts', 'Kavita');
+    await pressButton('Add gift');
+
+    await pressButton('All 3');
+
+    expect(screen.getByLabelText('Search 3 gifts')).toHaveDisplayValue('Kavita');
+  });
+
   test('totals the gifts of the chosen event', async () => {
     await selectOption('Event', 'Reception');
 

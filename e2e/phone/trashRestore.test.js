@@ -46,6 +46,15 @@ test('a restored vendor brings its dues back', async () => {
   expect(screen.getByText('Instalment')).toBeOnTheScreen();
 });
 
+test('a trashed vendor shows no payment schedule', async () => {
+  await launchAndOpen(buildWeddingWithTrashedVendor(), 'Trash');
+
+  await pressButton(/^Sharma Caterers/);
+
+  expect(screen.getByText('This is in the trash')).toBeOnTheScreen();
+  expect(screen.queryByText('Payment schedule')).toBeNull();
+});
+
 test('an Editor sees who deleted a record and when, but cannot restore it', async () => {
   await launchAsMember(buildWeddingWithTrashedVendor(), { role: 'editor' });
   await openFromMore('Trash');

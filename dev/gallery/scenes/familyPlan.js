@@ -1,6 +1,8 @@
 // Gallery scenes of the offer, the purchase and the move to the cloud, for a local wedding.
 
+import { LOCAL_USER_ID } from '../../../src/domain/ids';
 import { unavailableBilling } from '../../../src/services/billing';
+import { openCommitLog } from '../../../src/services/storage/commitLog';
 import { getTimestampInDays, prepareFamily } from '../familyServices';
 import { createRefusingCallable, suspendRequest } from '../scriptedCloud';
 
@@ -27,6 +29,19 @@ function buildPaidScene(name, steps, callables) {
   });
 }
 
+function buildOtherAccountScene(name, steps) {
+  const scene = buildScene(name, steps);
+  async function prepareServices(services, builder) {
+    await scene.prepareServices(services, builder);
+    const wedding = { userId: LOCAL_USER_ID, workspaceId: builder.workspaceId };
+    const commitLog = await openCommitLog(services.keyValueStorage, wedding);
+    await commitLog.appendCommit({
+      state: { cloud_move: { user_id: 'papa', stage: 'finishing' } },
+    });
+  }
+  return { ...scene, prepareServices };
+}
+
 function listPurchaseSteps(outcome) {
   return [({ billing }) => Object.assign(billing, { outcome }), 'Buy one year'];
 }
@@ -47,6 +62,8 @@ export default [
   buildPaidScene('move-confirm', START_MOVE.slice(0, 1)),
   buildPaidScene('move-progress', START_MOVE),
   buildPaidScene('move-paused', START_MOVE, { uploadChunk: createRefusingCallable('unreachable') }),
+  buildOtherAccountScene('move-other-account', []),
+  buildOtherAccountScene('move-cancel', ['Cancel the move']),
   buildPaidScene('move-banner', [...START_MOVE, 'Back', 'Home']),
   buildPaidScene('move-failed', START_MOVE, {
     ...FINISHED_UPLOAD,

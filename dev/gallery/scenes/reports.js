@@ -27,6 +27,10 @@ export default [
   })),
   { name: 'reports-cash-range', steps: [...OPEN_REPORTS, 'Cash ledger', 'This month'] },
   {
+    name: 'reports-cash-range-notes',
+    steps: [...OPEN_REPORTS, 'Cash ledger', 'This month', { scrollTo: 'A correction counts' }],
+  },
+  {
     name: 'reports-empty',
     buildWedding: createWeddingBuilder,
     steps: [...OPEN_REPORTS, 'Vendor dues'],
