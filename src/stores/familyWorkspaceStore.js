@@ -1,4 +1,4 @@
-// The open wedding in family mode: operations are stored and shown at once, then sent.
+// One wedding in family mode: operations are stored and shown at once, then sent.
 
 import { Mutex } from 'async-mutex';
 import uniqBy from 'lodash/uniqBy';

@@ -38,7 +38,7 @@ export function createSessionStore(services, { appStore, settingsStore }) {
   async function endSessionWithoutSignOut({ userId }) {
     const { clearAccount, closeWedding } = appStore.getState();
     if (services.canStoreLocalWeddings) return clearAccount();
-    // Closed first, so that no operation is queued between the count and the erasure.
+    // The screens close first, so that no operation is queued between the count and the erasure.
     await closeWedding();
     const weddings = await listAccountWeddings(services, userId);
     return eraseWeddings(await listFullySentWeddings(services, appStore, weddings), clearAccount);

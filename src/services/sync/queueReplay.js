@@ -44,7 +44,7 @@ export function applyQueuedOperation(records, operation, context) {
 
 /**
  * Applies `operations` over the RecordSet `confirmedRecords` without copying it. An operation that
- * no longer applies, such as one whose records have already arrived, is skipped.
+ * no longer applies is skipped; one whose records have arrived also drops those before it.
  *
  * @returns `{ pendingRecords, auditEntries }`: the last version of each record that they write.
  */

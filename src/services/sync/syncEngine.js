@@ -1,4 +1,4 @@
-// Runs the background work of one open family wedding: receiving, sending and uploading.
+// Runs the background work of one family wedding: receiving, sending and uploading.
 
 import { createUploadQueue } from '../media/uploadQueue';
 import { sendNextBatch } from './batchSender';
