@@ -31,7 +31,7 @@ export async function compressImage({ blob }, mime) {
   const { width, height } = fitImageSize(bitmap);
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
-  // JPEG has no alpha channel, and transparent pixels would otherwise turn black.
+  // In a JPEG, the transparent pixels of a format such as AVIF would otherwise turn black.
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';

@@ -7,6 +7,7 @@ export const EXACT_MATCH_SCORE = 1000;
 const MAX_HEADER_LENGTH = 60;
 // "Advance %" holds percentages, but "Advance (25%)" holds rupees.
 const PERCENT_SIGN = /(^|[^\d\s])\s*%/;
+const PAID_WORD = /^(?!.*\bto be\b).*\bpaid\b/;
 const CURRENCY_SUFFIX = / (in )?(rs|inr|rupees|रु|रुपये)$/;
 
 const KNOWN_HEADERS = new Set(
@@ -40,11 +41,11 @@ export function isKnownHeader(cell) {
 }
 
 /** Returns 0 for no match, about EXACT_MATCH_SCORE for an exact one, and less for a partial one. */
-export function scoreHeader(headerKey, { headers, needsExactHeader }) {
+export function scoreHeader(headerKey, { headers, needsExactHeader, isUnpaidPart }) {
   if (headerKey === '') return 0;
   const exactIndex = headers.indexOf(headerKey);
   if (exactIndex >= 0) return EXACT_MATCH_SCORE + headers.length / (headers.length + exactIndex);
-  if (needsExactHeader) return 0;
+  if (needsExactHeader || (isUnpaidPart && PAID_WORD.test(headerKey))) return 0;
   const phrases = headers.filter((phrase) => includesPhrase(headerKey, phrase));
   if (phrases.length === 0) return 0;
   const isQualified = findQualifier(headerKey) && !phrases.some(findQualifier);

@@ -11,11 +11,16 @@ import { splitPhrases } from './cellText';
  * @property {boolean} [allowsText] Words in this amount column describe a gift.
  * @property {boolean} [allowsAmount] This text column can hold a gift's amount.
  * @property {boolean} [needsExactHeader] A header that only contains one of `headers` is no match.
+ * @property {boolean} [isUnpaidPart] A header such as "Balance paid" is no match.
  */
 
 function defineField(type, headers, options) {
   return { type, headers: splitPhrases(headers), ...options };
 }
+
+/** The headers of a column that holds the sum of all payments up to its row. */
+export const CUMULATIVE_HEADERS = `total paid, total amount paid, paid so far, paid till date,
+  paid to date, कुल भुगतान, कुल चुकाया`;
 
 const REQUIRED = { isRequired: true };
 const EXACT = { needsExactHeader: true };
@@ -51,7 +56,7 @@ export const FIELDS_BY_KIND = {
       'amount',
       `debit, debit amount, debit amt, debits, withdrawal, withdrawals, withdrawal amt,
        withdrawal amount, dr, dr amount, amount dr, money out, paid out, निकासी, नामे, amount paid,
-       paid amount, paid amt, total paid, paid so far, paid, चुकाया, भुगतान, actual, actual cost, spent,
+       paid amount, paid amt, ${CUMULATIVE_HEADERS}, paid, चुकाया, भुगतान, actual, actual cost, spent,
        ${AMOUNT_HEADERS}, total, total amount, total cost, cost, price, expense, expenses, kharcha,
        खर्च, खर्चा, कीमत, कुल`,
       REQUIRED,
@@ -104,7 +109,7 @@ export const FIELDS_BY_KIND = {
     ),
     advance: defineField(
       'amount',
-      `paid, total paid, amount paid, paid amount, paid so far, advance, advance paid,
+      `${CUMULATIVE_HEADERS}, paid, amount paid, paid amount, advance, advance paid,
        advance amount, advance amt, token, booking amount, bayana, बयाना, बयाना राशि, एडवांस, पेशगी, चुकाया`,
     ),
     advanceDate: defineField(
@@ -115,6 +120,7 @@ export const FIELDS_BY_KIND = {
       'amount',
       `balance, balance amount, balance amt, balance due, amount due, due amount, still owed, pending,
        pending amount, outstanding, remaining, open, due, बाकी, बाकी रकम, देना बाकी, बकाया, बकाया राशि, शेष`,
+      { isUnpaidPart: true },
     ),
     dueDate: defineField(
       'date',

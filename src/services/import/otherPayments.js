@@ -2,15 +2,25 @@
 
 import sumBy from 'lodash/sumBy';
 import { parseAmountCell } from './amountCells';
+import { createPhraseMatcher, splitPhrases } from './cellText';
 import { toHeaderKey } from './headerNames';
+import { CUMULATIVE_HEADERS } from './importFields';
 
-const PAYMENT_HEADER =
-  /^((1st|2nd|3rd|[4-9]th|first|second|third|final|last|balance|पहली|दूसरी|तीसरी) )?(advance|paid|payment|install?ment|एडवांस|बयाना|भुगतान|किस्त)( (paid|amount|amt|\d))*$/;
-const CUMULATIVE_HEADER = /\b(total paid|paid so far|paid till date|paid to date)\b/;
+const PAYMENT_QUALIFIERS = `1st, 2nd, 3rd, 4th, 5th, first, second, third, final, last, full,
+  balance, remaining, पहला, पहली, दूसरा, दूसरी, तीसरा, तीसरी, अंतिम, आखिरी`;
+const PAYMENT_WORDS = 'advance, paid, payment, instalment, installment, एडवांस, बयाना, भुगतान, किस्त';
+const toAlternatives = (phrases) => splitPhrases(phrases).join('|');
+const PAYMENT_HEADER = new RegExp(
+  `^((${toAlternatives(PAYMENT_QUALIFIERS)}) )?(${toAlternatives(PAYMENT_WORDS)})( (paid|amount|amt|\\d))*$`,
+);
+// A smaller number under "Instalment" is its serial number.
+const MIN_PAYMENT_PAISE = 100_00;
+
+const findCumulativePhrase = createPhraseMatcher({ cumulative: CUMULATIVE_HEADERS });
 
 /** Returns whether the column `header` holds the sum of all payments up to its row. */
-export function isCumulativeHeader(header = '') {
-  return CUMULATIVE_HEADER.test(toHeaderKey(header));
+export function isCumulativeHeader(header) {
+  return findCumulativePhrase(toHeaderKey(header)) !== null;
 }
 
 /**
@@ -28,7 +38,7 @@ export function createOtherPaymentFinder(headerCells, mapping) {
   return function findOtherPayment(cells) {
     const payments = columns
       .map(({ header, index }) => ({ header, paise: parseAmountCell(cells[index] ?? '')?.paise }))
-      .filter(({ paise }) => paise > 0);
+      .filter(({ paise }) => paise >= MIN_PAYMENT_PAISE);
     if (payments.length === 0) return null;
     return {
       paise: sumBy(payments, 'paise'),

@@ -6,13 +6,13 @@ import { toMatchKey } from './cellText';
 import { FIELDS_BY_KIND } from './importFields';
 
 const UNIT = '(lakhs?|lacs?|crores?|thousands?|000s?)';
-// "Budget 45 lakh" and "Budget in lakhs: 45" are amounts, and match none of these.
+// "Budget 45 lakh" is an amount, and matches none of these.
 const KEY_PATTERNS = [
-  new RegExp(
-    `(?:^| )(?:in|rs|inr|rupees|amounts?|figures) ${UNIT}(?: |$)(?![0-9]{1,3}(?: [0-9]+)?$)`,
-  ),
+  new RegExp(`(?:^| )(?:in|rs|inr|rupees|amounts?|figures) ${UNIT}(?: |$)`),
   /(?:^|[^\d०-९] )(लाख|करोड|हजार)(?:ों)? (?:रुपये |रुपए |रु )?में/,
 ];
+// Under "Budget in lakhs: 45", no single entry that is written in lakhs exceeds 45.
+const STATED_FIGURE = new RegExp(`${UNIT}\\)?\\s*[:=]\\s*([\\d.]+)$`, 'i');
 const PARENTHESIZED_UNIT = new RegExp(`\\([₹\\s]*${UNIT}\\)`, 'i');
 // Tells a footnote from an entry that has no amount yet, such as "Bangles (lac)".
 const FOOTNOTE_WORD = /\b(all|amounts?|figures|values|rs|inr|rupees)\b|^\W*in |₹|सभी|रकम|राशि|रुप/i;
@@ -35,13 +35,21 @@ function findUnitLabel(rows, headerIndex) {
     .find((cell) => typeof cell === 'string' && findStatedUnit(cell));
 }
 
-function hasRupeeSizedNumbers(rows, { kind, headerIndex, mapping }, unit) {
-  const numbers = Object.entries(mapping)
+function listPlainNumbers(rows, { kind, headerIndex, mapping }) {
+  return Object.entries(mapping)
     .filter(([fieldName]) => FIELDS_BY_KIND[kind][fieldName].type === 'amount')
     .flatMap(([, columnIndex]) => rows.slice(headerIndex + 1).map((cells) => cells[columnIndex]))
     .filter((cell) => cell && !findHeaderUnit(cell))
     .map((cell) => Math.abs(parseAmountCell(cell)?.paise ?? 0) / 100)
     .filter(Boolean);
+}
+
+function exceedsStatedFigure(numbers, label) {
+  const figure = STATED_FIGURE.exec(label)?.[2];
+  return figure !== undefined && numbers.some((number) => number > Number(figure));
+}
+
+function hasRupeeSizedNumbers(numbers, unit) {
   const [largeNumbers, smallNumbers] = partition(
     numbers,
     (number) => number >= NUMBER_LIMITS_BY_UNIT[unit],
@@ -60,5 +68,7 @@ export function findSheetUnit({ rows }, settings) {
   const label = findUnitLabel(rows, settings.headerIndex);
   if (!label) return null;
   const unit = findStatedUnit(label);
-  return { label, unit: hasRupeeSizedNumbers(rows, settings, unit) ? null : unit };
+  const numbers = listPlainNumbers(rows, settings);
+  const isInRupees = exceedsStatedFigure(numbers, label) || hasRupeeSizedNumbers(numbers, unit);
+  return { label, unit: isInRupees ? null : unit };
 }

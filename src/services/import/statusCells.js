@@ -15,6 +15,7 @@ const findFlag = createCellMatcher({
 const findWholeStatus = createCellMatcher({
   paid: 'paid, fully paid, paid in full, full paid, cleared, settled, चुकाया',
   unpaid: UNPAID_PHRASES,
+  unclear: 'not received, not given, returned',
 });
 const findStatusPhrase = createPhraseMatcher({
   paid: `no balance, no due, no dues, nothing pending, nothing due, balance paid, balance cleared,
@@ -22,8 +23,8 @@ const findStatusPhrase = createPhraseMatcher({
   void: VOID_PHRASES,
   partial: `partial, partially, partly, part paid, half paid, not fully paid, balance, advance paid,
     advance given, advance only, only advance, token paid, token given, आंशिक`,
-  unclear: `${UNPAID_PHRASES}, not, open, planned, promised, scheduled, upcoming, processing,
-    returned, नहीं`,
+  unclear: `${UNPAID_PHRASES}, not yet, not cleared, not done, not settled, open, planned,
+    promised, scheduled, upcoming, processing, नहीं`,
   refunded: 'refunded, वापसी हुई',
 });
 const findSubject = createPhraseMatcher({

@@ -5,6 +5,7 @@ import { toMatchKey } from './cellText';
 import { hasPossibleTotalLabel, listLabels } from './rowStructure';
 
 const SEPARATOR_CODES = ['empty', 'header', 'total'];
+const GROUP_FIELD_NAMES = ['category', 'payer', 'event', 'vendor'];
 
 function splitIntoBlocks(rows) {
   const blocks = [];
@@ -30,15 +31,20 @@ function listRowLabels(block) {
   return block.rows.filter(getListedPaise).map(({ cells }) => listLabels(cells).map(toMatchKey));
 }
 
+// A category is a group only beside a title; on its own, it is the title.
+function listGroupLabels({ values }) {
+  const title = values?.description ?? values?.name;
+  return title ? GROUP_FIELD_NAMES.map((fieldName) => toMatchKey(values[fieldName] ?? '')) : [];
+}
+
 /**
  * Returns the Set of rows in each undated block that has a total, and either adds up to the rows
- * above or has only their labels, one to a row.
+ * above or has only their categories, payers, events or vendors, one to a row.
  */
 export function findSummaryBlockRows(rows) {
   if (!rows.some(({ skipReason }) => skipReason?.code === 'total')) return new Set();
 
   const summaryBlocks = [];
-  // A row with a single label has no category or payer beside its title, so it adds none here.
   const earlierLabels = new Set();
   let earlierPaise = 0;
   for (const block of splitIntoBlocks(rows)) {
@@ -52,8 +58,7 @@ export function findSummaryBlockRows(rows) {
       summaryBlocks.push(block);
     } else {
       earlierPaise += blockPaise;
-      for (const label of rowLabels.filter((labels) => labels.length > 1).flat())
-        earlierLabels.add(label);
+      for (const label of block.rows.flatMap(listGroupLabels)) earlierLabels.add(label);
     }
   }
   return new Set(summaryBlocks.flatMap((block) => block.rows));

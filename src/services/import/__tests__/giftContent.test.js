@@ -13,6 +13,8 @@ test.each([
   ['Gift,Value', 'Silver plate,3000', 'item', 3000_00, 'Silver plate'],
   ['Type,Amount', 'Silver,15000', 'item', 15_000_00, 'Silver'],
   ['Type,Gift,Amount', 'Jewellery,Anklets,9000', 'item', 9000_00, 'Jewellery · Anklets'],
+  ['Type,Gift', 'Gold,Rs 50000', 'gold', 50_000_00, 'Gold'],
+  ['Amount,Status', '5100,Not deposited', 'cash', 5100_00, ''],
   ['Gift', 'Cash 21000', 'cash', 21_000_00, ''],
   ['Gift', '"Rs 11,000 cash"', 'cash', 11_000_00, ''],
   ['Gift', 'Cash - 501/-', 'cash', 501_00, ''],

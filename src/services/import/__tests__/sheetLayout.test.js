@@ -79,7 +79,14 @@ describe('summary blocks', () => {
   });
 
   test('a section that repeats the items above at other amounts holds entries', async () => {
-    const preview = await previewLines(...ENTRY_LINES, 'Total,1000', 'Tea,80', 'Total,80');
+    const preview = await previewLines(
+      'Item,Amount,Paid by',
+      'Dhol,900,Papa',
+      'Tea,100,Mummy',
+      'Total,1000',
+      'Tea,80',
+      'Total,80',
+    );
 
     expect(listTickedPaise(preview)).toEqual([900_00, 100_00, 80_00]);
   });
@@ -104,9 +111,11 @@ describe('units', () => {
     ['Costs (Rs. lakh)', 5_50_000_00],
     ['सभी रकम लाख में', 5_50_000_00],
     ["Figures in '000", 5500_00],
-    ['Amounts in lakhs 2027', 5_50_000_00],
+    ['Amounts in lakhs 26-27', 5_50_000_00],
+    ["Amounts in thousands ('000)", 5500_00],
     ['Budget 45 lakh', 5_50],
-    ['Budget in lakhs: 45', 5_50],
+    ['Budget in lakhs: 45', 5_50_000_00],
+    ['Budget in lakhs: 4', 5_50],
     ['45 लाख में शादी', 5_50],
   ])('under the title %p, 5.5 is %i paise', async (title, expectedPaise) => {
     const preview = await previewLines(`${title},`, 'Item,Amount', 'Hall,5.5');

@@ -95,6 +95,11 @@ describe('totals and payments', () => {
     ['Total,Advance,Status', '5000,1000,Advance paid'],
     ['Total,Advance,Total paid', '5000,400,1000'],
     ['Total,1st payment,2nd payment', '1000,400,600'],
+    ['Total,Advance,Paid', '1000,400,1000'],
+    ['Total,Advance,Paid,Balance', '5000,400,1000,4000'],
+    ['कुल,एडवांस,कुल भुगतान', '5000,400,1000'],
+    ['Amount,Installment', '1000,2'],
+    ['Amount paid,Status', '1000,Advance paid'],
     ['Total,Paid,Payment ID', '5000,1000,77812'],
     ['कुल,चुकाया,बाकी', '5000,1000,4000'],
   ])('%p of %p is ₹1,000 spent', async (headers, cells) => {
@@ -129,10 +134,20 @@ describe('totals and payments', () => {
     ['Total,Advance,Final payment', '5000,2000,3000'],
     ['Total,Advance paid,Balance paid', '5000,2000,3000'],
     ['Total,1st payment,2nd payment', '5000,1000,2000'],
+    ['कुल,एडवांस,अंतिम भुगतान', '5000,2000,3000'],
   ])('%p of %p starts unticked for the ₹3,000 that is not read', async (headers, cells) => {
     const { rows } = await previewLines(`Item,${headers}`, `Hall,${cells}`);
 
     expect(rows[0].warning).toMatchObject({ code: 'otherPayment', paise: 3000_00 });
+  });
+
+  test('a balance that another column marks as paid starts unticked', async () => {
+    const preview = await previewLines(
+      'Item,Total,Advance,Balance,Balance paid',
+      'Hall,5000,2000,3000,3000',
+    );
+
+    expect(listWarningCodes(preview)).toEqual(['otherPayment']);
   });
 
   test('one unpaid part above its Total does not change how other rows are read', async () => {
@@ -166,6 +181,7 @@ describe('status', () => {
     ['Received', null],
     ['Delivery pending', null],
     ['Balance paid', null],
+    ['Paid (not refundable)', null],
     ['Nothing pending', null],
     ['Processing', 'status'],
     ['Delivered but payment pending', 'status'],

@@ -56,6 +56,7 @@ test.each([
   ['uncertainPayments', 'a cumulative paid column', 'Total,Total paid', ['900,200', '900,500']],
   ['unreadRow', 'an unreadable row', 'Total,Paid,Paid on', ['900,200,31/02/27', ',300,01/02/27']],
   ['otherPayment', 'a second payment column', 'Total,Advance,Final payment', ['900,200,700']],
+  ['otherPayment', 'a paid balance', 'Total,Advance,Balance paid', ['900,200,700']],
 ])('%s unticks a vendor with %s', async (expectedCode, _, headers, rows) => {
   const preview = await previewFile('vendor', buildText(headers, rows));
 
@@ -64,6 +65,11 @@ test.each([
 
 test.each([
   ['a pending balance', 'Total,Advance,Status', ['900,500,Pending']],
+  [
+    'a pending running balance',
+    'Total,Paid,Balance,Status',
+    ['900,200,700,Pending', '900,300,400,Pending'],
+  ],
   ['a paid advance', 'Total,Advance,Status', ['900,500,Advance paid']],
   ['a cumulative column beside its parts', 'Total,Advance,Total paid', ['900,200,500']],
   [
@@ -77,18 +83,30 @@ test.each([
   expect(entries).toMatchObject([{ amountPaise: 900_00, advancePaise: 500_00 }]);
 });
 
-test('a balance that is carried forward is not added to the contract', async () => {
-  const text = buildText('Amount,Paid,Balance', ['900,400,500', '500,300,200', '200,200,0']);
+test('bookings for two events are summed even when the second equals a balance', async () => {
+  const text = buildText('Event,Amount,Paid,Balance', ['Baraat,1000,500,500', 'Haldi,500,250,250']);
 
-  const { rows } = await previewFile('vendor', text);
-
-  expect(rows).toMatchObject([
-    {
-      entry: { amountPaise: 900_00, advancePaise: 900_00 },
-      warning: { code: 'uncertainContract' },
-    },
-  ]);
+  expect((await previewFile('vendor', text)).entries).toMatchObject([{ amountPaise: 1500_00 }]);
 });
+
+test.each([
+  ['oldest', ['900,400,500', '500,300,200', '200,200,0']],
+  ['newest', ['200,200,0', '500,300,200', '900,400,500']],
+])(
+  'a balance that is carried forward, %s first, is not added to the contract',
+  async (_, lines) => {
+    const text = buildText('Amount,Paid,Balance', lines);
+
+    const { rows } = await previewFile('vendor', text);
+
+    expect(rows).toMatchObject([
+      {
+        entry: { amountPaise: 900_00, advancePaise: 900_00 },
+        warning: { code: 'uncertainContract' },
+      },
+    ]);
+  },
+);
 
 test('one name under two categories is two vendors', async () => {
   const text = buildText('Category,Total', ['Music,900', 'Decor,900']);

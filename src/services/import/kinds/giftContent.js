@@ -69,7 +69,8 @@ function classifyGift(values, { parseText, isAmountCash, labelsCashRows, hasDeta
 
   const amountPaise = columnPaise ?? worthPaise;
   if (statedType.goodsType && !statedType.namesCash) {
-    if (!amountPaise) return toGoods(textPaise, textPaise && 'amountAsWorth');
+    const isBesideGoods = texts.some(({ cashPaise, otherText }) => cashPaise && otherText);
+    if (!amountPaise) return toGoods(textPaise, isBesideGoods && 'amountAsWorth');
     return toGoods(amountPaise, textPaise && textPaise !== amountPaise && 'unreadCash');
   }
   if (textPaise) {

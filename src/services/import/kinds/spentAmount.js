@@ -74,7 +74,8 @@ function resolveAmount(values, isSpendingNegative, { isAmountPaid, hasBillTotals
   if (isRefund) return { ...skipRow('negativeAmount'), refundPaise: paise };
   if (pendingPaise >= paise) return skipRow('unpaid');
 
-  const isPaidPartKnown = hasBillTotals || pendingPaise > 0;
+  const isPaidPartKnown =
+    hasBillTotals || pendingPaise > 0 || (isAmountPaid && status?.state === 'partial');
   return { spentPaise: paise - pendingPaise, warning: findStatusWarning(values, isPaidPartKnown) };
 }
 
@@ -88,10 +89,13 @@ function resolveBill(values) {
     : { ...result, warning: { code: 'wholeBill' } };
 }
 
-// Payments in other columns change nothing when they and the amount describe the same money.
-function isOtherPaymentUncounted({ otherPayment, amount, pending }, { isAmountPaid }) {
+// Other payments are part of `spentPaise` when they add up to it, or when the bill confirms it.
+function isOtherPaymentUncounted(values, spentPaise, { isAmountPaid }) {
+  const { otherPayment, amount, bill, pending } = values;
   if (!otherPayment) return false;
-  return isAmountPaid || (!pending && otherPayment.paise !== amount?.paise);
+  if (!isAmountPaid) return otherPayment.paise !== spentPaise;
+  const isConfirmed = amount?.paise + (pending?.paise ?? 0) === bill?.paise;
+  return !isConfirmed || otherPayment.paise === pending?.paise;
 }
 
 /** Returns `{ spentPaise, warning }`, or a `skipReason` with the fields that `applyRefundRows` reads. */
@@ -101,7 +105,7 @@ export function resolveSpentAmount(values, context) {
   const result = isPaidPartMissing(values, sheetFacts)
     ? resolveBill(values)
     : resolveAmount(values, isSpendingNegative, sheetFacts);
-  return !result.skipReason && isOtherPaymentUncounted(values, sheetFacts)
+  return !result.skipReason && isOtherPaymentUncounted(values, result.spentPaise, sheetFacts)
     ? { ...result, warning: { code: 'otherPayment', ...values.otherPayment } }
     : result;
 }

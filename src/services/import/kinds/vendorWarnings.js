@@ -2,15 +2,16 @@
 
 import { getOpenPaise } from './vendorInstalments';
 
-const PAYMENT_DENIAL = /\b(unpaid|not|no|advance)\b|नहीं/i;
+const PAYMENT_DENIAL = /\b(unpaid|not (yet )?(paid|given)|advance (pending|due))\b|नहीं/i;
 
 function findStatusRow(instalments, { isSummed }) {
   return instalments.find((row) => {
     const { status, advance } = row;
     if (status?.state === 'void') return true;
     if (!(advance?.paise > 0) || !['unpaid', 'unclear'].includes(status?.state)) return false;
-    // A bare "Pending" is about the open part of a row that has an amount of its own.
-    const hasOpenPart = (isSummed || instalments.length === 1) && getOpenPaise(row) > 0;
+    // A bare "Pending" is about the open part of a row that has its own amount or a balance.
+    const hasOpenPart =
+      row.balance?.paise > 0 || ((isSummed || instalments.length === 1) && getOpenPaise(row) > 0);
     return !hasOpenPart || PAYMENT_DENIAL.test(status.text);
   });
 }
@@ -31,9 +32,13 @@ export function findVendorWarning(instalments, contract, { balancePaise, sheetFa
 
   const { statedBalancePaise } = contract;
   const hasBalance = statedBalancePaise !== undefined;
-  if (hasBalance && Math.max(0, statedBalancePaise) === balancePaise) return null;
+  const isConfirmed = hasBalance && Math.max(0, statedBalancePaise) === balancePaise;
   const otherPayment = instalments.find((values) => values.otherPayment)?.otherPayment;
-  if (otherPayment) return { code: 'otherPayment', ...otherPayment };
+  const isPaidInFull = contract.contractPaise > 0 && balancePaise === 0;
+  // A balance that equals another payment may be the figure from before that payment.
+  if (otherPayment && !isPaidInFull && (!isConfirmed || otherPayment.paise === balancePaise))
+    return { code: 'otherPayment', ...otherPayment };
+  if (isConfirmed) return null;
   if (hasUncertainPayments(instalments, contract, sheetFacts)) return { code: 'uncertainPayments' };
   return hasBalance ? { code: 'balanceMismatch', paise: balancePaise } : null;
 }
