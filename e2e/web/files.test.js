@@ -16,8 +16,8 @@ let expensePath;
 
 async function createImage(mimeType, width, height) {
   const dataUrl = await page.evaluate(
-    ({ type, ...size }) => Object.assign(document.createElement('canvas'), size).toDataURL(type),
-    { type: mimeType, width, height },
+    ({ type, size }) => Object.assign(document.createElement('canvas'), size).toDataURL(type),
+    { type: mimeType, size: { width, height } },
   );
   return Buffer.from(dataUrl.split(',')[1], 'base64');
 }

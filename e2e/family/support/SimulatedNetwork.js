@@ -1,11 +1,14 @@
 // One device's connection to the emulators, which a test can cut or tamper with.
 
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import { inMemoryPersistence, updateCurrentUser } from 'firebase/auth';
 import { disableNetwork, setLogLevel } from 'firebase/firestore';
 import { createEmulatorCloud } from '../../../dev/emulatorCloud';
 import { CloudError } from '../../../src/services/firebase/cloudError';
+
+const POLL_INTERVAL_MS = 5;
 
 // The SDK logs every denied write, which many tests cause on purpose.
 setLogLevel('silent');
@@ -34,6 +37,8 @@ export default class SimulatedNetwork {
   listeners = new Set();
   calls = [];
   streamMutex = new Mutex();
+  // The observers of record listeners that are not in contact with the server.
+  detachedObservers = new Set();
 
   connectivity = {
     subscribe: (listener) => {
@@ -67,6 +72,31 @@ export default class SimulatedNetwork {
     return page;
   }
 
+  watchRecords(gateway, input, observer) {
+    const markAttached = () => this.detachedObservers.delete(observer);
+    const unsubscribe = gateway.watchRecords(input, {
+      onChange: (page) => {
+        markAttached();
+        observer.onChange(this.countRecords(page));
+      },
+      onDisconnect: () => {
+        this.detachedObservers.add(observer);
+        observer.onDisconnect();
+      },
+      onError: (error) => {
+        markAttached();
+        observer.onError(error);
+      },
+    });
+    return () => unsubscribe().then(markAttached);
+  }
+
+  // On the emulator, a listener that reattaches during a commit can miss it.
+  async callAfterReattaching(gateway, name, input) {
+    while (this.isOnline && this.detachedObservers.size > 0) await sleep(POLL_INTERVAL_MS);
+    return gateway.callFunction(name, input);
+  }
+
   /** Returns the `cloud` service of a new launch. */
   createCloud() {
     const gateway = createEmulatorCloud({
@@ -80,18 +110,14 @@ export default class SimulatedNetwork {
       callFunction: (name, input) =>
         this.isOnline
           ? this.interceptRequest(name, input, () =>
-              this.trackCall(gateway.callFunction(name, input)),
+              this.trackCall(this.callAfterReattaching(gateway, name, input)),
             )
           : dropRequest(),
       writeBatch: (input) =>
         this.interceptRequest('writeBatch', input, () => gateway.writeBatch(input)),
       reconnect: () => this.resetStreams(),
       fetchPage: async (input) => this.countRecords(await gateway.fetchPage(input)),
-      watchRecords: (input, observer) =>
-        gateway.watchRecords(input, {
-          ...observer,
-          onChange: (page) => observer.onChange(this.countRecords(page)),
-        }),
+      watchRecords: (input, observer) => this.watchRecords(gateway, input, observer),
     };
   }
 
@@ -99,6 +125,7 @@ export default class SimulatedNetwork {
   async terminateCloud() {
     if (this.clients) this.storedUser = this.clients.auth.currentUser;
     this.clients = null;
+    this.detachedObservers.clear();
     await this.gateway.terminate();
   }
 
