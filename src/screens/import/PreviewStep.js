@@ -35,6 +35,7 @@ export default function PreviewStep({ file, settings, onChange, onConfirm }) {
   const tabs = Object.keys(rowsByTab).filter((name) => rowsByTab[name].length > 0);
   const tab = tabs.includes(chosenTab) ? chosenTab : (tabs[0] ?? 'ready');
   const rows = rowsByTab[tab];
+  const sections = useMemo(() => [{ key: tab, items: rows }], [tab, rows]);
   const tabOptions = tabs.map((value) => ({
     value,
     label: t(`preview.tabs.${value}`, { count: rowsByTab[value].length }),
@@ -71,7 +72,6 @@ export default function PreviewStep({ file, settings, onChange, onConfirm }) {
           onChange={setChosenTab}
         />
       )}
-      <Section title={t(`preview.headings.${tab}`)} action={selectAllAction} />
     </>
   );
   const confirmButton = preview && (
@@ -89,7 +89,10 @@ export default function PreviewStep({ file, settings, onChange, onConfirm }) {
   return (
     <StackScreen isGradient title={t(`kinds.${kind}.title`)} footer={confirmButton}>
       <RecordList
-        items={rows}
+        sections={sections}
+        renderSectionHeader={() => (
+          <Section title={t(`preview.headings.${tab}`)} action={selectAllAction} />
+        )}
         getKey={({ rowNumber }) => String(rowNumber)}
         renderRow={renderRow}
         hero={
