@@ -39,6 +39,6 @@ setUpTests();
 const CHART_ANIMATION_MS = 600;
 afterAll(() => new Promise((resolve) => setTimeout(resolve, CHART_ANIMATION_MS)));
 
-// On Android the toast's spring runs in JavaScript, where each frame would render outside act().
+// On Android the toast's spring runs in JavaScript, where it would render on every frame.
 const createSpring = Animated.spring;
 Animated.spring = (value, config) => createSpring(value, { ...config, useNativeDriver: true });

@@ -11,6 +11,12 @@ const ANIMATION_SETTLE_MS = 40;
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// The app runs on real timers, and in family mode the server pushes updates. Either can render
+// between two steps, so updates cannot be confined to `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 /** Runs `action`, then lets the promises and animations that it started finish. */
 export async function runAndSettle(action) {
   await act(async () => action());
