@@ -1,5 +1,6 @@
 // Deleting an account.
 
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { createPaidWorkspace, seedWorkspace } from '../../../dev/emulators/seeding';
 import { callAs, serverServices } from '../../../dev/emulators/server';
 import { createAccount } from '../support/accounts';
@@ -141,6 +142,15 @@ describe('a sole member', () => {
       .spyOn(serverServices.firestore, 'recursiveDelete')
       .mockRejectedValueOnce(new Error('Deadline exceeded'));
     await expect(callAs(family.admin, 'deleteAccount', input)).rejects.toThrow('Deadline exceeded');
+    await callAs(family.admin, 'deleteAccount', input);
+    expect(await isErased(family.workspaceId)).toBe(true);
+  });
+
+  test('repeats a deletion that the server cancels', async () => {
+    const input = await getLocalCopy(family.workspaceId);
+    jest
+      .spyOn(serverServices.firestore, 'recursiveDelete')
+      .mockRejectedValueOnce(Object.assign(new Error('Cancelled'), { code: GrpcStatus.CANCELLED }));
     await callAs(family.admin, 'deleteAccount', input);
     expect(await isErased(family.workspaceId)).toBe(true);
   });

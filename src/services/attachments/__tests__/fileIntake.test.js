@@ -43,6 +43,15 @@ test.each(['png', 'gif', 'webp'])(
   },
 );
 
+test('an image is compressed to the type that it is stored as', async () => {
+  const compressImage = jest.fn(async () => new Uint8Array(7));
+  const pickedFile = { name: 'Bill.webp', mime: 'image/webp' };
+
+  await storePickedFile({ fileStore, createId: randomUUID, compressImage }, pickedFile);
+
+  expect(compressImage).toHaveBeenCalledWith(pickedFile, 'image/png');
+});
+
 test('a PDF with a generic type is recognised by its extension', async () => {
   expect(await storeFile({ mime: 'application/octet-stream' })).toMatchObject({
     mime: 'application/pdf',
