@@ -7,6 +7,7 @@ export const EXACT_MATCH_SCORE = 1000;
 const MAX_HEADER_LENGTH = 60;
 // "Advance %" holds percentages, but "Advance (25%)" holds rupees.
 const PERCENT_SIGN = /(^|[^\d\s])\s*%/;
+// Matches "Balance paid", but not "Balance to be paid".
 const PAID_WORD = /^(?!.*\bto be\b).*\bpaid\b/;
 const CURRENCY_SUFFIX = / (in )?(rs|inr|rupees|रु|रुपये)$/;
 

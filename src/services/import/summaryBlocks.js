@@ -27,8 +27,12 @@ function getListedPaise({ values, cells, skipReason }) {
   return (values.amount ?? values.contract)?.paise ?? 0;
 }
 
-function listRowLabels(block) {
-  return block.rows.filter(getListedPaise).map(({ cells }) => listLabels(cells).map(toMatchKey));
+function hasOnlyLabels(block, labelKeys) {
+  return block.rows.every((row) => {
+    if (!getListedPaise(row)) return true;
+    const labels = listLabels(row.cells);
+    return labels.length === 1 && labelKeys.has(toMatchKey(labels[0]));
+  });
 }
 
 // A category is a group only beside a title; on its own, it is the title.
@@ -49,11 +53,8 @@ export function findSummaryBlockRows(rows) {
   let earlierPaise = 0;
   for (const block of splitIntoBlocks(rows)) {
     const blockPaise = sumBy(block.rows, getListedPaise);
-    const rowLabels = listRowLabels(block);
     const isUndated = block.rows.every(({ values }) => !values?.date);
-    const isRepeat =
-      blockPaise === earlierPaise ||
-      rowLabels.every((labels) => labels.length === 1 && earlierLabels.has(labels[0]));
+    const isRepeat = blockPaise === earlierPaise || hasOnlyLabels(block, earlierLabels);
     if (block.hasTotal && isUndated && blockPaise !== 0 && isRepeat) {
       summaryBlocks.push(block);
     } else {

@@ -69,8 +69,8 @@ function classifyGift(values, { parseText, isAmountCash, labelsCashRows, hasDeta
 
   const amountPaise = columnPaise ?? worthPaise;
   if (statedType.goodsType && !statedType.namesCash) {
-    const isBesideGoods = texts.some(({ cashPaise, otherText }) => cashPaise && otherText);
-    if (!amountPaise) return toGoods(textPaise, isBesideGoods && 'amountAsWorth');
+    const hasAmountWithText = texts.some(({ cashPaise, otherText }) => cashPaise && otherText);
+    if (!amountPaise) return toGoods(textPaise, hasAmountWithText && 'amountAsWorth');
     return toGoods(amountPaise, textPaise && textPaise !== amountPaise && 'unreadCash');
   }
   if (textPaise) {

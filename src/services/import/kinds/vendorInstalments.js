@@ -104,8 +104,8 @@ export function resolveContract(instalments, { isContractTotal, hasEventColumn }
   const isPaymentSchedule =
     !hasEventColumn && instalments.slice(1).every(({ advance, dueDate }) => advance || dueDate);
   if (isRepeated && isContractTotal && isPaymentSchedule) return single;
-  const isChain = [instalments, [...instalments].reverse()].some(isCarriedForward);
-  if (isChain && !hasEventColumn)
+  const hasCarriedBalance = [instalments, [...instalments].reverse()].some(isCarriedForward);
+  if (hasCarriedBalance && !hasEventColumn)
     return { ...single, contractPaise: Math.max(...amounts), isUncertain: true };
   if (instalments.every((row) => row.balance?.paise === getOpenPaise(row))) return summed;
   if (isRepeated) return { ...single, isUncertain: statedBalancePaise !== amounts[0] - paidPaise };
