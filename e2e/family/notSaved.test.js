@@ -7,7 +7,8 @@ import { buildReverseChange } from '../../src/domain/operations';
 import { calculateTotals } from '../../src/domain/totals';
 import { pressButton } from '../support/phoneDriver';
 import { launchFamilyApp, queueOfflineExpense } from './support/familyApp';
-import { startDevice, waitUntil } from './support/TestDevice';
+import { startDevice } from './support/TestDevice';
+import { waitUntil } from './support/waitUntil';
 import { createFamily, expirePlan, readRecords, setPlanExpiry } from './support/workspaces';
 
 async function queueExpenseBeforeLapse() {

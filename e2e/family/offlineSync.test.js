@@ -4,7 +4,8 @@ import { screen } from '@testing-library/react-native';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { pressButton, pressTab, setSwitch, typeText, waitUntilGone } from '../support/phoneDriver';
 import { launchFamilyApp, queueOfflineExpense } from './support/familyApp';
-import { startDevice, waitUntil } from './support/TestDevice';
+import { startDevice } from './support/TestDevice';
+import { waitUntil } from './support/waitUntil';
 import { createFamily } from './support/workspaces';
 
 const MAX_SYNC_DELAY_MS = 10_000;

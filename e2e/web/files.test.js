@@ -5,7 +5,7 @@ import { read as readWorkbook, utils as sheetUtils } from 'xlsx';
 import { openSection, pressButton } from '../../dev/web/webSession';
 import { createWeddingBuilder } from '../../dev/weddingBuilder';
 import { MAX_IMAGE_SIDE_PX } from '../../src/services/attachments/imageSize';
-import { waitUntil } from '../family/support/TestDevice';
+import { waitUntil } from '../family/support/waitUntil';
 import { createFamily, readRecords } from '../family/support/workspaces';
 import { openWedding } from './support/browsers';
 import { chooseFile, readBrowserStorage, signOut } from './support/steps';

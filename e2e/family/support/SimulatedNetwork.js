@@ -1,14 +1,12 @@
 // One device's connection to the emulators, which a test can cut or tamper with.
 
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import { inMemoryPersistence, updateCurrentUser } from 'firebase/auth';
 import { disableNetwork, setLogLevel } from 'firebase/firestore';
 import { createEmulatorCloud } from '../../../dev/emulatorCloud';
 import { CloudError } from '../../../src/services/firebase/cloudError';
-
-const POLL_INTERVAL_MS = 5;
+import { waitUntil } from './waitUntil';
 
 // The SDK logs every denied write, which many tests cause on purpose.
 setLogLevel('silent');
@@ -73,10 +71,10 @@ export default class SimulatedNetwork {
   }
 
   watchRecords(gateway, input, observer) {
-    const markAttached = () => this.detachedObservers.delete(observer);
+    const removeObserver = () => this.detachedObservers.delete(observer);
     const unsubscribe = gateway.watchRecords(input, {
       onChange: (page) => {
-        markAttached();
+        removeObserver();
         observer.onChange(this.countRecords(page));
       },
       onDisconnect: () => {
@@ -84,16 +82,16 @@ export default class SimulatedNetwork {
         observer.onDisconnect();
       },
       onError: (error) => {
-        markAttached();
+        removeObserver();
         observer.onError(error);
       },
     });
-    return () => unsubscribe().then(markAttached);
+    return () => unsubscribe().then(removeObserver);
   }
 
   // On the emulator, a listener that reattaches during a commit can miss it.
   async callAfterReattaching(gateway, name, input) {
-    while (this.isOnline && this.detachedObservers.size > 0) await sleep(POLL_INTERVAL_MS);
+    await waitUntil(() => !this.isOnline || this.detachedObservers.size === 0);
     return gateway.callFunction(name, input);
   }
 

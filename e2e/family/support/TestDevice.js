@@ -1,7 +1,6 @@
 // A phone without screens: the real stores and services, over in-memory storage and the emulators.
 
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createFakeBilling } from '../../../dev/fakeBilling';
 import { createMemoryFileStore } from '../../../dev/memoryFileStore';
 import { createMemoryKeyValueStorage } from '../../../dev/memoryKeyValueStorage';
@@ -17,21 +16,10 @@ import { calculateTotals } from '../../../src/domain/totals';
 import { createFirestoreMediaStore } from '../../../src/services/media/firestoreMediaStore';
 import { createStores } from '../../../src/stores/createStores';
 import SimulatedNetwork from './SimulatedNetwork';
+import { waitUntil } from './waitUntil';
 import { readWorkspace } from './workspaces';
 
-const DEFAULT_TIMEOUT_MS = 60_000;
-const POLL_INTERVAL_MS = 5;
 const runningDevices = new Set();
-
-/** Resolves when `isSatisfied()` is truthy, or rejects after `timeoutMs`. */
-export async function waitUntil(isSatisfied, timeoutMs = DEFAULT_TIMEOUT_MS) {
-  const deadlineMs = performance.now() + timeoutMs;
-  while (!(await isSatisfied())) {
-    if (performance.now() > deadlineMs)
-      throw new Error(`Timeout after ${timeoutMs} ms: ${isSatisfied}`);
-    await sleep(POLL_INTERVAL_MS);
-  }
-}
 
 export default class TestDevice {
   keyValueStorage = createMemoryKeyValueStorage();

@@ -2,7 +2,8 @@
 
 import { listRejectionCodes, startFamilyDevices } from '../support/familyDevices';
 import { createAccount } from '../support/accounts';
-import { startDevice, stopDevices, waitForConvergence, waitUntil } from '../support/TestDevice';
+import { startDevice, stopDevices, waitForConvergence } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 import { expirePlan, setPlanExpiry } from '../support/workspaces';
 
 let family, admin, editor;

@@ -7,7 +7,8 @@ import { listStoredWeddings } from '../../../src/services/storage/weddingCatalog
 import { createAccount } from '../support/accounts';
 import { startFamilyDevices } from '../support/familyDevices';
 import { dropResponse } from '../support/SimulatedNetwork';
-import { startDevice, stopDevices, waitForConvergence, waitUntil } from '../support/TestDevice';
+import { startDevice, stopDevices, waitForConvergence } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 import { createFamily, readWorkspace } from '../support/workspaces';
 
 afterEach(stopDevices);

@@ -4,7 +4,8 @@ import { randomBytes } from 'node:crypto';
 import { createWeddingBuilder, storeWedding } from '../../../dev/weddingBuilder';
 import { listStoredWeddings } from '../../../src/services/storage/weddingCatalog';
 import { startFamilyDevices } from '../support/familyDevices';
-import { stopDevices, waitUntil } from '../support/TestDevice';
+import { stopDevices } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 import { expirePlan } from '../support/workspaces';
 
 const RECEIPT_BYTES = randomBytes(10);

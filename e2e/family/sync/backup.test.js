@@ -7,7 +7,8 @@ import { readBackup } from '../../../src/services/backup/backupReader';
 import { restoreBackup } from '../../../src/services/backup/backupRestore';
 import { shareBackup } from '../../../src/services/backup/backupWriter';
 import { startFamilyDevices } from '../support/familyDevices';
-import { startDevice, stopDevices, waitForConvergence, waitUntil } from '../support/TestDevice';
+import { startDevice, stopDevices, waitForConvergence } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 import { expirePlan } from '../support/workspaces';
 
 afterEach(stopDevices);

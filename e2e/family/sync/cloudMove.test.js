@@ -8,7 +8,8 @@ import { calculateTotals } from '../../../src/domain/totals';
 import { listStoredWeddings } from '../../../src/services/storage/weddingCatalog';
 import { createAccount } from '../support/accounts';
 import { dropResponse } from '../support/SimulatedNetwork';
-import { startDevice, stopDevices, waitUntil } from '../support/TestDevice';
+import { startDevice, stopDevices } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 import { expirePlan, readCollection } from '../support/workspaces';
 
 // Enough records for more than one chunk.

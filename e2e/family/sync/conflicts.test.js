@@ -5,7 +5,8 @@ import { createWeddingBuilder } from '../../../dev/weddingBuilder';
 import { buildDeleteChange, buildReverseChange } from '../../../src/domain/operations';
 import { buildPaymentOperation } from '../../../src/domain/paymentOperation';
 import { startFamilyDevices } from '../support/familyDevices';
-import { stopDevices, waitForConvergence, waitUntil } from '../support/TestDevice';
+import { stopDevices, waitForConvergence } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 let family, admin, editor;

@@ -4,7 +4,8 @@ import times from 'lodash/times';
 import { createWeddingBuilder } from '../../../dev/weddingBuilder';
 import { startFamilyDevices } from '../support/familyDevices';
 import { dropResponse } from '../support/SimulatedNetwork';
-import { stopDevices, waitForConvergence, waitUntil } from '../support/TestDevice';
+import { stopDevices, waitForConvergence } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 import { expirePlan, readCollection } from '../support/workspaces';
 
 let family, admin, editor;

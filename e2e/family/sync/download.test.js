@@ -3,7 +3,8 @@
 import times from 'lodash/times';
 import { createWeddingBuilder } from '../../../dev/weddingBuilder';
 import { startFamilyDevices } from '../support/familyDevices';
-import { startDevice, stopDevices, waitUntil } from '../support/TestDevice';
+import { startDevice, stopDevices } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 import { createFamily } from '../support/workspaces';
 
 afterEach(stopDevices);

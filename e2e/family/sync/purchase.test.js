@@ -6,7 +6,8 @@ import { callAs } from '../../../dev/emulators/server';
 import { unavailableBilling } from '../../../src/services/billing';
 import { createAccount } from '../support/accounts';
 import { dropRequest, dropResponse } from '../support/SimulatedNetwork';
-import { startDevice, stopDevices, waitUntil } from '../support/TestDevice';
+import { startDevice, stopDevices } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 import { readWorkspace } from '../support/workspaces';
 
 let phone, workspaceId;

@@ -6,7 +6,8 @@ import { createMemoryKeyValueStorage } from '../../../dev/memoryKeyValueStorage'
 import { MEDIA_CHUNK_BYTES } from '../../../src/domain/familyLimits';
 import { createAccount } from '../support/accounts';
 import { startFamilyDevices } from '../support/familyDevices';
-import { stopDevices, waitUntil } from '../support/TestDevice';
+import { stopDevices } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 import { readCollection } from '../support/workspaces';
 
 const ENTRY_SOURCE = `

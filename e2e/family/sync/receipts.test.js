@@ -7,7 +7,8 @@ import { MEDIA_CHUNK_BYTES } from '../../../src/domain/familyLimits';
 import { buildMediaKey } from '../../../src/services/media/mediaKeys';
 import { getUploadState } from '../../../src/services/media/uploadState';
 import { startFamilyDevices } from '../support/familyDevices';
-import { stopDevices, waitForConvergence, waitUntil } from '../support/TestDevice';
+import { stopDevices, waitForConvergence } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 import { expirePlan, readCollection } from '../support/workspaces';
 
 const SMALL_FILE = randomBytes(100);

@@ -8,7 +8,8 @@ import { createEmail } from '../support/accounts';
 import { startFamilyDevices } from '../support/familyDevices';
 import { readSignInCode } from '../support/mailbox';
 import { dropRequest } from '../support/SimulatedNetwork';
-import { startDevice, stopDevices, waitForConvergence, waitUntil } from '../support/TestDevice';
+import { startDevice, stopDevices, waitForConvergence } from '../support/TestDevice';
+import { waitUntil } from '../support/waitUntil';
 
 const BROWSER_SERVICES = { canStoreLocalWeddings: false };
 
