@@ -46,6 +46,14 @@ export function buildSamplePhoto(name = 'Flower bill.jpg', shopName) {
   return { name, mime: 'image/jpeg', bytes: strToU8(drawReceipt(shopName)) };
 }
 
+/** Returns `{ name, mime, bytes }` of an image with dark text on a transparent background. */
+export function buildTransparentImage() {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="750" height="1000" viewBox="0 0 750 1000">
+    <text x="375" y="520" font-family="sans-serif" font-size="96" text-anchor="middle">Paid 18,500</text>
+  </svg>`;
+  return { name: 'Transfer.png', mime: 'image/png', bytes: strToU8(svg) };
+}
+
 /** Returns `{ name, mime, bytes }` of a file that FakePdfView opens as a PDF. */
 export function buildSamplePdf({ name = 'Contract.pdf', pageCount = 3, password } = {}) {
   const bytes = strToU8(`%PDF-1.7\n${JSON.stringify({ pageCount, password })}`);

@@ -3,7 +3,12 @@
 import { strToU8 } from 'fflate';
 import { buildRemoteKey } from '../../../src/domain/entities/attachment';
 import { LOCAL_USER_ID } from '../../../src/domain/ids';
-import { attachSampleFile, buildSamplePdf, buildSamplePhoto } from '../../sampleFiles';
+import {
+  attachSampleFile,
+  buildSamplePdf,
+  buildSamplePhoto,
+  buildTransparentImage,
+} from '../../sampleFiles';
 import { createWeddingBuilder } from '../../weddingBuilder';
 import { prepareFamily } from '../familyServices';
 
@@ -60,6 +65,10 @@ export default [
     'Camera',
   ]),
   buildScene('photo', OPEN_PHOTO),
+  buildScene('transparent', [...OPEN_EXPENSE, 'Transfer.png'], {
+    files: [buildTransparentImage()],
+  }),
+  buildScene('transparent-thumbnail', OPEN_EXPENSE, { files: [buildTransparentImage()] }),
   buildScene('photo-trash', [...OPEN_PHOTO, 'Move to trash']),
   buildScene('pdf', OPEN_PDF),
   buildScene('pdf-locked', OPEN_PDF, { files: LOCKED_FILES }),

@@ -54,6 +54,18 @@ function buildWarningsFile() {
   ]);
 }
 
+function buildVendorWarningsFile() {
+  return buildCsvFile([
+    ['Vendor', 'Category', 'Total', 'Advance', 'Final payment'],
+    ['Sur Shehnai Party', 'Music', 80000, 15000, 40000],
+    ['Roshni Lights', 'Decor', 140000, 20000],
+    ['Roshni Lights', 'Decor', '', 25000],
+    ['Roshni Lights', 'Decor', '', 25000],
+    ['Gulab Tents', 'Decor', 90000, 10000],
+    ['Gulab Tents', 'Decor', '', 'ask Papa'],
+  ]);
+}
+
 function defineScene(name, steps, { buildFile = buildFamilyWorkbook, height } = {}) {
   return {
     name: `import-${name}`,
@@ -95,6 +107,13 @@ export default [
   }),
   defineScene('preview-skipped', [...PREVIEW, 'Skipped']),
   defineScene('preview-vendors', [{ role: 'radio', name: 'Vendors' }, ...PREVIEW]),
+  defineScene('preview-vendor-warnings', [{ role: 'radio', name: 'Vendors' }, ...PREVIEW], {
+    buildFile: buildVendorWarningsFile,
+    height: 1100,
+  }),
+  defineScene('preview-pending', PREVIEW, {
+    buildFile: () => buildCsvFile('Item,Category,Amount,Pending\nDhol,Music,4000,11000'),
+  }),
   defineScene('preview-gifts', [{ role: 'radio', name: 'Gifts' }, ...PREVIEW]),
   defineScene('preview-empty', PREVIEW, { buildFile: () => buildCsvFile('Category,Amount') }),
   defineInterruptedScene('progress', () => new Promise(() => {})),

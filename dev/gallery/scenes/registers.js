@@ -41,6 +41,7 @@ export default [
     ],
     height: 1300,
   },
+  { name: 'gold-form-covered', steps: [...GOLD, 'Mangalsutra', 'Edit'], height: 1300 },
   { name: 'gold-form-errors', steps: [...GOLD, 'Add gold purchase', 'Save purchase'] },
   { name: 'gold-detail', steps: [...GOLD, 'Bangles'], height: 1300 },
   { name: 'gold-trash', steps: [...GOLD, 'Bangles', 'Move to trash'] },
@@ -82,5 +83,4 @@ export default [
   },
   { name: 'gifts-detail', steps: [...GIFTS, 'Kavita Joshi'] },
   { name: 'gifts-edit', steps: [...GIFTS, 'Kavita Joshi', 'Edit'] },
-  { name: 'gold-form-covered', steps: ['More', 'Gold', 'Mangalsutra', 'Edit'], height: 1300 },
 ];
